@@ -1,0 +1,28 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type { PgDatabase } from "drizzle-orm/pg-core";
+import pg from "pg";
+import type { Logger } from "pino";
+
+const POOL_SIZE = 20;
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** The database or an open transaction. */
+export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+
+  // An `error` event without a listener ends the process. The pool listens on idle clients only.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ error }, "Database connection failed");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+
+  return drizzle({ client: pool, casing: "snake_case" });
+}

@@ -1,0 +1,8 @@
+/** Unwraps the result of a statement that always returns one row, such as `insert … returning`. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, received ${rows.length}`);
+  }
+  return row;
+}

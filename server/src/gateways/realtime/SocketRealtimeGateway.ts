@@ -1,0 +1,56 @@
+import type { Server as HttpServer } from "node:http";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+import { Server } from "socket.io";
+import { ApplicationError } from "../../errors.js";
+import type { EntityChange, RealtimeGateway } from "./RealtimeGateway.js";
+
+interface SocketGatewayOptions {
+  pool: Pool;
+  logger: Logger;
+  /** Returns the rooms for a handshake's `auth` value, or rejects to refuse the socket. */
+  resolveRooms: (credentials: unknown) => Promise<string[]>;
+}
+
+/** Socket.IO, with PostgreSQL NOTIFY carrying events between server processes. */
+export class SocketRealtimeGateway implements RealtimeGateway {
+  // WebSocket only: the polling transport would need sticky sessions across processes.
+  private readonly socketServer = new Server({ transports: ["websocket"], serveClient: false });
+
+  constructor({ pool, logger, resolveRooms }: SocketGatewayOptions) {
+    this.socketServer.adapter(
+      createAdapter(pool, {
+        errorHandler: (error) => logger.warn({ error }, "Socket adapter failed"),
+      }),
+    );
+    this.socketServer.use((socket, next) => {
+      resolveRooms(socket.handshake.auth)
+        .then((rooms) => socket.join(rooms))
+        .then(
+          () => next(),
+          (error: unknown) =>
+            next(new Error(error instanceof ApplicationError ? error.code : "unavailable")),
+        );
+    });
+  }
+
+  attachServer(httpServer: HttpServer): void {
+    this.socketServer.attach(httpServer);
+  }
+
+  /** Disconnects every socket and closes the attached HTTP server. */
+  closeServer(): Promise<void> {
+    return this.socketServer.close();
+  }
+
+  emitChange({ entityType, entityId, rooms }: EntityChange): void {
+    // Socket.IO treats an empty room list as every socket.
+    if (rooms.length === 0) return;
+    this.socketServer.to(rooms).emit("entity_changed", { entityType, entityId });
+  }
+
+  disconnectRoom(room: string): void {
+    this.socketServer.in(room).disconnectSockets(true);
+  }
+}

@@ -1,0 +1,20 @@
+import { randomUUID } from "node:crypto";
+import type { RequestHandler } from "express";
+import type { Logger, SerializedRequest, SerializedResponse } from "pino";
+import { pinoHttp } from "pino-http";
+
+/** Logs the ID, method, path and status of each request; never headers, query or body. */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return pinoHttp({
+    logger,
+    genReqId: (_request, response) => {
+      const requestId = randomUUID();
+      response.setHeader("X-Request-Id", requestId);
+      return requestId;
+    },
+    serializers: {
+      req: ({ id, method, url }: SerializedRequest) => ({ id, method, path: url.split("?")[0] }),
+      res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
+    },
+  });
+}

@@ -1,0 +1,4 @@
+export interface NotificationText {
+  title: string;
+  body: string;
+}

@@ -1,0 +1,25 @@
+import dotenv from "dotenv";
+import { systemClock } from "./clock.js";
+import { productionConfigSchema, readConfig } from "./config.js";
+import { createDatabase } from "./db/client.js";
+import { DiskFileGateway } from "./gateways/files/DiskFileGateway.js";
+import { SmtpMailGateway } from "./gateways/mail/SmtpMailGateway.js";
+import { RelayPushGateway } from "./gateways/push/RelayPushGateway.js";
+import { createLogger } from "./logger.js";
+import { runProcess } from "./runProcess.js";
+
+dotenv.config({ quiet: true });
+const config = readConfig(productionConfigSchema);
+const logger = createLogger("info");
+const database = createDatabase(config.DATABASE_URL, logger);
+
+await runProcess({
+  config,
+  logger,
+  database,
+  clock: systemClock,
+  allowedOrigins: config.WEB_ORIGIN ? [config.WEB_ORIGIN] : [],
+  fileGateway: new DiskFileGateway(config.STORAGE_DIRECTORY),
+  mailGateway: new SmtpMailGateway(config.SMTP_URL, config.MAIL_FROM),
+  pushGateway: new RelayPushGateway(database, config.PUSH_RELAY_URL),
+});

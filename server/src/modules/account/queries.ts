@@ -1,0 +1,54 @@
+import { and, eq, gt, sql } from "drizzle-orm";
+import type { QueryExecutor } from "../../db/client.js";
+import { facilities } from "../../db/schema/facilities.js";
+import { invitations } from "../../db/schema/invitations.js";
+import { memberships } from "../../db/schema/memberships.js";
+import { users } from "../../db/schema/users.js";
+import { vendors } from "../../db/schema/vendors.js";
+import type { AccountChanges, Membership, PendingInvitation } from "./schemas.js";
+
+const organizationName = sql<string>`coalesce(${facilities.name}, ${vendors.name})`;
+
+export function selectMemberships(executor: QueryExecutor, userId: string): Promise<Membership[]> {
+  return executor
+    .select({
+      id: memberships.id,
+      role: memberships.role,
+      organizationId: memberships.organizationId,
+      organizationName,
+      timezone: facilities.timezone,
+      locationIds: memberships.locationIds,
+    })
+    .from(memberships)
+    .leftJoin(facilities, eq(facilities.id, memberships.organizationId))
+    .leftJoin(vendors, eq(vendors.id, memberships.organizationId))
+    .where(eq(memberships.userId, userId))
+    .orderBy(organizationName, memberships.role);
+}
+
+export function selectPendingInvitations(
+  executor: QueryExecutor,
+  email: string,
+  currentTime: Date,
+): Promise<PendingInvitation[]> {
+  return executor
+    .select({
+      id: invitations.id,
+      role: invitations.role,
+      organizationName,
+      expiresAt: invitations.expiresAt,
+    })
+    .from(invitations)
+    .leftJoin(facilities, eq(facilities.id, invitations.facilityId))
+    .leftJoin(vendors, eq(vendors.id, invitations.vendorId))
+    .where(and(eq(invitations.email, email), gt(invitations.expiresAt, currentTime)))
+    .orderBy(invitations.createdAt);
+}
+
+export async function updateUserRow(
+  executor: QueryExecutor,
+  userId: string,
+  changes: AccountChanges,
+): Promise<void> {
+  await executor.update(users).set(changes).where(eq(users.id, userId));
+}

@@ -1,0 +1,34 @@
+import { Router } from "express";
+import { defineRoute } from "../../http/defineRoute.js";
+import { getAccount } from "./getAccount.js";
+import { accountChangesSchema, accountSchema } from "./schemas.js";
+import { updateAccount } from "./updateAccount.js";
+
+export const accountRouter = Router();
+
+defineRoute(
+  accountRouter,
+  {
+    operationId: "getAccount",
+    method: "get",
+    path: "/me",
+    roles: "authenticated",
+    entityTypes: ["account"],
+    response: accountSchema,
+  },
+  ({ context }) => getAccount(context),
+);
+
+defineRoute(
+  accountRouter,
+  {
+    operationId: "updateAccount",
+    method: "patch",
+    path: "/me",
+    roles: "authenticated",
+    entityTypes: ["account", "notification"],
+    body: accountChangesSchema,
+    response: accountSchema,
+  },
+  ({ context, body }) => updateAccount(context, body),
+);

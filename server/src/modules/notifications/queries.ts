@@ -1,0 +1,87 @@
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import type { QueryExecutor } from "../../db/client.js";
+import {
+  buildCursorCondition,
+  buildOrderBy,
+  buildPage,
+  type Page,
+  type PageOrder,
+} from "../../db/pagination.js";
+import { type NotificationRow, notifications } from "../../db/schema/notifications.js";
+import type { PageQuery } from "../../schemas.js";
+import type { Recipient } from "./recipients.js";
+
+const NOTIFICATION_ORDER: PageOrder = {
+  sortColumn: notifications.createdAt,
+  idColumn: notifications.id,
+  direction: "desc",
+};
+
+function buildNotificationScope({ userId, membershipId }: Recipient): SQL | undefined {
+  return and(eq(notifications.userId, userId), eq(notifications.membershipId, membershipId));
+}
+
+export async function selectNotificationPage(
+  executor: QueryExecutor,
+  recipient: Recipient,
+  query: PageQuery,
+): Promise<Page<NotificationRow>> {
+  const rows = await executor
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        buildNotificationScope(recipient),
+        buildCursorCondition(NOTIFICATION_ORDER, query.cursor),
+      ),
+    )
+    .orderBy(...buildOrderBy(NOTIFICATION_ORDER))
+    .limit(query.limit + 1);
+  return buildPage(rows, query, (row) => row.createdAt);
+}
+
+export function countUnreadNotifications(
+  executor: QueryExecutor,
+  recipient: Recipient,
+): Promise<number> {
+  return executor.$count(
+    notifications,
+    and(buildNotificationScope(recipient), isNull(notifications.readAt)),
+  );
+}
+
+export function insertNotifications(
+  executor: QueryExecutor,
+  values: (typeof notifications.$inferInsert)[],
+): Promise<Pick<NotificationRow, "id" | "membershipId">[]> {
+  return executor
+    .insert(notifications)
+    .values(values)
+    .returning({ id: notifications.id, membershipId: notifications.membershipId });
+}
+
+/** Keeps an earlier `readAt`. Returns undefined for a notification of another recipient. */
+export async function updateReadAt(
+  executor: QueryExecutor,
+  recipient: Recipient,
+  notificationId: string,
+  readAt: Date,
+): Promise<NotificationRow | undefined> {
+  const [notification] = await executor
+    .update(notifications)
+    .set({ readAt: sql`coalesce(${notifications.readAt}, ${readAt})` })
+    .where(and(buildNotificationScope(recipient), eq(notifications.id, notificationId)))
+    .returning();
+  return notification;
+}
+
+export async function updateUnreadNotifications(
+  executor: QueryExecutor,
+  recipient: Recipient,
+  readAt: Date,
+): Promise<void> {
+  await executor
+    .update(notifications)
+    .set({ readAt })
+    .where(and(buildNotificationScope(recipient), isNull(notifications.readAt)));
+}

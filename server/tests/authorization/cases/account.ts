@@ -1,0 +1,4 @@
+export const cases = {
+  "GET /me": { roles: "authenticated" },
+  "PATCH /me": { roles: "authenticated" },
+};
