@@ -1,5 +1,16 @@
 import type { Task } from "../defineTask.js";
 import { authTasks } from "./authTasks.js";
 import { deliveryTasks } from "./deliveryTasks.js";
+import { expiryTasks } from "./expiryTasks.js";
+import { reportTasks } from "./reportTasks.js";
+import { retentionTasks } from "./retentionTasks.js";
+import { visitTasks } from "./visitTasks.js";
 
-export const tasks: Task[] = [...authTasks, ...deliveryTasks];
+export const tasks: Task[] = [
+  ...authTasks,
+  ...deliveryTasks,
+  ...expiryTasks,
+  ...reportTasks,
+  ...retentionTasks,
+  ...visitTasks,
+];

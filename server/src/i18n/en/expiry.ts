@@ -1,0 +1,3 @@
+export const expiry = {};
+
+export const expiryNotifications = {};

@@ -1,0 +1,3 @@
+import type * as english from "../en/audit.js";
+
+export const audit: typeof english.audit = {};

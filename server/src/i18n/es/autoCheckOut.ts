@@ -1,0 +1,3 @@
+import type * as english from "../en/autoCheckOut.js";
+
+export const autoCheckOutNotifications: typeof english.autoCheckOutNotifications = {};

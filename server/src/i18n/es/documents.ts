@@ -1,0 +1,3 @@
+import type * as english from "../en/documents.js";
+
+export const documentNotifications: typeof english.documentNotifications = {};

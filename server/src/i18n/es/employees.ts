@@ -1,0 +1,3 @@
+import type * as english from "../en/employees.js";
+
+export const employeeNotifications: typeof english.employeeNotifications = {};

@@ -1,0 +1,3 @@
+import type * as english from "../en/rollCalls.js";
+
+export const rollCallNotifications: typeof english.rollCallNotifications = {};

@@ -1,0 +1,3 @@
+import type * as english from "../en/vendors.js";
+
+export const vendorNotifications: typeof english.vendorNotifications = {};

@@ -1,0 +1,3 @@
+import type { Task } from "../defineTask.js";
+
+export const expiryTasks: Task[] = [];
