@@ -1,0 +1,53 @@
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useEffect, useState } from "react";
+import { AppProviders } from "./src/components/AppProviders";
+import { ErrorBoundary } from "./src/components/states/ErrorBoundary";
+import { useDeviceStateSync } from "./src/hooks/useDeviceStateSync";
+import { useLocaleSync } from "./src/hooks/useLocaleSync";
+import { useRealtimeSync } from "./src/hooks/useRealtimeSync";
+import { createAppStore } from "./src/redux/createAppStore";
+import { restoreAppStore } from "./src/redux/restoreAppStore";
+import { RootNavigator } from "./src/routes/RootNavigator";
+import type { AppServices } from "./src/services/AppServices";
+import { useTheme } from "./src/theme/theme";
+import { useAppFonts } from "./src/theme/useAppFonts";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: AppServices }): ReactElement | null {
+  const [appStore] = useState(() => createAppStore(services));
+  const [isRestored, setIsRestored] = useState(false);
+  const isReady = useAppFonts() && isRestored;
+
+  useEffect(() => {
+    void restoreAppStore(appStore).then(() => setIsRestored(true));
+  }, [appStore]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders appStore={appStore}>
+      <ErrorBoundary>
+        <AppContent />
+      </ErrorBoundary>
+    </AppProviders>
+  );
+}
+
+function AppContent(): ReactElement {
+  const { isDark } = useTheme();
+  useLocaleSync();
+  useDeviceStateSync();
+  useRealtimeSync();
+
+  return (
+    <>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <RootNavigator />
+    </>
+  );
+}

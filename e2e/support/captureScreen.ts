@@ -1,0 +1,40 @@
+import path from "node:path";
+import { AxeBuilder } from "@axe-core/playwright";
+import { ROOT_DIRECTORY } from "./environment";
+import { expect } from "./test";
+
+/** Time for layout and images to settle after a change of theme, size or state. */
+const SETTLE_DELAY_MS = 350;
+
+export async function saveScreenshot(page, fileName: string) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", `${fileName}.png`) });
+}
+
+/** Saves the page in both themes, and fails the test on a serious or critical axe violation. */
+export async function captureBothThemes(page, fileName: string) {
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, `${fileName}.${colorScheme}`);
+    expect.soft(await listAxeViolations(page), `${fileName}.${colorScheme}`).toEqual([]);
+  }
+}
+
+async function listAxeViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"], preload: false })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+    );
+}
+
+export function setBrowserLanguage(page, languageTag: string) {
+  return page.evaluate((tag) => {
+    Object.defineProperty(navigator, "languages", { value: [tag], configurable: true });
+    window.dispatchEvent(new Event("languagechange"));
+  }, languageTag);
+}

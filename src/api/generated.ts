@@ -1,0 +1,381 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = ["account", "notification", "location"] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["account"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["account", "notification"],
+      }),
+      requestSignInCode: build.mutation<
+        RequestSignInCodeApiResponse,
+        RequestSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/request-code`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      revokeSession: build.mutation<
+        RevokeSessionApiResponse,
+        RevokeSessionApiArg
+      >({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/locations`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["location"],
+        },
+      ),
+      createLocation: build.mutation<
+        CreateLocationApiResponse,
+        CreateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["location"],
+      }),
+      getLocation: build.query<GetLocationApiResponse, GetLocationApiArg>({
+        query: (queryArg) => ({
+          url: `/locations/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["location"],
+      }),
+      updateLocation: build.mutation<
+        UpdateLocationApiResponse,
+        UpdateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["location"],
+      }),
+      regenerateQrToken: build.mutation<
+        RegenerateQrTokenApiResponse,
+        RegenerateQrTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${encodeURIComponent(String(queryArg.id))}/regenerate-qr-token`,
+          method: "POST",
+        }),
+        invalidatesTags: ["location"],
+      }),
+      createResource: build.mutation<
+        CreateResourceApiResponse,
+        CreateResourceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/resources`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["location"],
+      }),
+      updateResource: build.mutation<
+        UpdateResourceApiResponse,
+        UpdateResourceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/resources/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["location"],
+      }),
+      getMapSettings: build.query<
+        GetMapSettingsApiResponse,
+        GetMapSettingsApiArg
+      >({
+        query: () => ({ url: `/map-settings` }),
+        providesTags: [],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notification"],
+      }),
+      getUnreadCount: build.query<
+        GetUnreadCountApiResponse,
+        GetUnreadCountApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["notification"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read-all`, method: "POST" }),
+        invalidatesTags: ["notification"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["notification"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetAccountApiResponse = /** status 200 Success */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Success */ Account;
+export type UpdateAccountApiArg = {
+  body: {
+    fullName?: string;
+    locale?: Locale;
+  };
+};
+export type RequestSignInCodeApiResponse = unknown;
+export type RequestSignInCodeApiArg = {
+  body: {
+    email: string;
+    locale?: Locale;
+  };
+};
+export type VerifySignInCodeApiResponse = /** status 200 Success */ {
+  token: string;
+};
+export type VerifySignInCodeApiArg = {
+  body: {
+    email: string;
+    locale?: Locale;
+    code: string;
+  };
+};
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = void;
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: "ok";
+};
+export type GetHealthApiArg = void;
+export type ListLocationsApiResponse = /** status 200 Success */ {
+  items: Location[];
+  nextCursor: string | null;
+};
+export type ListLocationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateLocationApiResponse = /** status 201 Success */ Location;
+export type CreateLocationApiArg = {
+  body: {
+    name: string;
+    lat: number;
+    lng: number;
+    radiusM?: number;
+  };
+};
+export type GetLocationApiResponse = /** status 200 Success */ Location;
+export type GetLocationApiArg = {
+  id: string;
+};
+export type UpdateLocationApiResponse = /** status 200 Success */ Location;
+export type UpdateLocationApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    lat?: number;
+    lng?: number;
+    radiusM?: number;
+    active?: boolean;
+  };
+};
+export type RegenerateQrTokenApiResponse = /** status 200 Success */ Location;
+export type RegenerateQrTokenApiArg = {
+  id: string;
+};
+export type CreateResourceApiResponse = /** status 201 Success */ Resource;
+export type CreateResourceApiArg = {
+  body: {
+    locationId: string;
+    kind: ResourceKind;
+    label: string;
+  };
+};
+export type UpdateResourceApiResponse = /** status 200 Success */ Resource;
+export type UpdateResourceApiArg = {
+  id: string;
+  body: {
+    label?: string;
+    active?: boolean;
+  };
+};
+export type GetMapSettingsApiResponse = /** status 200 Success */ {
+  tileUrl: string | null;
+};
+export type GetMapSettingsApiArg = void;
+export type ListNotificationsApiResponse = /** status 200 Success */ {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetUnreadCountApiResponse = /** status 200 Success */ {
+  unreadCount: number;
+};
+export type GetUnreadCountApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse =
+  /** status 200 Success */ Notification;
+export type MarkNotificationReadApiArg = {
+  id: string;
+};
+export type Locale = "en" | "es";
+export type Role = "admin" | "security" | "vendor_admin" | "employee";
+export type Membership = {
+  /** For role employee, also the employee ID */
+  id: string;
+  role: Role;
+  /** The facility ID or the vendor ID */
+  organizationId: string;
+  organizationName: string;
+  /** The facility's time zone; null for vendor roles */
+  timezone: string | null;
+  locationIds: string[];
+};
+export type PendingInvitation = {
+  id: string;
+  role: Role;
+  organizationName: string;
+  expiresAt: string;
+};
+export type Account = {
+  id: string;
+  email: string;
+  fullName: string | null;
+  locale: Locale;
+  memberships: Membership[];
+  invitations: PendingInvitation[];
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  };
+  details?: {
+    [key: string]: string | number;
+  };
+};
+export type ResourceKind = "dock" | "elevator";
+export type Resource = {
+  id: string;
+  locationId: string;
+  kind: ResourceKind;
+  label: string;
+  active: boolean;
+};
+export type Location = {
+  id: string;
+  facilityId: string;
+  name: string;
+  lat: number;
+  lng: number;
+  radiusM: number;
+  active: boolean;
+  /** Sent to facility admins only */
+  qrToken?: string;
+  resources: Resource[];
+};
+export type NotificationKind = "alarm" | "entry_request";
+export type SubjectType =
+  "visit" | "document" | "vendor" | "employee" | "roll_call" | "report";
+export type Notification = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  subjectType: SubjectType;
+  subjectId: string;
+  visitId: string | null;
+  createdAt: string;
+  readAt: string | null;
+};
+export const {
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useRevokeSessionMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useListLocationsQuery,
+  useLazyListLocationsQuery,
+  useCreateLocationMutation,
+  useGetLocationQuery,
+  useLazyGetLocationQuery,
+  useUpdateLocationMutation,
+  useRegenerateQrTokenMutation,
+  useCreateResourceMutation,
+  useUpdateResourceMutation,
+  useGetMapSettingsQuery,
+  useLazyGetMapSettingsQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetUnreadCountQuery,
+  useLazyGetUnreadCountQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+} = injectedRtkApi;

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { useTheme } from "../theme/theme";
+import { radius } from "../theme/tokens";
+import { AppText } from "./AppText";
+
+const MAX_DISPLAYED_COUNT = 99;
+
+interface CountBadgeProps {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A red count on the top right corner of its parent. */
+export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
+  const { colors } = useTheme();
+  if (count === 0) return null;
+
+  return (
+    <View aria-hidden style={[styles.badge, { backgroundColor: colors.dangerFill }, style]}>
+      <AppText variant="tab" color="onFill" maxFontSizeMultiplier={1.2} isCentered>
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: "absolute",
+    top: -3,
+    right: -3,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+  },
+});

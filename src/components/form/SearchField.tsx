@@ -1,0 +1,31 @@
+import SearchNormal1 from "iconsax-react-nativejs/dist/esm/SearchNormal1";
+import { type ReactElement, useContext } from "react";
+import { IsInSheetContext } from "../sheets/IsInSheetContext";
+import { ClearButton } from "./ClearButton";
+import { TextBox } from "./TextBox";
+
+interface SearchFieldProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+  const isInSheet = useContext(IsInSheetContext);
+  return (
+    <TextBox
+      icon={SearchNormal1}
+      background={isInSheet ? "input" : "surface"}
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      maxLength={200}
+      autoCorrect={false}
+      returnKeyType="search"
+    >
+      {value !== "" && <ClearButton fieldLabel={label} onPress={() => onChange("")} />}
+    </TextBox>
+  );
+}

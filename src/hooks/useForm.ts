@@ -1,0 +1,61 @@
+import { type FormikConfig, type FormikHelpers, type FormikProps, useFormik } from "formik";
+import { isApiError } from "../api/ApiError";
+import { getErrorMessage } from "../api/getErrorMessage";
+import { i18n } from "../i18n/i18n";
+
+/** The props that connect a field component to a form value. */
+export interface FieldBinding<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+}
+
+export interface Form<Values> extends FormikProps<Values> {
+  bindField: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
+  /** Why the last submission failed, when the cause is not one field. */
+  submitError: string | undefined;
+}
+
+/** Formik, with a rejection of `onSubmit` shown in the form and the entered values kept. */
+export function useForm<Values extends object>(config: FormikConfig<Values>): Form<Values> {
+  const formik = useFormik<Values>({
+    // Initial values may come from the cache and be refreshed just after the form opens.
+    enableReinitialize: true,
+    ...config,
+    onSubmit: async (values, helpers) => {
+      helpers.setStatus(undefined);
+      try {
+        await config.onSubmit(values, helpers);
+      } catch (error) {
+        showSubmitError(error, Object.keys(values), helpers);
+      }
+    },
+  });
+
+  return {
+    ...formik,
+    submitError: formik.status,
+    bindField: (name) => {
+      const { error } = formik.getFieldMeta(name);
+      return {
+        value: formik.values[name],
+        onChange: (value) => void formik.setFieldValue(name, value),
+        error: formik.submitCount > 0 ? error : undefined,
+      };
+    },
+  };
+}
+
+function showSubmitError<Values>(
+  error: unknown,
+  fieldNames: string[],
+  helpers: FormikHelpers<Values>,
+): void {
+  const apiError = isApiError(error) ? error : undefined;
+  const invalidNames = fieldNames.filter((name) => apiError?.fields?.[name]);
+  if (invalidNames.length === 0) helpers.setStatus(getErrorMessage(error));
+
+  const fieldMessage =
+    apiError?.code === "invalid_input" ? i18n.t("validation.invalid") : getErrorMessage(error);
+  for (const name of invalidNames) helpers.setFieldError(name, fieldMessage);
+}

@@ -1,0 +1,3 @@
+export const checkIn = {};
+
+export const checkInErrors = {};

@@ -1,0 +1,73 @@
+import { access, accessErrors } from "./access";
+import { account, accountErrors } from "./account";
+import { alerts } from "./alerts";
+import { approvals, approvalsErrors } from "./approvals";
+import { audit, auditErrors } from "./audit";
+import { checkIn, checkInErrors } from "./checkIn";
+import {
+  common,
+  commonErrors,
+  documentTypes,
+  resourceKinds,
+  roles,
+  tabs,
+  validation,
+} from "./common";
+import { desk, deskErrors } from "./desk";
+import { documents, documentsErrors } from "./documents";
+import { live, liveErrors } from "./live";
+import { locations } from "./locations";
+import { people, peopleErrors } from "./people";
+import { reports, reportsErrors } from "./reports";
+import { rollCall, rollCallErrors } from "./rollCall";
+import { schedule, scheduleErrors } from "./schedule";
+import { settings, settingsErrors } from "./settings";
+import { signIn, signInErrors } from "./signIn";
+import { vendorHome, vendorHomeErrors } from "./vendorHome";
+
+export const englishCatalog = {
+  access,
+  account,
+  alerts,
+  approvals,
+  audit,
+  checkIn,
+  common,
+  desk,
+  documentTypes,
+  documents,
+  live,
+  locations,
+  people,
+  reports,
+  resourceKinds,
+  roles,
+  rollCall,
+  schedule,
+  settings,
+  signIn,
+  tabs,
+  validation,
+  vendorHome,
+  /** Each key is an API error `code`; its `details` are the interpolation values. */
+  errors: {
+    ...accessErrors,
+    ...accountErrors,
+    ...approvalsErrors,
+    ...auditErrors,
+    ...checkInErrors,
+    ...commonErrors,
+    ...deskErrors,
+    ...documentsErrors,
+    ...liveErrors,
+    ...peopleErrors,
+    ...reportsErrors,
+    ...rollCallErrors,
+    ...scheduleErrors,
+    ...settingsErrors,
+    ...signInErrors,
+    ...vendorHomeErrors,
+  },
+};
+
+export type Catalog = typeof englishCatalog;

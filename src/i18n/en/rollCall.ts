@@ -1,0 +1,3 @@
+export const rollCall = {};
+
+export const rollCallErrors = {};

@@ -1,0 +1,3 @@
+export const vendorHome = {};
+
+export const vendorHomeErrors = {};

@@ -1,0 +1,5 @@
+import type * as english from "../en/checkIn";
+
+export const checkIn: typeof english.checkIn = {};
+
+export const checkInErrors: typeof english.checkInErrors = {};

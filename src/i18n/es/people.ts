@@ -1,0 +1,5 @@
+import type * as english from "../en/people";
+
+export const people: typeof english.people = {};
+
+export const peopleErrors: typeof english.peopleErrors = {};

@@ -1,0 +1,5 @@
+import type * as english from "../en/rollCall";
+
+export const rollCall: typeof english.rollCall = {};
+
+export const rollCallErrors: typeof english.rollCallErrors = {};

@@ -1,0 +1,5 @@
+import type * as english from "../en/schedule";
+
+export const schedule: typeof english.schedule = {};
+
+export const scheduleErrors: typeof english.scheduleErrors = {};

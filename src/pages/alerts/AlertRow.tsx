@@ -1,0 +1,74 @@
+import type { Icon } from "iconsax-react-nativejs";
+import Briefcase from "iconsax-react-nativejs/dist/esm/Briefcase";
+import ChartSquare from "iconsax-react-nativejs/dist/esm/ChartSquare";
+import Danger from "iconsax-react-nativejs/dist/esm/Danger";
+import DocumentText from "iconsax-react-nativejs/dist/esm/DocumentText";
+import Login from "iconsax-react-nativejs/dist/esm/Login";
+import People from "iconsax-react-nativejs/dist/esm/People";
+import UserSquare from "iconsax-react-nativejs/dist/esm/UserSquare";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Notification, NotificationKind, SubjectType } from "../../api/generated";
+import { AppText } from "../../components/AppText";
+import { IconTile } from "../../components/IconTile";
+import { RowCard } from "../../components/RowGroup";
+import { useMembership } from "../../hooks/useMembership";
+import type { Tone } from "../../theme/palettes";
+import { useTheme } from "../../theme/theme";
+import { radius } from "../../theme/tokens";
+import { formatRecentTime } from "../../utils/instants";
+
+const SUBJECT_ICONS: Record<SubjectType, Icon> = {
+  visit: Login,
+  document: DocumentText,
+  vendor: Briefcase,
+  employee: UserSquare,
+  roll_call: People,
+  report: ChartSquare,
+};
+
+const KIND_TONES: Partial<Record<NotificationKind, Tone>> = { alarm: "danger" };
+
+interface AlertRowProps {
+  notification: Notification;
+  onPress: () => void;
+}
+
+export function AlertRow({ notification, onPress }: AlertRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { timezone } = useMembership();
+  const { kind, subjectType, title, body, createdAt, readAt } = notification;
+
+  return (
+    <RowCard
+      title={title}
+      subtitle={body}
+      leading={
+        <IconTile
+          icon={kind === "alarm" ? Danger : SUBJECT_ICONS[subjectType]}
+          tone={KIND_TONES[kind]}
+        />
+      }
+      trailing={
+        !readAt && (
+          <View
+            role="img"
+            aria-label={t("alerts.unread")}
+            style={[styles.unreadDot, { backgroundColor: colors.accent }]}
+          />
+        )
+      }
+      onPress={onPress}
+    >
+      <AppText variant="badge" color="textSecondary">
+        {formatRecentTime(createdAt, timezone ?? undefined)}
+      </AppText>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  unreadDot: { width: 10, height: 10, borderRadius: radius.round },
+});

@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from "../ScreenDefinition";
+
+export type CheckInParamList = {
+  EmployeeHome: undefined;
+  CheckIn: { visitId: string };
+  VisitHistory: { employeeId?: string } | undefined;
+};
+
+export const checkInScreens: Partial<ScreenDefinitions<CheckInParamList>> = {};

@@ -1,0 +1,17 @@
+import type { ScreenDefinitions } from "../ScreenDefinition";
+
+type OwnerType = "vendor" | "employee";
+type DocumentType = string;
+export type DocumentParamList = {
+  Documents: undefined;
+  DocumentDetail: { documentId: string };
+  DocumentUpload: {
+    ownerType: OwnerType;
+    ownerId: string;
+    type?: DocumentType;
+    facilityId?: string;
+  };
+  PortraitCapture: { employeeId: string };
+};
+
+export const documentScreens: Partial<ScreenDefinitions<DocumentParamList>> = {};

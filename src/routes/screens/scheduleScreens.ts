@@ -1,0 +1,8 @@
+import type { ScreenDefinitions } from "../ScreenDefinition";
+
+export type ScheduleParamList = {
+  Schedule: undefined;
+  AccessWindowEditor: { accessWindowId?: string; vendorId?: string } | undefined;
+};
+
+export const scheduleScreens: Partial<ScreenDefinitions<ScheduleParamList>> = {};

@@ -1,0 +1,12 @@
+/** A browser downloads the file. */
+export async function shareFile(
+  fileName: string,
+  mimeType: string,
+  content: Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
