@@ -323,11 +323,13 @@ CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("sub
 CREATE INDEX "documents_owner_id_type_index" ON "documents" USING btree ("owner_id","type");--> statement-breakpoint
 CREATE INDEX "documents_vendor_id_created_at_index" ON "documents" USING btree ("vendor_id","created_at");--> statement-breakpoint
 CREATE INDEX "employees_vendor_id_full_name_id_index" ON "employees" USING btree ("vendor_id","full_name","id");--> statement-breakpoint
+CREATE INDEX "employees_full_name_id_index" ON "employees" USING btree ("full_name","id");--> statement-breakpoint
 CREATE INDEX "employees_group_id_index" ON "employees" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "employees_portrait_id_index" ON "employees" USING btree ("portrait_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_user_vendor_unique" ON "employees" USING btree ("user_id","vendor_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_vendor_email_unique" ON "employees" USING btree ("vendor_id","email");--> statement-breakpoint
 CREATE INDEX "groups_vendor_id_name_index" ON "groups" USING btree ("vendor_id","name");--> statement-breakpoint
+CREATE UNIQUE INDEX "groups_vendor_name_unique" ON "groups" USING btree ("vendor_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "portraits_employee_id_index" ON "portraits" USING btree ("employee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "facility_users_facility_id_user_id_index" ON "facility_users" USING btree ("facility_id","user_id");--> statement-breakpoint
 CREATE INDEX "facility_users_user_id_index" ON "facility_users" USING btree ("user_id");--> statement-breakpoint

@@ -1,5 +1,13 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["account", "notification", "location"] as const;
+export const addTagTypes = [
+  "account",
+  "notification",
+  "employee",
+  "group",
+  "vendor",
+  "facility",
+  "location",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -49,6 +57,71 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: [],
+      }),
+      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/employees`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              search: queryArg.search,
+              vendorId: queryArg.vendorId,
+              groupId: queryArg.groupId,
+              status: queryArg.status,
+              isDisabled: queryArg.isDisabled,
+            },
+          }),
+          providesTags: ["employee", "group", "vendor"],
+        },
+      ),
+      listUnsubmittedEmployees: build.query<
+        ListUnsubmittedEmployeesApiResponse,
+        ListUnsubmittedEmployeesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/unsubmitted`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            facilityId: queryArg.facilityId,
+            groupId: queryArg.groupId,
+          },
+        }),
+        providesTags: ["employee", "group"],
+      }),
+      getEmployee: build.query<GetEmployeeApiResponse, GetEmployeeApiArg>({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["employee", "group", "vendor", "facility"],
+      }),
+      listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
+        query: (queryArg) => ({
+          url: `/groups`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            vendorId: queryArg.vendorId,
+          },
+        }),
+        providesTags: ["group", "employee"],
+      }),
+      createGroup: build.mutation<CreateGroupApiResponse, CreateGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["group"],
+      }),
+      updateGroup: build.mutation<UpdateGroupApiResponse, UpdateGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["group"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -170,6 +243,18 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notification"],
       }),
+      getPortraitFile: build.query<
+        GetPortraitFileApiResponse,
+        GetPortraitFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portraits/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -202,6 +287,56 @@ export type VerifySignInCodeApiArg = {
 };
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
+export type ListEmployeesApiResponse = /** status 200 Success */ {
+  items: Employee[];
+  nextCursor: string | null;
+};
+export type ListEmployeesApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  vendorId?: string;
+  groupId?: string;
+  status?: EmployeeStatus;
+  isDisabled?: string;
+};
+export type ListUnsubmittedEmployeesApiResponse = /** status 200 Success */ {
+  items: Employee[];
+  nextCursor: string | null;
+};
+export type ListUnsubmittedEmployeesApiArg = {
+  cursor?: string;
+  limit?: number;
+  facilityId: string;
+  groupId?: string;
+};
+export type GetEmployeeApiResponse = /** status 200 Success */ Employee;
+export type GetEmployeeApiArg = {
+  id: string;
+};
+export type ListGroupsApiResponse = /** status 200 Success */ {
+  items: Group[];
+  nextCursor: string | null;
+};
+export type ListGroupsApiArg = {
+  cursor?: string;
+  limit?: number;
+  vendorId?: string;
+};
+export type CreateGroupApiResponse = /** status 201 Success */ Group;
+export type CreateGroupApiArg = {
+  body: {
+    name: string;
+  };
+};
+export type UpdateGroupApiResponse = /** status 200 Success */ Group;
+export type UpdateGroupApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    active?: boolean;
+  };
+};
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
@@ -281,6 +416,11 @@ export type MarkNotificationReadApiResponse =
 export type MarkNotificationReadApiArg = {
   id: string;
 };
+export type GetPortraitFileApiResponse = /** status 200 File */ Blob;
+export type GetPortraitFileApiArg = {
+  id: string;
+  size?: "thumbnail" | "full";
+};
 export type Locale = "en" | "es";
 export type Role = "admin" | "security" | "vendor_admin" | "employee";
 export type Membership = {
@@ -317,6 +457,41 @@ export type ErrorResponse = {
   details?: {
     [key: string]: string | number;
   };
+};
+export type EmployeeStatus =
+  "invited" | "pending" | "approved" | "rejected" | "disabled";
+export type EmployeeFacility = {
+  facilityId: string;
+  name: string;
+  status: EmployeeStatus;
+  reason: string | null;
+};
+export type Employee = {
+  id: string;
+  fullName: string;
+  vendorId: string;
+  vendorName: string;
+  groupId: string | null;
+  groupName: string | null;
+  portraitId: string | null;
+  /** An admin's own facility; for vendor roles the most urgent. Not sent to security */
+  status?: EmployeeStatus;
+  /** Sent to facility admins only. With status pending, the earlier rejection */
+  reason?: string | null;
+  /** Sent to vendor roles only */
+  email?: string | null;
+  /** Sent to vendor roles only */
+  hasAccount?: boolean;
+  /** Sent to vendor roles only */
+  facilities?: EmployeeFacility[];
+};
+export type Group = {
+  id: string;
+  vendorId: string;
+  name: string;
+  active: boolean;
+  /** The enabled members that the caller may see */
+  employeeCount: number;
 };
 export type ResourceKind = "dock" | "elevator";
 export type Resource = {
@@ -359,6 +534,16 @@ export const {
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useRevokeSessionMutation,
+  useListEmployeesQuery,
+  useLazyListEmployeesQuery,
+  useListUnsubmittedEmployeesQuery,
+  useLazyListUnsubmittedEmployeesQuery,
+  useGetEmployeeQuery,
+  useLazyGetEmployeeQuery,
+  useListGroupsQuery,
+  useLazyListGroupsQuery,
+  useCreateGroupMutation,
+  useUpdateGroupMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListLocationsQuery,
@@ -378,4 +563,6 @@ export const {
   useLazyGetUnreadCountQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
+  useGetPortraitFileQuery,
+  useLazyGetPortraitFileQuery,
 } = injectedRtkApi;

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
   boolean,
@@ -22,7 +23,10 @@ export const groups = pgTable(
     name: text().notNull(),
     active: boolean().notNull().default(true),
   },
-  (table) => [index().on(table.vendorId, table.name)],
+  (table) => [
+    index().on(table.vendorId, table.name),
+    uniqueIndex("groups_vendor_name_unique").on(table.vendorId, sql`lower(${table.name})`),
+  ],
 );
 
 export const employees = pgTable(
@@ -42,6 +46,7 @@ export const employees = pgTable(
   },
   (table) => [
     index().on(table.vendorId, table.fullName, table.id),
+    index().on(table.fullName, table.id),
     index().on(table.groupId),
     index().on(table.portraitId),
     uniqueIndex("employees_user_vendor_unique").on(table.userId, table.vendorId),
