@@ -321,7 +321,8 @@ CREATE INDEX "facility_vendors_vendor_id_index" ON "facility_vendors" USING btre
 CREATE INDEX "audit_events_facility_id_sequence_number_index" ON "audit_events" USING btree ("facility_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "documents_owner_id_type_index" ON "documents" USING btree ("owner_id","type");--> statement-breakpoint
-CREATE INDEX "documents_vendor_id_created_at_index" ON "documents" USING btree ("vendor_id","created_at");--> statement-breakpoint
+CREATE INDEX "documents_vendor_id_created_at_id_index" ON "documents" USING btree ("vendor_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "documents_created_at_id_index" ON "documents" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "employees_vendor_id_full_name_id_index" ON "employees" USING btree ("vendor_id","full_name","id");--> statement-breakpoint
 CREATE INDEX "employees_full_name_id_index" ON "employees" USING btree ("full_name","id");--> statement-breakpoint
 CREATE INDEX "employees_group_id_index" ON "employees" USING btree ("group_id");--> statement-breakpoint

@@ -2,10 +2,11 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "account",
   "notification",
+  "document",
   "employee",
-  "group",
   "vendor",
   "facility",
+  "group",
   "location",
 ] as const;
 const injectedRtkApi = api
@@ -57,6 +58,52 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: [],
+      }),
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/documents`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              status: queryArg.status,
+              vendorId: queryArg.vendorId,
+              ownerType: queryArg.ownerType,
+              ownerId: queryArg.ownerId,
+            },
+          }),
+          providesTags: ["document", "employee", "vendor"],
+        },
+      ),
+      getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["document", "employee", "vendor"],
+      }),
+      shareDocument: build.mutation<
+        ShareDocumentApiResponse,
+        ShareDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.id))}/share`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["document"],
+      }),
+      getDocumentRequirements: build.query<
+        GetDocumentRequirementsApiResponse,
+        GetDocumentRequirementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/document-requirements`,
+          params: {
+            ownerType: queryArg.ownerType,
+            ownerId: queryArg.ownerId,
+          },
+        }),
+        providesTags: ["document", "employee", "vendor", "facility"],
       }),
       listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>(
         {
@@ -287,6 +334,35 @@ export type VerifySignInCodeApiArg = {
 };
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
+export type ListDocumentsApiResponse = /** status 200 Success */ {
+  items: Document[];
+  nextCursor: string | null;
+};
+export type ListDocumentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  status?: DocumentReviewStatus;
+  vendorId?: string;
+  ownerType?: OwnerType;
+  ownerId?: string;
+};
+export type GetDocumentApiResponse = /** status 200 Success */ Document;
+export type GetDocumentApiArg = {
+  id: string;
+};
+export type ShareDocumentApiResponse = /** status 200 Success */ Document;
+export type ShareDocumentApiArg = {
+  id: string;
+  body: {
+    facilityId: string;
+  };
+};
+export type GetDocumentRequirementsApiResponse =
+  /** status 200 Success */ OwnerRequirements;
+export type GetDocumentRequirementsApiArg = {
+  ownerType: OwnerType;
+  ownerId: string;
+};
 export type ListEmployeesApiResponse = /** status 200 Success */ {
   items: Employee[];
   nextCursor: string | null;
@@ -458,6 +534,72 @@ export type ErrorResponse = {
     [key: string]: string | number;
   };
 };
+export type OwnerType = "vendor" | "employee";
+export type DocumentType =
+  | "general_liability"
+  | "workers_compensation"
+  | "auto_liability"
+  | "criminal_record"
+  | "photo_id"
+  | "other";
+export type DocumentReviewStatus =
+  "submitted" | "approved" | "rejected" | "expired";
+export type DocumentValidity =
+  "valid" | "not_yet_valid" | "submitted" | "expired" | "rejected";
+export type DocumentReview = {
+  facilityId: string;
+  facilityName: string;
+  status: DocumentReviewStatus;
+  validity: DocumentValidity;
+  reason: string | null;
+};
+export type Document = {
+  id: string;
+  vendorId: string;
+  vendorName: string;
+  ownerType: OwnerType;
+  ownerId: string;
+  ownerName: string;
+  type: DocumentType;
+  fileName: string;
+  mimeType: string;
+  pageCount: number;
+  issuedOn: string | null;
+  expiresOn: string | null;
+  eachOccurrenceAmount: number | null;
+  createdAt: string;
+  /** One per facility, the least favorable first. A facility receives only its own */
+  reviews: DocumentReview[];
+  /** Of the first review, if any */
+  status: DocumentReviewStatus | null;
+  /** Of the first review, if any */
+  reason: string | null;
+};
+export type RequirementStatus =
+  "valid" | "not_yet_valid" | "submitted" | "expired" | "rejected" | "missing";
+export type DocumentRequirement = {
+  type: DocumentType;
+  status: RequirementStatus;
+  /** The document that determines status */
+  document: {
+    id: string;
+    issuedOn: string | null;
+    expiresOn: string | null;
+    reason: string | null;
+  } | null;
+  /** An unexpired document of this type that the facility has not received */
+  shareableDocumentId: string | null;
+};
+export type FacilityRequirements = {
+  facilityId: string;
+  facilityName: string;
+  minimumLiabilityAmount: number | null;
+  requirements: DocumentRequirement[];
+};
+export type OwnerRequirements = {
+  ownerName: string;
+  facilities: FacilityRequirements[];
+};
 export type EmployeeStatus =
   "invited" | "pending" | "approved" | "rejected" | "disabled";
 export type EmployeeFacility = {
@@ -513,7 +655,7 @@ export type Location = {
   qrToken?: string;
   resources: Resource[];
 };
-export type NotificationKind = "alarm" | "entry_request";
+export type NotificationKind = "alarm" | "document_submitted" | "entry_request";
 export type SubjectType =
   "visit" | "document" | "vendor" | "employee" | "roll_call" | "report";
 export type Notification = {
@@ -534,6 +676,13 @@ export const {
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useRevokeSessionMutation,
+  useListDocumentsQuery,
+  useLazyListDocumentsQuery,
+  useGetDocumentQuery,
+  useLazyGetDocumentQuery,
+  useShareDocumentMutation,
+  useGetDocumentRequirementsQuery,
+  useLazyGetDocumentRequirementsQuery,
   useListEmployeesQuery,
   useLazyListEmployeesQuery,
   useListUnsubmittedEmployeesQuery,

@@ -1,3 +1,5 @@
-export const documents = {};
+export const documents = {
+  invalidAmount: "Enter a whole dollar amount, like 2,000,000.",
+};
 
 export const documentsErrors = {};

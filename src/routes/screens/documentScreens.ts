@@ -1,7 +1,6 @@
+import type { DocumentType, OwnerType } from "../../api/generated";
 import type { ScreenDefinitions } from "../ScreenDefinition";
 
-type OwnerType = "vendor" | "employee";
-type DocumentType = string;
 export type DocumentParamList = {
   Documents: undefined;
   DocumentDetail: { documentId: string };

@@ -40,7 +40,8 @@ export const documents = pgTable(
   },
   (table) => [
     index().on(table.ownerId, table.type),
-    index().on(table.vendorId, table.createdAt),
+    index().on(table.vendorId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id),
     check("documents_date_order", sql`${table.expiresOn} > ${table.issuedOn}`),
   ],
 );

@@ -1,0 +1,58 @@
+import { and, eq, exists, or, type SQL } from "drizzle-orm";
+import { QueryBuilder } from "drizzle-orm/pg-core";
+import {
+  documentReviews,
+  type DocumentReviewStatus,
+  facilityEmployees,
+} from "../../db/schema/approvals.js";
+import { documents } from "../../db/schema/documents.js";
+import type { AdminActor, VendorActor } from "../auth/actor.js";
+
+/** Security officers never see a document. */
+export type DocumentActor = AdminActor | VendorActor;
+
+/**
+ * For a join of `documents` and `documentReviews`: the review of a personal document counts only
+ * while the employee is submitted to the review's facility.
+ */
+export function buildActiveReviewCondition(): SQL | undefined {
+  const submission = new QueryBuilder()
+    .select({ employeeId: facilityEmployees.employeeId })
+    .from(facilityEmployees)
+    .where(
+      and(
+        eq(facilityEmployees.facilityId, documentReviews.facilityId),
+        eq(facilityEmployees.employeeId, documents.ownerId),
+      ),
+    );
+  return or(eq(documents.ownerType, "vendor"), exists(submission));
+}
+
+/** The documents that `actor` may see; with `status`, those that have a review with that status. */
+export function buildDocumentScope(
+  actor: DocumentActor,
+  status?: DocumentReviewStatus,
+): SQL | undefined {
+  const statusCondition = status && eq(documentReviews.status, status);
+  if (actor.role === "admin") {
+    return buildReviewExists(
+      and(eq(documentReviews.facilityId, actor.facilityId), statusCondition),
+    );
+  }
+  return and(
+    eq(documents.vendorId, actor.vendorId),
+    actor.role === "employee" ? eq(documents.ownerId, actor.employeeId) : undefined,
+    statusCondition && buildReviewExists(statusCondition),
+  );
+}
+
+function buildReviewExists(condition: SQL | undefined): SQL {
+  return exists(
+    new QueryBuilder()
+      .select({ documentId: documentReviews.documentId })
+      .from(documentReviews)
+      .where(
+        and(eq(documentReviews.documentId, documents.id), condition, buildActiveReviewCondition()),
+      ),
+  );
+}
