@@ -183,7 +183,9 @@ CREATE TABLE "push_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"session_id" uuid NOT NULL,
-	"platform" "push_platform" NOT NULL
+	"platform" "push_platform" NOT NULL,
+	"model_name" text,
+	"os_version" text
 );
 --> statement-breakpoint
 CREATE TABLE "access_windows" (

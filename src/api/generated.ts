@@ -302,6 +302,17 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/push-token`,
+          method: "PUT",
+          body: queryArg.pushTokenInput,
+        }),
+        invalidatesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -497,6 +508,10 @@ export type GetPortraitFileApiArg = {
   id: string;
   size?: "thumbnail" | "full";
 };
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenInput: PushTokenInput;
+};
 export type Locale = "en" | "es";
 export type Role = "admin" | "security" | "vendor_admin" | "employee";
 export type Membership = {
@@ -669,6 +684,12 @@ export type Notification = {
   createdAt: string;
   readAt: string | null;
 };
+export type PushTokenInput = {
+  token: string;
+  platform: "ios" | "android";
+  modelName?: string | null;
+  osVersion?: string | null;
+};
 export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
@@ -714,4 +735,5 @@ export const {
   useMarkNotificationReadMutation,
   useGetPortraitFileQuery,
   useLazyGetPortraitFileQuery,
+  useRegisterPushTokenMutation,
 } = injectedRtkApi;

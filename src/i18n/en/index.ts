@@ -14,6 +14,7 @@ import {
   validation,
 } from "./common";
 import { desk, deskErrors } from "./desk";
+import { device } from "./device";
 import { documents, documentsErrors } from "./documents";
 import { live, liveErrors } from "./live";
 import { locations } from "./locations";
@@ -34,6 +35,7 @@ export const englishCatalog = {
   checkIn,
   common,
   desk,
+  device,
   documentTypes,
   documents,
   live,

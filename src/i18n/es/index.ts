@@ -15,6 +15,7 @@ import {
   validation,
 } from "./common";
 import { desk, deskErrors } from "./desk";
+import { device } from "./device";
 import { documents, documentsErrors } from "./documents";
 import { live, liveErrors } from "./live";
 import { locations } from "./locations";
@@ -35,6 +36,7 @@ export const spanishCatalog: Catalog = {
   checkIn,
   common,
   desk,
+  device,
   documentTypes,
   documents,
   live,

@@ -15,6 +15,8 @@ export const pushTokens = pgTable(
       .notNull()
       .references(() => sessions.id, { onDelete: "cascade" }),
     platform: pushPlatformEnum().notNull(),
+    modelName: text(),
+    osVersion: text(),
   },
   (table) => [index().on(table.userId), index().on(table.sessionId)],
 );

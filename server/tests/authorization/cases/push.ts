@@ -1,0 +1,3 @@
+export const cases = {
+  "PUT /me/push-token": { roles: "authenticated" },
+};

@@ -1,0 +1,30 @@
+export const device = {
+  alertChannelName: "Alerts",
+  trackingTitle: "Automatic check-out is on",
+  trackingMessage: "Gatewell uses your location until this visit ends.",
+  disclosure: {
+    title: "Check out automatically",
+    message:
+      "Gatewell collects your location to check you out when you leave the site, even when the app is closed or not in use.",
+    visitTitle: "Only during a visit",
+    visitMessage: "About every 5 minutes, until you’re checked out.",
+    privacyTitle: "Nobody sees where you are",
+    privacyMessage: "The facility and your company see only the time you left.",
+    permissionTitle: "Your phone will ask twice",
+    permissionIos: "Keep Precise on and allow it, then choose “Change to Always Allow”.",
+    permissionAndroid: "Allow precise location, then choose “Allow all the time”.",
+    accept: "Continue",
+    decline: "I’ll check out myself",
+  },
+  automatic: "We’ll check you out when you leave",
+  manual: "Check-out is manual",
+  manualReasons: {
+    inactive: "Tap Check out when you leave.",
+    unsupported: "A browser can’t tell when you leave, so tap Check out on your way.",
+    undetermined: "Tap Check out when you leave, or let Gatewell do it.",
+    denied: "To make it automatic, always allow Gatewell to use your location.",
+    approximate: "To make it automatic, turn on precise location for Gatewell.",
+    servicesDisabled: "To make it automatic, turn on your phone’s location.",
+  },
+  turnOn: "Make it automatic",
+};
