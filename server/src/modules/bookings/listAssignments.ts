@@ -1,0 +1,82 @@
+import { and, eq, inArray, or } from "drizzle-orm";
+import type { QueryExecutor } from "../../db/client.js";
+import { locations, resources } from "../../db/schema/locations.js";
+import { bookings } from "../../db/schema/schedule.js";
+import { addMilliseconds, HOUR_MS } from "../../utils/durations.js";
+import { getDayRange, getLocalDate, type TimeRange } from "../../utils/zonedTime.js";
+import { ASSIGNMENT_COLUMNS, buildOverlapCondition } from "./queries.js";
+import type { Assignment, Booking } from "./schemas.js";
+
+const LOOKAHEAD_MS = 12 * HOUR_MS;
+/** The length of a calendar day that includes the largest daylight-saving change. */
+const MAX_DAY_LENGTH_MS = 26 * HOUR_MS;
+
+export interface AssignmentSubject {
+  employeeId: string;
+  groupId: string | null;
+  facilityId: string;
+  timezone: string;
+}
+
+type Candidate = Assignment & Pick<Booking, "facilityId" | "employeeId" | "groupId">;
+
+/**
+ * For each of `subjects`, in order: the employee's and the group's bookings at the facility that
+ * overlap its current day or the next 12 hours.
+ */
+export async function listAssignments(
+  executor: QueryExecutor,
+  subjects: AssignmentSubject[],
+  currentTime: Date,
+): Promise<Assignment[][]> {
+  if (subjects.length === 0) return [];
+  const candidates = await selectCandidates(executor, subjects, currentTime);
+
+  return subjects.map((subject) => {
+    const ownCandidates = candidates.filter((candidate) => isAssigned(candidate, subject));
+    if (ownCandidates.length === 0) return [];
+    const range = getAssignmentRange(currentTime, subject.timezone);
+    return ownCandidates.filter(({ start, end }) => start < range.end && end > range.start);
+  });
+}
+
+function selectCandidates(
+  executor: QueryExecutor,
+  subjects: AssignmentSubject[],
+  currentTime: Date,
+): Promise<Candidate[]> {
+  const employeeIds = new Set(subjects.map(({ employeeId }) => employeeId));
+  const groupIds = new Set(subjects.flatMap(({ groupId }) => groupId ?? []));
+
+  return executor
+    .select(ASSIGNMENT_COLUMNS)
+    .from(bookings)
+    .innerJoin(resources, eq(resources.id, bookings.resourceId))
+    .innerJoin(locations, eq(locations.id, resources.locationId))
+    .where(
+      and(
+        or(
+          inArray(bookings.employeeId, [...employeeIds]),
+          inArray(bookings.groupId, [...groupIds]),
+        ),
+        buildOverlapCondition({
+          start: addMilliseconds(currentTime, -MAX_DAY_LENGTH_MS),
+          end: addMilliseconds(currentTime, MAX_DAY_LENGTH_MS),
+        }),
+      ),
+    )
+    .orderBy(bookings.start, resources.kind, resources.label);
+}
+
+function isAssigned(candidate: Candidate, subject: AssignmentSubject): boolean {
+  if (candidate.facilityId !== subject.facilityId) return false;
+  return candidate.groupId === null
+    ? candidate.employeeId === subject.employeeId
+    : candidate.groupId === subject.groupId;
+}
+
+function getAssignmentRange(currentTime: Date, timezone: string): TimeRange {
+  const today = getDayRange(getLocalDate(currentTime, timezone), timezone);
+  const lookaheadEnd = addMilliseconds(currentTime, LOOKAHEAD_MS);
+  return { start: today.start, end: lookaheadEnd > today.end ? lookaheadEnd : today.end };
+}
