@@ -1,13 +1,15 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "access_window",
+  "location",
+  "facility",
+  "vendor",
+  "employee",
+  "group",
   "account",
   "notification",
+  "booking",
   "document",
-  "employee",
-  "vendor",
-  "facility",
-  "group",
-  "location",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -15,6 +17,80 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAccessWindows: build.query<
+        ListAccessWindowsApiResponse,
+        ListAccessWindowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-windows`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            vendorId: queryArg.vendorId,
+            locationId: queryArg.locationId,
+          },
+        }),
+        providesTags: [
+          "access_window",
+          "location",
+          "facility",
+          "vendor",
+          "employee",
+          "group",
+        ],
+      }),
+      createAccessWindow: build.mutation<
+        CreateAccessWindowApiResponse,
+        CreateAccessWindowApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-windows`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["access_window"],
+      }),
+      createAccessWindows: build.mutation<
+        CreateAccessWindowsApiResponse,
+        CreateAccessWindowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-windows/batch`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["access_window"],
+      }),
+      getAccessWindow: build.query<
+        GetAccessWindowApiResponse,
+        GetAccessWindowApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-windows/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["access_window"],
+      }),
+      updateAccessWindow: build.mutation<
+        UpdateAccessWindowApiResponse,
+        UpdateAccessWindowApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-windows/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["access_window"],
+      }),
+      deleteAccessWindow: build.mutation<
+        DeleteAccessWindowApiResponse,
+        DeleteAccessWindowApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-windows/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["access_window"],
+      }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["account"],
@@ -58,6 +134,64 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: [],
+      }),
+      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            date: queryArg.date,
+            locationId: queryArg.locationId,
+            hasAssignee: queryArg.hasAssignee,
+          },
+        }),
+        providesTags: [
+          "booking",
+          "location",
+          "facility",
+          "vendor",
+          "employee",
+          "group",
+        ],
+      }),
+      createBooking: build.mutation<
+        CreateBookingApiResponse,
+        CreateBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["booking"],
+      }),
+      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["booking", "facility"],
+      }),
+      updateBooking: build.mutation<
+        UpdateBookingApiResponse,
+        UpdateBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["booking"],
+      }),
+      deleteBooking: build.mutation<
+        DeleteBookingApiResponse,
+        DeleteBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["booking"],
       }),
       listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
         {
@@ -317,6 +451,71 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type ListAccessWindowsApiResponse = /** status 200 Success */ {
+  items: AccessWindow[];
+  nextCursor: string | null;
+};
+export type ListAccessWindowsApiArg = {
+  cursor?: string;
+  limit?: number;
+  vendorId?: string;
+  locationId?: string;
+};
+export type CreateAccessWindowApiResponse =
+  /** status 201 Success */ AccessWindow;
+export type CreateAccessWindowApiArg = {
+  body: {
+    locationId: string;
+    vendorId: string;
+    groupId?: string | null;
+    /** Weekdays on which the window starts; 0 is Sunday */
+    days: number[];
+    startTime: string;
+    endTime: string;
+    fromDate: string;
+    toDate?: string | null;
+  };
+};
+export type CreateAccessWindowsApiResponse = /** status 201 Success */ {
+  items: AccessWindow[];
+};
+export type CreateAccessWindowsApiArg = {
+  body: {
+    vendorId: string;
+    groupId?: string | null;
+    /** Weekdays on which the window starts; 0 is Sunday */
+    days: number[];
+    startTime: string;
+    endTime: string;
+    fromDate: string;
+    toDate?: string | null;
+    locationIds: string[];
+  };
+};
+export type GetAccessWindowApiResponse = /** status 200 Success */ AccessWindow;
+export type GetAccessWindowApiArg = {
+  id: string;
+};
+export type UpdateAccessWindowApiResponse =
+  /** status 200 Success */ AccessWindow;
+export type UpdateAccessWindowApiArg = {
+  id: string;
+  body: {
+    locationId?: string;
+    vendorId?: string;
+    groupId?: string | null;
+    /** Weekdays on which the window starts; 0 is Sunday */
+    days?: number[];
+    startTime?: string;
+    endTime?: string;
+    fromDate?: string;
+    toDate?: string | null;
+  };
+};
+export type DeleteAccessWindowApiResponse = unknown;
+export type DeleteAccessWindowApiArg = {
+  id: string;
+};
 export type GetAccountApiResponse = /** status 200 Success */ Account;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Success */ Account;
@@ -345,6 +544,51 @@ export type VerifySignInCodeApiArg = {
 };
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
+export type ListBookingsApiResponse = /** status 200 Success */ {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type ListBookingsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** A facility date. Default: the bookings that have not ended */
+  date?: string;
+  locationId?: string;
+  hasAssignee?: string;
+};
+export type CreateBookingApiResponse = /** status 201 Success */ Booking;
+export type CreateBookingApiArg = {
+  body: {
+    resourceId: string;
+    employeeId?: string | null;
+    groupId?: string | null;
+    /** YYYY-MM-DDTHH:mm in facility time */
+    startLocal: string;
+    /** YYYY-MM-DDTHH:mm in facility time */
+    endLocal: string;
+  };
+};
+export type GetBookingApiResponse = /** status 200 Success */ Booking;
+export type GetBookingApiArg = {
+  id: string;
+};
+export type UpdateBookingApiResponse = /** status 200 Success */ Booking;
+export type UpdateBookingApiArg = {
+  id: string;
+  body: {
+    resourceId?: string;
+    employeeId?: string | null;
+    groupId?: string | null;
+    /** YYYY-MM-DDTHH:mm in facility time */
+    startLocal?: string;
+    /** YYYY-MM-DDTHH:mm in facility time */
+    endLocal?: string;
+  };
+};
+export type DeleteBookingApiResponse = unknown;
+export type DeleteBookingApiArg = {
+  id: string;
+};
 export type ListDocumentsApiResponse = /** status 200 Success */ {
   items: Document[];
   nextCursor: string | null;
@@ -512,6 +756,34 @@ export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenInput: PushTokenInput;
 };
+export type AccessWindow = {
+  id: string;
+  facilityId: string;
+  facilityName: string;
+  locationId: string;
+  locationName: string;
+  vendorId: string;
+  vendorName: string;
+  /** Null means every employee of the vendor */
+  groupId: string | null;
+  groupName: string | null;
+  days: number[];
+  startTime: string;
+  /** A value at or before startTime is on the next day */
+  endTime: string;
+  fromDate: string;
+  toDate: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  };
+  details?: {
+    [key: string]: string | number;
+  };
+};
 export type Locale = "en" | "es";
 export type Role = "admin" | "security" | "vendor_admin" | "employee";
 export type Membership = {
@@ -539,15 +811,34 @@ export type Account = {
   memberships: Membership[];
   invitations: PendingInvitation[];
 };
-export type ErrorResponse = {
-  code: string;
-  message: string;
-  fields?: {
-    [key: string]: string;
-  };
-  details?: {
-    [key: string]: string | number;
-  };
+export type ResourceKind = "dock" | "elevator";
+export type Assignment = {
+  /** The booking ID */
+  id: string;
+  kind: ResourceKind;
+  label: string;
+  locationId: string;
+  locationName: string;
+  start: string;
+  end: string;
+};
+export type Booking = Assignment & {
+  resourceId: string;
+  facilityId: string;
+  facilityName: string;
+  timezone: string;
+  /** YYYY-MM-DDTHH:mm in facility time */
+  startLocal: string;
+  /** YYYY-MM-DDTHH:mm in facility time */
+  endLocal: string;
+  employeeId: string | null;
+  employeeName: string | null;
+  portraitId: string | null;
+  groupId: string | null;
+  groupName: string | null;
+  /** Null when the facility holds the resource */
+  vendorId: string | null;
+  vendorName: string | null;
 };
 export type OwnerType = "vendor" | "employee";
 export type DocumentType =
@@ -650,7 +941,6 @@ export type Group = {
   /** The enabled members that the caller may see */
   employeeCount: number;
 };
-export type ResourceKind = "dock" | "elevator";
 export type Resource = {
   id: string;
   locationId: string;
@@ -691,12 +981,27 @@ export type PushTokenInput = {
   osVersion?: string | null;
 };
 export const {
+  useListAccessWindowsQuery,
+  useLazyListAccessWindowsQuery,
+  useCreateAccessWindowMutation,
+  useCreateAccessWindowsMutation,
+  useGetAccessWindowQuery,
+  useLazyGetAccessWindowQuery,
+  useUpdateAccessWindowMutation,
+  useDeleteAccessWindowMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useRevokeSessionMutation,
+  useListBookingsQuery,
+  useLazyListBookingsQuery,
+  useCreateBookingMutation,
+  useGetBookingQuery,
+  useLazyGetBookingQuery,
+  useUpdateBookingMutation,
+  useDeleteBookingMutation,
   useListDocumentsQuery,
   useLazyListDocumentsQuery,
   useGetDocumentQuery,

@@ -16,21 +16,23 @@ export const assignmentSchema = z
   .meta({ id: "Assignment" });
 
 export const bookingSchema = assignmentSchema
-  .and(z.object({
-    resourceId: idSchema,
-    facilityId: idSchema,
-    facilityName: z.string(),
-    timezone: z.string(),
-    startLocal: localDateTimeSchema,
-    endLocal: localDateTimeSchema,
-    employeeId: idSchema.nullable(),
-    employeeName: z.string().nullable(),
-    portraitId: idSchema.nullable(),
-    groupId: idSchema.nullable(),
-    groupName: z.string().nullable(),
-    vendorId: idSchema.nullable().describe("Null when the facility holds the resource"),
-    vendorName: z.string().nullable(),
-  }))
+  .and(
+    z.object({
+      resourceId: idSchema,
+      facilityId: idSchema,
+      facilityName: z.string(),
+      timezone: z.string(),
+      startLocal: localDateTimeSchema,
+      endLocal: localDateTimeSchema,
+      employeeId: idSchema.nullable(),
+      employeeName: z.string().nullable(),
+      portraitId: idSchema.nullable(),
+      groupId: idSchema.nullable(),
+      groupName: z.string().nullable(),
+      vendorId: idSchema.nullable().describe("Null when the facility holds the resource"),
+      vendorName: z.string().nullable(),
+    }),
+  )
   .meta({ id: "Booking" });
 
 export const bookingQuerySchema = pageQuerySchema.extend({
