@@ -8,6 +8,7 @@ export const addTagTypes = [
   "group",
   "account",
   "notification",
+  "staff",
   "booking",
   "document",
 ] as const;
@@ -104,7 +105,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.body,
         }),
-        invalidatesTags: ["account", "notification"],
+        invalidatesTags: ["account", "notification", "staff"],
       }),
       requestSignInCode: build.mutation<
         RequestSignInCodeApiResponse,
@@ -277,6 +278,65 @@ const injectedRtkApi = api
         }),
         providesTags: ["employee", "group", "vendor", "facility"],
       }),
+      createFacility: build.mutation<
+        CreateFacilityApiResponse,
+        CreateFacilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/facilities`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      joinFacility: build.mutation<JoinFacilityApiResponse, JoinFacilityApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/facilities/join`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["vendor", "document"],
+        },
+      ),
+      getFacility: build.query<GetFacilityApiResponse, GetFacilityApiArg>({
+        query: (queryArg) => ({
+          url: `/facilities/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["facility"],
+      }),
+      updateFacility: build.mutation<
+        UpdateFacilityApiResponse,
+        UpdateFacilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/facilities/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["facility", "account", "vendor"],
+      }),
+      regenerateFacilityInviteCode: build.mutation<
+        RegenerateFacilityInviteCodeApiResponse,
+        RegenerateFacilityInviteCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/facilities/${encodeURIComponent(String(queryArg.id))}/regenerate-invite-code`,
+          method: "POST",
+        }),
+        invalidatesTags: ["facility"],
+      }),
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/time-zones`,
+            params: {
+              locale: queryArg.locale,
+            },
+          }),
+          providesTags: [],
+        },
+      ),
       listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
         query: (queryArg) => ({
           url: `/groups`,
@@ -307,6 +367,61 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
+      }),
+      listInvitations: build.query<
+        ListInvitationsApiResponse,
+        ListInvitationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invitations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            employeeId: queryArg.employeeId,
+          },
+        }),
+        providesTags: ["staff", "employee"],
+      }),
+      createInvitation: build.mutation<
+        CreateInvitationApiResponse,
+        CreateInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invitations`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["staff", "employee"],
+      }),
+      revokeInvitation: build.mutation<
+        RevokeInvitationApiResponse,
+        RevokeInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invitations/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["staff", "employee"],
+      }),
+      acceptInvitation: build.mutation<
+        AcceptInvitationApiResponse,
+        AcceptInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invitations/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["account"],
+      }),
+      declineInvitation: build.mutation<
+        DeclineInvitationApiResponse,
+        DeclineInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invitations/${encodeURIComponent(String(queryArg.id))}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["account"],
       }),
       listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
         {
@@ -446,6 +561,84 @@ const injectedRtkApi = api
           body: queryArg.pushTokenInput,
         }),
         invalidatesTags: [],
+      }),
+      listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/staff`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["staff"],
+      }),
+      getStaffMember: build.query<
+        GetStaffMemberApiResponse,
+        GetStaffMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["staff"],
+      }),
+      updateStaffMember: build.mutation<
+        UpdateStaffMemberApiResponse,
+        UpdateStaffMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["staff", "account"],
+      }),
+      removeStaffMember: build.mutation<
+        RemoveStaffMemberApiResponse,
+        RemoveStaffMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["staff", "account"],
+      }),
+      createVendor: build.mutation<CreateVendorApiResponse, CreateVendorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vendors`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["account"],
+        },
+      ),
+      joinVendor: build.mutation<JoinVendorApiResponse, JoinVendorApiArg>({
+        query: (queryArg) => ({
+          url: `/vendors/join`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      updateVendor: build.mutation<UpdateVendorApiResponse, UpdateVendorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vendors/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PATCH",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["vendor", "account"],
+        },
+      ),
+      regenerateVendorInviteCode: build.mutation<
+        RegenerateVendorInviteCodeApiResponse,
+        RegenerateVendorInviteCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vendors/${encodeURIComponent(String(queryArg.id))}/regenerate-invite-code`,
+          method: "POST",
+        }),
+        invalidatesTags: ["vendor"],
       }),
     }),
     overrideExisting: false,
@@ -645,6 +838,53 @@ export type GetEmployeeApiResponse = /** status 200 Success */ Employee;
 export type GetEmployeeApiArg = {
   id: string;
 };
+export type CreateFacilityApiResponse = /** status 201 Success */ Facility;
+export type CreateFacilityApiArg = {
+  body: {
+    name: string;
+    timezone: string;
+    lockoutOnExpiry?: boolean;
+    warnDays?: number;
+    requiredVendorDocumentTypes?: DocumentType[];
+    requiredEmployeeDocumentTypes?: DocumentType[];
+    minimumLiabilityAmount?: number | null;
+  };
+};
+export type JoinFacilityApiResponse = /** status 200 Success */ FacilityLink;
+export type JoinFacilityApiArg = {
+  body: {
+    inviteCode: string;
+  };
+};
+export type GetFacilityApiResponse = /** status 200 Success */ Facility;
+export type GetFacilityApiArg = {
+  id: string;
+};
+export type UpdateFacilityApiResponse = /** status 200 Success */ Facility;
+export type UpdateFacilityApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    timezone?: string;
+    lockoutOnExpiry?: boolean;
+    warnDays?: number;
+    requiredVendorDocumentTypes?: DocumentType[];
+    requiredEmployeeDocumentTypes?: DocumentType[];
+    minimumLiabilityAmount?: number | null;
+  };
+};
+export type RegenerateFacilityInviteCodeApiResponse =
+  /** status 200 Success */ Facility;
+export type RegenerateFacilityInviteCodeApiArg = {
+  id: string;
+};
+export type ListTimeZonesApiResponse = /** status 200 Success */ {
+  items: TimeZone[];
+  nextCursor: string | null;
+};
+export type ListTimeZonesApiArg = {
+  locale?: Locale;
+};
 export type ListGroupsApiResponse = /** status 200 Success */ {
   items: Group[];
   nextCursor: string | null;
@@ -672,6 +912,38 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
 export type GetHealthApiArg = void;
+export type ListInvitationsApiResponse = /** status 200 Success */ {
+  items: Invitation[];
+  nextCursor: string | null;
+};
+export type ListInvitationsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Without it, the invitations of staff are listed */
+  employeeId?: string;
+};
+export type CreateInvitationApiResponse = /** status 201 Success */ Invitation;
+export type CreateInvitationApiArg = {
+  body: {
+    /** For role employee, the address of an enrolled employee */
+    email: string;
+    role: Role;
+    /** An empty array means every location */
+    locationIds?: string[];
+  };
+};
+export type RevokeInvitationApiResponse = unknown;
+export type RevokeInvitationApiArg = {
+  id: string;
+};
+export type AcceptInvitationApiResponse = /** status 200 Success */ Membership;
+export type AcceptInvitationApiArg = {
+  id: string;
+};
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  id: string;
+};
 export type ListLocationsApiResponse = /** status 200 Success */ {
   items: Location[];
   nextCursor: string | null;
@@ -755,6 +1027,59 @@ export type GetPortraitFileApiArg = {
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenInput: PushTokenInput;
+};
+export type ListStaffApiResponse = /** status 200 Success */ {
+  items: StaffMember[];
+  nextCursor: string | null;
+};
+export type ListStaffApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetStaffMemberApiResponse = /** status 200 Success */ StaffMember;
+export type GetStaffMemberApiArg = {
+  id: string;
+};
+export type UpdateStaffMemberApiResponse =
+  /** status 200 Success */ StaffMember;
+export type UpdateStaffMemberApiArg = {
+  id: string;
+  body: {
+    role?: FacilityRole;
+    /** An empty array means every location */
+    locationIds?: string[];
+  };
+};
+export type RemoveStaffMemberApiResponse = unknown;
+export type RemoveStaffMemberApiArg = {
+  id: string;
+};
+export type CreateVendorApiResponse = /** status 201 Success */ VendorProfile;
+export type CreateVendorApiArg = {
+  body: {
+    name: string;
+    contactEmail: string;
+  };
+};
+export type JoinVendorApiResponse = /** status 200 Success */ Employee;
+export type JoinVendorApiArg = {
+  body: {
+    inviteCode: string;
+    fullName: string;
+  };
+};
+export type UpdateVendorApiResponse = /** status 200 Success */ VendorProfile;
+export type UpdateVendorApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    contactEmail?: string;
+  };
+};
+export type RegenerateVendorInviteCodeApiResponse =
+  /** status 200 Success */ VendorProfile;
+export type RegenerateVendorInviteCodeApiArg = {
+  id: string;
 };
 export type AccessWindow = {
   id: string;
@@ -933,6 +1258,32 @@ export type Employee = {
   /** Sent to vendor roles only */
   facilities?: EmployeeFacility[];
 };
+export type Facility = {
+  id: string;
+  name: string;
+  timezone: string;
+  inviteCode: string;
+  lockoutOnExpiry: boolean;
+  warnDays: number;
+  requiredVendorDocumentTypes: DocumentType[];
+  requiredEmployeeDocumentTypes: DocumentType[];
+  /** Each occurrence, in whole dollars */
+  minimumLiabilityAmount: number | null;
+  createdAt: string;
+};
+export type FacilityLink = {
+  facilityId: string;
+  vendorId: string;
+  /** The facility's name */
+  name: string;
+  status: "pending" | "approved" | "denied" | "suspended" | "locked";
+  reason: string | null;
+};
+export type TimeZone = {
+  id: string;
+  city: string;
+  name: string;
+};
 export type Group = {
   id: string;
   vendorId: string;
@@ -940,6 +1291,15 @@ export type Group = {
   active: boolean;
   /** The enabled members that the caller may see */
   employeeCount: number;
+};
+export type Invitation = {
+  id: string;
+  email: string;
+  role: Role;
+  locationIds: string[];
+  employeeId: string | null;
+  createdAt: string;
+  expiresAt: string;
 };
 export type Resource = {
   id: string;
@@ -960,7 +1320,8 @@ export type Location = {
   qrToken?: string;
   resources: Resource[];
 };
-export type NotificationKind = "alarm" | "document_submitted" | "entry_request";
+export type NotificationKind =
+  "alarm" | "document_submitted" | "entry_request" | "vendor_joined";
 export type SubjectType =
   "visit" | "document" | "vendor" | "employee" | "roll_call" | "report";
 export type Notification = {
@@ -979,6 +1340,22 @@ export type PushTokenInput = {
   platform: "ios" | "android";
   modelName?: string | null;
   osVersion?: string | null;
+};
+export type StaffMember = {
+  /** The membership ID */
+  id: string;
+  userId: string;
+  fullName: string | null;
+  email: string;
+  role: Role;
+  locationIds: string[];
+};
+export type FacilityRole = "admin" | "security";
+export type VendorProfile = {
+  id: string;
+  name: string;
+  contactEmail: string;
+  inviteCode: string;
 };
 export const {
   useListAccessWindowsQuery,
@@ -1015,12 +1392,26 @@ export const {
   useLazyListUnsubmittedEmployeesQuery,
   useGetEmployeeQuery,
   useLazyGetEmployeeQuery,
+  useCreateFacilityMutation,
+  useJoinFacilityMutation,
+  useGetFacilityQuery,
+  useLazyGetFacilityQuery,
+  useUpdateFacilityMutation,
+  useRegenerateFacilityInviteCodeMutation,
+  useListTimeZonesQuery,
+  useLazyListTimeZonesQuery,
   useListGroupsQuery,
   useLazyListGroupsQuery,
   useCreateGroupMutation,
   useUpdateGroupMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useListInvitationsQuery,
+  useLazyListInvitationsQuery,
+  useCreateInvitationMutation,
+  useRevokeInvitationMutation,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
   useListLocationsQuery,
   useLazyListLocationsQuery,
   useCreateLocationMutation,
@@ -1041,4 +1432,14 @@ export const {
   useGetPortraitFileQuery,
   useLazyGetPortraitFileQuery,
   useRegisterPushTokenMutation,
+  useListStaffQuery,
+  useLazyListStaffQuery,
+  useGetStaffMemberQuery,
+  useLazyGetStaffMemberQuery,
+  useUpdateStaffMemberMutation,
+  useRemoveStaffMemberMutation,
+  useCreateVendorMutation,
+  useJoinVendorMutation,
+  useUpdateVendorMutation,
+  useRegenerateVendorInviteCodeMutation,
 } = injectedRtkApi;

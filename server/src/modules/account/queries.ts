@@ -1,9 +1,10 @@
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { getSingleRow } from "../../db/getSingleRow.js";
 import { facilities } from "../../db/schema/facilities.js";
 import { invitations } from "../../db/schema/invitations.js";
 import { memberships } from "../../db/schema/memberships.js";
-import { users } from "../../db/schema/users.js";
+import { type UserRow, users } from "../../db/schema/users.js";
 import { vendors } from "../../db/schema/vendors.js";
 import type { AccountChanges, Membership, PendingInvitation } from "./schemas.js";
 
@@ -24,6 +25,31 @@ export function selectMemberships(executor: QueryExecutor, userId: string): Prom
     .leftJoin(vendors, eq(vendors.id, memberships.organizationId))
     .where(eq(memberships.userId, userId))
     .orderBy(organizationName, memberships.role);
+}
+
+export async function getMembership(
+  executor: QueryExecutor,
+  userId: string,
+  membershipId: string,
+): Promise<Membership> {
+  const userMemberships = await selectMemberships(executor, userId);
+  return getSingleRow(userMemberships.filter(({ id }) => id === membershipId));
+}
+
+/** The users who hold any role in the facility or vendor. */
+export async function selectMemberUserIds(
+  executor: QueryExecutor,
+  organizationId: string,
+): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ userId: memberships.userId })
+    .from(memberships)
+    .where(eq(memberships.organizationId, organizationId));
+  return rows.flatMap(({ userId }) => userId ?? []);
+}
+
+export function selectUsersByEmail(executor: QueryExecutor, emails: string[]): Promise<UserRow[]> {
+  return executor.select().from(users).where(inArray(users.email, emails));
 }
 
 export function selectPendingInvitations(

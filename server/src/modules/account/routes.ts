@@ -26,7 +26,7 @@ defineRoute(
     method: "patch",
     path: "/me",
     roles: "authenticated",
-    entityTypes: ["account", "notification"],
+    entityTypes: ["account", "notification", "staff"],
     body: accountChangesSchema,
     response: accountSchema,
   },

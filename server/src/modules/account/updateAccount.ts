@@ -1,9 +1,9 @@
 import { runInTransaction } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
-import { getUserRoom } from "../../gateways/realtime/rooms.js";
 import { listChangedFields } from "../../utils/listChangedFields.js";
 import { recordAuditEvent } from "../audit/recordAuditEvent.js";
 import { getDisplayName, type UserActor } from "../auth/actor.js";
+import { emitAccountChange } from "./emitAccountChange.js";
 import { getAccount } from "./getAccount.js";
 import { updateUserRow } from "./queries.js";
 import type { Account, AccountChanges } from "./schemas.js";
@@ -25,11 +25,7 @@ export async function updateAccount(
       subjectName: getDisplayName(actor),
       details: { changedFields },
     });
-    unitOfWork.emitAfterCommit({
-      entityType: "account",
-      entityId: actor.userId,
-      rooms: [getUserRoom(actor.userId)],
-    });
+    emitAccountChange(unitOfWork, actor.userId);
   });
   return getAccount({ ...context, actor });
 }

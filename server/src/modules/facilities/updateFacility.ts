@@ -1,0 +1,46 @@
+import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
+import type { RequestContext } from "../../dependencies.js";
+import { getVendorAdminRoom, getVendorEmployeeRoom } from "../../gateways/realtime/rooms.js";
+import { listChangedFields } from "../../utils/listChangedFields.js";
+import { emitMemberAccountChanges } from "../account/emitAccountChange.js";
+import type { AdminActor } from "../auth/actor.js";
+import { assertUnlimitedAdmin } from "../auth/locationLimit.js";
+import { getOwnFacilityRow, selectLinkedVendorIds, updateFacilityRow } from "./queries.js";
+import { recordFacilityChange } from "./recordFacilityChange.js";
+import type { Facility, FacilityChanges } from "./schemas.js";
+
+export async function updateFacility(
+  context: RequestContext<AdminActor>,
+  facilityId: string,
+  changes: FacilityChanges,
+): Promise<Facility> {
+  const { actor } = context;
+  assertUnlimitedAdmin(actor);
+
+  return runInTransaction(context, async (unitOfWork) => {
+    const currentFacility = await getOwnFacilityRow(unitOfWork.transaction, actor, facilityId);
+    const changedFields = listChangedFields(currentFacility, changes);
+    if (changedFields.length === 0) return currentFacility;
+
+    const facility = await updateFacilityRow(unitOfWork.transaction, facilityId, changes);
+    await recordFacilityChange(unitOfWork, actor, facility, {
+      action: "facility.update",
+      details: { changedFields },
+    });
+    await emitChangeToVendors(unitOfWork, facilityId);
+    if (changedFields.includes("name") || changedFields.includes("timezone")) {
+      await emitMemberAccountChanges(unitOfWork, facilityId);
+    }
+    return facility;
+  });
+}
+
+/** Vendors and their employees see the facility's name and required documents. */
+async function emitChangeToVendors(unitOfWork: UnitOfWork, facilityId: string): Promise<void> {
+  const vendorIds = await selectLinkedVendorIds(unitOfWork.transaction, facilityId);
+  unitOfWork.emitAfterCommit({
+    entityType: "facility",
+    entityId: facilityId,
+    rooms: [...vendorIds.map(getVendorAdminRoom), ...vendorIds.map(getVendorEmployeeRoom)],
+  });
+}

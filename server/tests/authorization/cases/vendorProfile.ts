@@ -1,0 +1,8 @@
+const foreignRequests = { vendor: (_own, foreign) => ({ params: foreign.vendor }) };
+
+export const cases = {
+  "POST /vendors": { roles: "authenticated" },
+  "POST /vendors/join": { roles: "authenticated" },
+  "PATCH /vendors/{id}": { roles: ["vendor_admin"], foreignRequests },
+  "POST /vendors/{id}/regenerate-invite-code": { roles: ["vendor_admin"], foreignRequests },
+};
