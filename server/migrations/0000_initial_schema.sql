@@ -11,7 +11,21 @@ CREATE TYPE "public"."locale" AS ENUM('en', 'es');--> statement-breakpoint
 CREATE TYPE "public"."cancel_reason" AS ENUM('employee', 'timeout', 'superseded');--> statement-breakpoint
 CREATE TYPE "public"."deny_reason_code" AS ENUM('photo_mismatch', 'not_at_desk', 'not_expected');--> statement-breakpoint
 CREATE TYPE "public"."proximity" AS ENUM('inside', 'outside', 'unknown');--> statement-breakpoint
+CREATE TYPE "public"."visit_flag" AS ENUM('vendor_suspended', 'vendor_denied', 'vendor_locked', 'employee_rejected', 'employee_withdrawn', 'employee_disabled');--> statement-breakpoint
 CREATE TYPE "public"."visit_state" AS ENUM('requested', 'granted', 'denied', 'alarm', 'cancelled', 'checked_out', 'auto_checked_out');--> statement-breakpoint
+CREATE TABLE "access_overrides" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"reason" text NOT NULL,
+	"created_by_name" text NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "access_overrides_time_order" CHECK ("access_overrides"."end" > "access_overrides"."start")
+);
+--> statement-breakpoint
 CREATE TABLE "document_reviews" (
 	"facility_id" uuid NOT NULL,
 	"document_id" uuid NOT NULL,
@@ -259,11 +273,19 @@ CREATE TABLE "visits" (
 	"location_id" uuid NOT NULL,
 	"vendor_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
+	"is_employee_known" boolean DEFAULT true NOT NULL,
+	"group_id" uuid,
 	"portrait_id" uuid,
 	"state" "visit_state" NOT NULL,
 	"failures" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"credentials" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"matched_hours" jsonb,
+	"flags" "visit_flag"[] DEFAULT '{}' NOT NULL,
+	"is_check_in_by_name" boolean DEFAULT false NOT NULL,
 	"proximity" "proximity" DEFAULT 'unknown' NOT NULL,
 	"requested_at" timestamp (3) with time zone NOT NULL,
+	"last_visit_at" timestamp (3) with time zone,
+	"admin_asked_at" timestamp (3) with time zone,
 	"escalated_at" timestamp (3) with time zone,
 	"decided_at" timestamp (3) with time zone,
 	"decided_by" uuid,
@@ -271,12 +293,16 @@ CREATE TABLE "visits" (
 	"deny_reason_code" "deny_reason_code",
 	"deny_reason" text,
 	"cancel_reason" "cancel_reason",
+	"successor_id" uuid,
 	"check_out_at" timestamp (3) with time zone,
 	"is_auto_check_out_enabled" boolean DEFAULT false NOT NULL,
 	"outside_fix_count" integer DEFAULT 0 NOT NULL,
 	"last_fix_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+ALTER TABLE "access_overrides" ADD CONSTRAINT "access_overrides_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_overrides" ADD CONSTRAINT "access_overrides_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_overrides" ADD CONSTRAINT "access_overrides_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_reviews" ADD CONSTRAINT "document_reviews_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_reviews" ADD CONSTRAINT "document_reviews_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_reviews" ADD CONSTRAINT "document_reviews_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -316,6 +342,9 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_facility_id_facilities_id_fk" FOREIG
 ALTER TABLE "visits" ADD CONSTRAINT "visits_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_overrides_employee_id_end_index" ON "access_overrides" USING btree ("employee_id","end");--> statement-breakpoint
+CREATE INDEX "access_overrides_facility_id_end_id_index" ON "access_overrides" USING btree ("facility_id","end","id");--> statement-breakpoint
 CREATE INDEX "document_reviews_facility_id_status_updated_at_index" ON "document_reviews" USING btree ("facility_id","status","updated_at");--> statement-breakpoint
 CREATE INDEX "facility_employees_employee_id_index" ON "facility_employees" USING btree ("employee_id");--> statement-breakpoint
 CREATE INDEX "facility_employees_facility_id_status_updated_at_index" ON "facility_employees" USING btree ("facility_id","status","updated_at");--> statement-breakpoint
@@ -358,6 +387,10 @@ CREATE INDEX "vendor_users_user_id_index" ON "vendor_users" USING btree ("user_i
 CREATE UNIQUE INDEX "visits_one_open_per_employee" ON "visits" USING btree ("employee_id","facility_id") WHERE "visits"."state" in ('requested', 'granted');--> statement-breakpoint
 CREATE INDEX "visits_facility_id_state_requested_at_id_index" ON "visits" USING btree ("facility_id","state","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_facility_id_requested_at_id_index" ON "visits" USING btree ("facility_id","requested_at","id");--> statement-breakpoint
+CREATE INDEX "visits_facility_id_check_out_at_index" ON "visits" USING btree ("facility_id","check_out_at");--> statement-breakpoint
+CREATE INDEX "visits_with_failures_index" ON "visits" USING btree ("facility_id","requested_at","id") WHERE "visits"."failures" <> '[]';--> statement-breakpoint
+CREATE INDEX "visits_requested_index" ON "visits" USING btree ("requested_at") WHERE "visits"."state" = 'requested';--> statement-breakpoint
+CREATE INDEX "visits_location_id_requested_at_id_index" ON "visits" USING btree ("location_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_vendor_id_requested_at_id_index" ON "visits" USING btree ("vendor_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_employee_id_requested_at_id_index" ON "visits" USING btree ("employee_id","requested_at","id");--> statement-breakpoint
 CREATE VIEW "public"."memberships" AS (

@@ -1,5 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "access_override",
+  "visit",
   "access_window",
   "location",
   "facility",
@@ -18,6 +20,40 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAccessOverrides: build.query<
+        ListAccessOverridesApiResponse,
+        ListAccessOverridesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-overrides`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["access_override"],
+      }),
+      createAccessOverride: build.mutation<
+        CreateAccessOverrideApiResponse,
+        CreateAccessOverrideApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-overrides`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["access_override", "visit"],
+      }),
+      revokeAccessOverride: build.mutation<
+        RevokeAccessOverrideApiResponse,
+        RevokeAccessOverrideApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/access-overrides/${encodeURIComponent(String(queryArg.id))}/revoke`,
+          method: "POST",
+        }),
+        invalidatesTags: ["access_override"],
+      }),
       listAccessWindows: build.query<
         ListAccessWindowsApiResponse,
         ListAccessWindowsApiArg
@@ -640,10 +676,106 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["vendor"],
       }),
+      listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/visits`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            state: queryArg.state,
+            locationId: queryArg.locationId,
+            employeeId: queryArg.employeeId,
+            hasFailures: queryArg.hasFailures,
+          },
+        }),
+        providesTags: ["visit", "booking", "employee", "location"],
+      }),
+      checkInByName: build.mutation<
+        CheckInByNameApiResponse,
+        CheckInByNameApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["visit"],
+      }),
+      scanQrCode: build.mutation<ScanQrCodeApiResponse, ScanQrCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/scan`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["visit"],
+      }),
+      getVisit: build.query<GetVisitApiResponse, GetVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["visit", "booking", "employee", "location", "document"],
+      }),
+      decideVisit: build.mutation<DecideVisitApiResponse, DecideVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/decision`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["visit"],
+      }),
+      askAdmin: build.mutation<AskAdminApiResponse, AskAdminApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/ask-admin`,
+          method: "POST",
+        }),
+        invalidatesTags: ["visit"],
+      }),
+      cancelVisit: build.mutation<CancelVisitApiResponse, CancelVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["visit"],
+      }),
+      checkOutVisit: build.mutation<
+        CheckOutVisitApiResponse,
+        CheckOutVisitApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/check-out`,
+          method: "POST",
+        }),
+        invalidatesTags: ["visit"],
+      }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type ListAccessOverridesApiResponse = /** status 200 Success */ {
+  items: AccessOverride[];
+  nextCursor: string | null;
+};
+export type ListAccessOverridesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateAccessOverrideApiResponse =
+  /** status 201 Success */ AccessOverride;
+export type CreateAccessOverrideApiArg = {
+  body: {
+    employeeId: string;
+    locationId: string;
+    durationHours: number;
+    reason: string;
+    /** In facility time. Default: now */
+    startLocal?: string;
+  };
+};
+export type RevokeAccessOverrideApiResponse =
+  /** status 200 Success */ AccessOverride;
+export type RevokeAccessOverrideApiArg = {
+  id: string;
+};
 export type ListAccessWindowsApiResponse = /** status 200 Success */ {
   items: AccessWindow[];
   nextCursor: string | null;
@@ -1081,6 +1213,87 @@ export type RegenerateVendorInviteCodeApiResponse =
 export type RegenerateVendorInviteCodeApiArg = {
   id: string;
 };
+export type ListVisitsApiResponse = /** status 200 Success */ {
+  items: Visit[];
+  nextCursor: string | null;
+};
+export type ListVisitsApiArg = {
+  cursor?: string;
+  limit?: number;
+  state?: VisitState | VisitState[];
+  locationId?: string;
+  employeeId?: string;
+  hasFailures?: boolean;
+};
+export type CheckInByNameApiResponse = /** status 200 Success */ Visit;
+export type CheckInByNameApiArg = {
+  body: {
+    employeeId: string;
+    locationId: string;
+  };
+};
+export type ScanQrCodeApiResponse = /** status 200 Success */ Visit;
+export type ScanQrCodeApiArg = {
+  body: {
+    qrToken: string;
+    position?: {
+      lat: number;
+      lng: number;
+      accuracyM?: number;
+    };
+  };
+};
+export type GetVisitApiResponse = /** status 200 Success */ Visit;
+export type GetVisitApiArg = {
+  id: string;
+};
+export type DecideVisitApiResponse = /** status 200 Success */ Visit;
+export type DecideVisitApiArg = {
+  id: string;
+  body: {
+    decision: "grant" | "deny";
+    reason?: string;
+    denyReasonCode?: DenyReasonCode;
+  };
+};
+export type AskAdminApiResponse = /** status 200 Success */ Visit;
+export type AskAdminApiArg = {
+  id: string;
+};
+export type CancelVisitApiResponse = /** status 200 Success */ Visit;
+export type CancelVisitApiArg = {
+  id: string;
+};
+export type CheckOutVisitApiResponse = /** status 200 Success */ Visit;
+export type CheckOutVisitApiArg = {
+  id: string;
+};
+export type AccessOverride = {
+  id: string;
+  facilityId: string;
+  locationId: string;
+  locationName: string;
+  vendorId: string;
+  vendorName: string;
+  employeeId: string;
+  employeeName: string;
+  portraitId: string | null;
+  start: string;
+  end: string;
+  reason: string;
+  createdByName: string;
+  revokedAt: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  };
+  details?: {
+    [key: string]: string | number;
+  };
+};
 export type AccessWindow = {
   id: string;
   facilityId: string;
@@ -1098,16 +1311,6 @@ export type AccessWindow = {
   endTime: string;
   fromDate: string;
   toDate: string | null;
-};
-export type ErrorResponse = {
-  code: string;
-  message: string;
-  fields?: {
-    [key: string]: string;
-  };
-  details?: {
-    [key: string]: string | number;
-  };
 };
 export type Locale = "en" | "es";
 export type Role = "admin" | "security" | "vendor_admin" | "employee";
@@ -1321,7 +1524,12 @@ export type Location = {
   resources: Resource[];
 };
 export type NotificationKind =
-  "alarm" | "document_submitted" | "entry_request" | "vendor_joined";
+  | "admin_asked"
+  | "alarm"
+  | "document_submitted"
+  | "entry_request"
+  | "vendor_joined"
+  | "visit_flagged";
 export type SubjectType =
   "visit" | "document" | "vendor" | "employee" | "roll_call" | "report";
 export type Notification = {
@@ -1357,7 +1565,106 @@ export type VendorProfile = {
   contactEmail: string;
   inviteCode: string;
 };
+export type VisitState =
+  | "requested"
+  | "granted"
+  | "denied"
+  | "alarm"
+  | "cancelled"
+  | "checked_out"
+  | "auto_checked_out";
+export type FailureCode =
+  | "vendor_not_approved"
+  | "vendor_suspended"
+  | "vendor_locked"
+  | "employee_not_approved"
+  | "employee_disabled"
+  | "document_missing"
+  | "document_not_approved"
+  | "document_not_yet_valid"
+  | "document_expired"
+  | "outside_access_window";
+export type AccessFailure = {
+  code: FailureCode;
+  approvalStatus?: "not_submitted" | "pending" | "rejected";
+  documentType?: DocumentType;
+  ownerType?: OwnerType;
+  issuedOn?: string | null;
+  expiresOn?: string | null;
+  allowedHours?: {
+    days: number[];
+    startTime: string;
+    endTime: string;
+  }[];
+};
+export type Credential = {
+  documentType: DocumentType;
+  ownerType: OwnerType;
+  expiresOn: string | null;
+};
+export type MatchedHours = {
+  startTime: string;
+  endTime: string;
+  isOverride: boolean;
+};
+export type Proximity = "inside" | "outside" | "unknown";
+export type VisitFlag =
+  | "vendor_suspended"
+  | "vendor_denied"
+  | "vendor_locked"
+  | "employee_rejected"
+  | "employee_withdrawn"
+  | "employee_disabled";
+export type NoPassReason = "other_location" | "overdue" | "check_failed";
+export type DenyReasonCode = "photo_mismatch" | "not_at_desk" | "not_expected";
+export type CancelReason = "employee" | "timeout" | "superseded";
+export type Visit = {
+  id: string;
+  state: VisitState;
+  facilityId: string;
+  facilityName: string;
+  timezone: string;
+  locationId: string;
+  locationName: string;
+  vendorId: string;
+  vendorName: string;
+  employeeId: string;
+  employeeName: string;
+  groupName: string | null;
+  portraitId: string | null;
+  failures: AccessFailure[];
+  credentials: Credential[];
+  matchedHours: MatchedHours | null;
+  /** Empty unless the visit is open */
+  assignments: Assignment[];
+  proximity: Proximity;
+  isCheckInByName: boolean;
+  /** Why access was withdrawn after the grant */
+  flag: VisitFlag | null;
+  /** Still on site more than 14 hours after the grant */
+  isOverdue: boolean;
+  /** Why an open visit gives no pass */
+  noPassReason: NoPassReason | null;
+  requestedAt: string;
+  lastVisitAt: string | null;
+  escalatedAt: string | null;
+  adminAskedAt: string | null;
+  decidedAt: string | null;
+  decidedBy: string | null;
+  decidedByName: string | null;
+  denyReasonCode: DenyReasonCode | null;
+  denyReason: string | null;
+  cancelReason: CancelReason | null;
+  /** The visit that superseded this alarm */
+  successorId: string | null;
+  checkOutAt: string | null;
+  isAutoCheckOutEnabled: boolean;
+};
 export const {
+  useListAccessOverridesQuery,
+  useLazyListAccessOverridesQuery,
+  useCreateAccessOverrideMutation,
+  useRevokeAccessOverrideMutation,
   useListAccessWindowsQuery,
   useLazyListAccessWindowsQuery,
   useCreateAccessWindowMutation,
@@ -1442,4 +1749,14 @@ export const {
   useJoinVendorMutation,
   useUpdateVendorMutation,
   useRegenerateVendorInviteCodeMutation,
+  useListVisitsQuery,
+  useLazyListVisitsQuery,
+  useCheckInByNameMutation,
+  useScanQrCodeMutation,
+  useGetVisitQuery,
+  useLazyGetVisitQuery,
+  useDecideVisitMutation,
+  useAskAdminMutation,
+  useCancelVisitMutation,
+  useCheckOutVisitMutation,
 } = injectedRtkApi;

@@ -1,3 +1,66 @@
-export const access = {};
+export const access = {
+  failures: {
+    vendor_not_approved: "Company not approved",
+    vendor_suspended: "Company suspended",
+    vendor_locked: "Company locked out",
+    employee_not_approved: "Employee not approved",
+    employee_disabled: "Employee disabled",
+    document_missing: "{{document}} needed",
+    document_not_approved: "{{document}} not approved",
+    document_not_yet_valid: "{{document}} not valid yet",
+    document_expired: "{{document}} expired",
+    outside_access_window: "Outside access hours",
+  },
+  failureDetails: {
+    vendor_not_joined: "The company hasn’t joined this facility",
+    vendor_suspended: "The facility has paused the company’s access",
+    vendor_locked: "Required paperwork has lapsed",
+    employee_disabled: "Turned off by the company",
+    document_missing: "Not on file with this facility",
+    not_submitted: "Not submitted to this facility",
+    pending: "Waiting for the facility’s review",
+    rejected: "Rejected by the facility",
+    startsOn: "Starts {{date}}",
+    endedOn: "Ended {{date}}",
+    allowedHours: "Allowed {{hours}}",
+    noHours: "No access hours are set",
+  },
+  validThrough: "Valid through {{date}}",
+  approved: "Approved",
+  scheduled: "Within access hours",
+  oneTimeAccess: "One-time access",
+  denyReasons: {
+    photo_mismatch: "Photo doesn’t match",
+    not_at_desk: "Not at the desk",
+    not_expected: "Not expected today",
+  },
+  states: {
+    requested: "Waiting",
+    granted: "On site",
+    denied: "Denied",
+    alarm: "Not cleared",
+    cancelled: "Cancelled",
+    checked_out: "Checked out",
+    auto_checked_out: "Auto checked out",
+  },
+  cancelReasons: { employee: "Cancelled", timeout: "Not answered", superseded: "Replaced" },
+  proximity: {
+    inside: "At the building",
+    outside: "Away from the building",
+    unknown: "No position",
+  },
+  flags: {
+    vendor_suspended: "Company suspended",
+    vendor_denied: "Company denied",
+    vendor_locked: "Company locked out",
+    employee_rejected: "Employee rejected",
+    employee_withdrawn: "Employee withdrawn",
+    employee_disabled: "Employee disabled",
+  },
+};
 
-export const accessErrors = {};
+export const accessErrors = {
+  code_not_recognized: "Code not recognized",
+  visit_not_granted: "Only someone who was let in can be checked out.",
+  visit_not_requested: "This request has already been answered.",
+};

@@ -14,9 +14,10 @@ import {
 import { INSTANT } from "./columns.js";
 import type { DocumentType } from "./documentTypes.js";
 import type { OwnerType } from "./documents.js";
-import { employees } from "./employees.js";
+import { employees, groups } from "./employees.js";
 import { facilities } from "./facilities.js";
 import { locations } from "./locations.js";
+import type { AccessWindowRow } from "./schedule.js";
 import { vendors } from "./vendors.js";
 
 export const visitStateEnum = pgEnum("visit_state", [
@@ -35,6 +36,14 @@ export const denyReasonCodeEnum = pgEnum("deny_reason_code", [
 ]);
 export const cancelReasonEnum = pgEnum("cancel_reason", ["employee", "timeout", "superseded"]);
 export const proximityEnum = pgEnum("proximity", ["inside", "outside", "unknown"]);
+export const visitFlagEnum = pgEnum("visit_flag", [
+  "vendor_suspended",
+  "vendor_denied",
+  "vendor_locked",
+  "employee_rejected",
+  "employee_withdrawn",
+  "employee_disabled",
+]);
 
 export const FAILURE_CODES = [
   "vendor_not_approved",
@@ -51,8 +60,28 @@ export const FAILURE_CODES = [
 
 export interface AccessFailure {
   code: (typeof FAILURE_CODES)[number];
+  /** For the three `…_not_approved` codes. */
+  approvalStatus?: "not_submitted" | "pending" | "rejected";
   documentType?: DocumentType;
   ownerType?: OwnerType;
+  issuedOn?: string | null;
+  expiresOn?: string | null;
+  /** For `outside_access_window`: the windows in effect on that date. */
+  allowedHours?: Pick<AccessWindowRow, "days" | "startTime" | "endTime">[];
+}
+
+/** A document requirement that is met. */
+export interface Credential {
+  documentType: DocumentType;
+  ownerType: OwnerType;
+  expiresOn: string | null;
+}
+
+/** The wall-clock hours of the access window or access override that admits a visit. */
+export interface MatchedHours {
+  startTime: string;
+  endTime: string;
+  isOverride: boolean;
 }
 
 export const visits = pgTable(
@@ -71,13 +100,26 @@ export const visits = pgTable(
     employeeId: uuid()
       .notNull()
       .references(() => employees.id),
+    /** False when the employee was not submitted to the facility at `requestedAt`. */
+    isEmployeeKnown: boolean().notNull().default(true),
+    /** The group at `requestedAt`; null unless `isEmployeeKnown`. */
+    groupId: uuid().references(() => groups.id),
     /** The portrait shown at the desk. Not a foreign key: the visit outlives a deleted portrait. */
     portraitId: uuid(),
     state: visitStateEnum().notNull(),
     failures: jsonb().$type<AccessFailure[]>().notNull().default([]),
+    credentials: jsonb().$type<Credential[]>().notNull().default([]),
+    matchedHours: jsonb().$type<MatchedHours>(),
+    /** Why access was withdrawn after the grant, oldest first. */
+    flags: visitFlagEnum().array().notNull().default([]),
+    isCheckInByName: boolean().notNull().default(false),
     /** Where the scan was made, relative to the geofence. Coordinates are never stored. */
     proximity: proximityEnum().notNull().default("unknown"),
     requestedAt: timestamp(INSTANT).notNull(),
+    /** When the employee's previous visit to this facility was granted. */
+    lastVisitAt: timestamp(INSTANT),
+    /** When security asked the admins about the alarm. */
+    adminAskedAt: timestamp(INSTANT),
     /** When the admins were notified that the request is unanswered. */
     escalatedAt: timestamp(INSTANT),
     decidedAt: timestamp(INSTANT),
@@ -87,6 +129,8 @@ export const visits = pgTable(
     denyReasonCode: denyReasonCodeEnum(),
     denyReason: text(),
     cancelReason: cancelReasonEnum(),
+    /** The visit that replaced this alarm, when `cancelReason` is `superseded`. */
+    successorId: uuid(),
     checkOutAt: timestamp(INSTANT),
     isAutoCheckOutEnabled: boolean().notNull().default(false),
     outsideFixCount: integer().notNull().default(0),
@@ -98,6 +142,14 @@ export const visits = pgTable(
       .where(sql`${table.state} in ('requested', 'granted')`),
     index().on(table.facilityId, table.state, table.requestedAt, table.id),
     index().on(table.facilityId, table.requestedAt, table.id),
+    index().on(table.facilityId, table.checkOutAt),
+    index("visits_with_failures_index")
+      .on(table.facilityId, table.requestedAt, table.id)
+      .where(sql`${table.failures} <> '[]'`),
+    index("visits_requested_index")
+      .on(table.requestedAt)
+      .where(sql`${table.state} = 'requested'`),
+    index().on(table.locationId, table.requestedAt, table.id),
     index().on(table.vendorId, table.requestedAt, table.id),
     index().on(table.employeeId, table.requestedAt, table.id),
   ],
@@ -105,3 +157,5 @@ export const visits = pgTable(
 
 export type VisitState = (typeof visitStateEnum.enumValues)[number];
 export type VisitRow = typeof visits.$inferSelect;
+export type VisitFlag = (typeof visitFlagEnum.enumValues)[number];
+export type Proximity = (typeof proximityEnum.enumValues)[number];

@@ -1,0 +1,153 @@
+import { and, eq, getTableColumns, inArray, max, not, type SQL, sql } from "drizzle-orm";
+import type { QueryExecutor } from "../../db/client.js";
+import { getSingleRow } from "../../db/getSingleRow.js";
+import {
+  buildCursorCondition,
+  buildOrderBy,
+  buildPage,
+  type Page,
+  type PageOrder,
+} from "../../db/pagination.js";
+import { employees, groups } from "../../db/schema/employees.js";
+import { facilities } from "../../db/schema/facilities.js";
+import { locations } from "../../db/schema/locations.js";
+import { vendors } from "../../db/schema/vendors.js";
+import { type VisitRow, visits } from "../../db/schema/visits.js";
+import { NotFoundError } from "../../errors.js";
+import type { Actor } from "../auth/actor.js";
+import { buildLocationLimit } from "../auth/locationLimit.js";
+import type { VisitQuery } from "./schemas.js";
+import { CHECKED_OUT_STATES } from "./visitStates.js";
+
+export interface NamedVisitRow extends VisitRow {
+  facilityName: string;
+  timezone: string;
+  locationName: string;
+  vendorName: string;
+  employeeName: string;
+  groupName: string | null;
+}
+
+interface NamedVisitSelect extends PromiseLike<NamedVisitRow[]> {
+  limit: (rowCount: number) => Promise<NamedVisitRow[]>;
+  for: (strength: "update", config: { of: typeof visits }) => Promise<NamedVisitRow[]>;
+}
+
+const VISIT_ORDER: PageOrder = {
+  sortColumn: visits.requestedAt,
+  idColumn: visits.id,
+  direction: "desc",
+};
+
+/** Selects the visits that raised an alarm, whatever their later state. */
+export const HAS_FAILURES = sql`${visits.failures} <> '[]'`;
+
+/** The visits that `actor` may see. */
+export function buildVisitScope(actor: Actor): SQL | undefined {
+  if (actor.role === "employee") return eq(visits.employeeId, actor.employeeId);
+  if (actor.role === "vendor_admin") return eq(visits.vendorId, actor.vendorId);
+  return and(eq(visits.facilityId, actor.facilityId), buildLocationLimit(actor, visits.locationId));
+}
+
+export async function selectVisitPage(
+  executor: QueryExecutor,
+  actor: Actor,
+  query: VisitQuery,
+): Promise<Page<NamedVisitRow>> {
+  const { state, locationId, employeeId, hasFailures } = query;
+  const rows = await selectVisits(
+    executor,
+    and(
+      buildVisitScope(actor),
+      state ? inArray(visits.state, [state].flat()) : undefined,
+      locationId ? eq(visits.locationId, locationId) : undefined,
+      employeeId ? eq(visits.employeeId, employeeId) : undefined,
+      hasFailures === true ? HAS_FAILURES : undefined,
+      hasFailures === false ? not(HAS_FAILURES) : undefined,
+      buildCursorCondition(VISIT_ORDER, query.cursor),
+    ),
+  ).limit(query.limit + 1);
+  return buildPage(rows, query, (row) => row.requestedAt);
+}
+
+export async function getVisitRow(
+  executor: QueryExecutor,
+  actor: Actor,
+  visitId: string,
+): Promise<NamedVisitRow> {
+  const [visit] = await selectVisits(executor, and(eq(visits.id, visitId), buildVisitScope(actor)));
+  if (!visit) throw new NotFoundError("Visit", visitId);
+  return visit;
+}
+
+export async function lockVisit(
+  transaction: QueryExecutor,
+  actor: Actor,
+  visitId: string,
+): Promise<NamedVisitRow> {
+  const [visit] = await lockVisits(
+    transaction,
+    and(eq(visits.id, visitId), buildVisitScope(actor)),
+  );
+  if (!visit) throw new NotFoundError("Visit", visitId);
+  return visit;
+}
+
+export function lockVisits(
+  transaction: QueryExecutor,
+  condition: SQL | undefined,
+): Promise<NamedVisitRow[]> {
+  return selectVisits(transaction, condition).for("update", { of: visits });
+}
+
+export async function insertVisit(
+  executor: QueryExecutor,
+  values: typeof visits.$inferInsert,
+): Promise<VisitRow> {
+  const lastGrant = executor
+    .select({ decidedAt: max(visits.decidedAt) })
+    .from(visits)
+    .where(
+      and(
+        eq(visits.employeeId, values.employeeId),
+        eq(visits.facilityId, values.facilityId),
+        inArray(visits.state, CHECKED_OUT_STATES),
+      ),
+    );
+  const rows = await executor
+    .insert(visits)
+    .values({ ...values, lastVisitAt: sql`${lastGrant}` })
+    .returning();
+  return getSingleRow(rows);
+}
+
+export async function updateVisitRow(
+  executor: QueryExecutor,
+  visitId: string,
+  changes: Partial<VisitRow>,
+): Promise<VisitRow> {
+  return getSingleRow(
+    await executor.update(visits).set(changes).where(eq(visits.id, visitId)).returning(),
+  );
+}
+
+function selectVisits(executor: QueryExecutor, condition: SQL | undefined): NamedVisitSelect {
+  return executor
+    .select({
+      ...getTableColumns(visits),
+      facilityName: facilities.name,
+      timezone: facilities.timezone,
+      locationName: locations.name,
+      vendorName: vendors.name,
+      employeeName: employees.fullName,
+      groupName: groups.name,
+    })
+    .from(visits)
+    .innerJoin(facilities, eq(facilities.id, visits.facilityId))
+    .innerJoin(locations, eq(locations.id, visits.locationId))
+    .innerJoin(vendors, eq(vendors.id, visits.vendorId))
+    .innerJoin(employees, eq(employees.id, visits.employeeId))
+    .leftJoin(groups, eq(groups.id, visits.groupId))
+    .where(condition)
+    .orderBy(...buildOrderBy(VISIT_ORDER));
+}

@@ -1,0 +1,47 @@
+import type { AccessFailure } from "../api/generated";
+import { i18n } from "../i18n/i18n";
+import { formatAccessHours } from "./accessHours";
+import { formatDate } from "./calendarDates";
+
+interface FailureDescription {
+  title: string;
+  detail: string | null;
+}
+
+/** The wording suits every role: it names no reader. */
+export function describeFailure(failure: AccessFailure): FailureDescription {
+  const document = i18n.t(`documentTypes.${failure.documentType ?? "other"}`);
+  return {
+    title: i18n.t(`access.failures.${failure.code}`, { document }),
+    detail: getFailureDetail(failure),
+  };
+}
+
+function getFailureDetail(failure: AccessFailure): string | null {
+  const { code, approvalStatus = "pending", issuedOn, expiresOn, allowedHours = [] } = failure;
+  switch (code) {
+    case "vendor_not_approved":
+      return approvalStatus === "not_submitted"
+        ? i18n.t("access.failureDetails.vendor_not_joined")
+        : i18n.t(`access.failureDetails.${approvalStatus}`);
+    case "employee_not_approved":
+    case "document_not_approved":
+      return i18n.t(`access.failureDetails.${approvalStatus}`);
+    case "document_not_yet_valid":
+      return issuedOn
+        ? i18n.t("access.failureDetails.startsOn", { date: formatDate(issuedOn) })
+        : null;
+    case "document_expired":
+      return expiresOn
+        ? i18n.t("access.failureDetails.endedOn", { date: formatDate(expiresOn) })
+        : null;
+    case "outside_access_window": {
+      const hours = [...new Set(allowedHours.map(formatAccessHours))].join("; ");
+      return hours
+        ? i18n.t("access.failureDetails.allowedHours", { hours })
+        : i18n.t("access.failureDetails.noHours");
+    }
+    default:
+      return i18n.t(`access.failureDetails.${code}`);
+  }
+}
