@@ -246,11 +246,40 @@ const injectedRtkApi = api
           providesTags: ["document", "employee", "vendor"],
         },
       ),
+      uploadDocument: build.mutation<
+        UploadDocumentApiResponse,
+        UploadDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["document"],
+      }),
       getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
         query: (queryArg) => ({
           url: `/documents/${encodeURIComponent(String(queryArg.id))}`,
         }),
         providesTags: ["document", "employee", "vendor"],
+      }),
+      getDocumentFile: build.query<
+        GetDocumentFileApiResponse,
+        GetDocumentFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.id))}/file`,
+        }),
+        providesTags: [],
+      }),
+      getDocumentPage: build.query<
+        GetDocumentPageApiResponse,
+        GetDocumentPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.id))}/pages/${encodeURIComponent(String(queryArg.pageNumber))}`,
+        }),
+        providesTags: [],
       }),
       shareDocument: build.mutation<
         ShareDocumentApiResponse,
@@ -926,9 +955,34 @@ export type ListDocumentsApiArg = {
   ownerType?: OwnerType;
   ownerId?: string;
 };
+export type UploadDocumentApiResponse = /** status 201 Success */ Document;
+export type UploadDocumentApiArg = {
+  body: {
+    ownerType: OwnerType;
+    ownerId: string;
+    /** A repeated id returns the existing document */
+    id?: string;
+    file: Blob;
+    type: DocumentType;
+    issuedOn?: string;
+    expiresOn?: string;
+    eachOccurrenceAmount?: number;
+    /** A repeated field. Required when the owner has several facilities */
+    facilityIds?: string[];
+  };
+};
 export type GetDocumentApiResponse = /** status 200 Success */ Document;
 export type GetDocumentApiArg = {
   id: string;
+};
+export type GetDocumentFileApiResponse = /** status 200 File */ Blob;
+export type GetDocumentFileApiArg = {
+  id: string;
+};
+export type GetDocumentPageApiResponse = /** status 200 File */ Blob;
+export type GetDocumentPageApiArg = {
+  id: string;
+  pageNumber: number;
 };
 export type ShareDocumentApiResponse = /** status 200 Success */ Document;
 export type ShareDocumentApiArg = {
@@ -1688,8 +1742,13 @@ export const {
   useDeleteBookingMutation,
   useListDocumentsQuery,
   useLazyListDocumentsQuery,
+  useUploadDocumentMutation,
   useGetDocumentQuery,
   useLazyGetDocumentQuery,
+  useGetDocumentFileQuery,
+  useLazyGetDocumentFileQuery,
+  useGetDocumentPageQuery,
+  useLazyGetDocumentPageQuery,
   useShareDocumentMutation,
   useGetDocumentRequirementsQuery,
   useLazyGetDocumentRequirementsQuery,

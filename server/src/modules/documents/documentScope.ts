@@ -1,5 +1,4 @@
-import { and, eq, exists, or, type SQL } from "drizzle-orm";
-import { QueryBuilder } from "drizzle-orm/pg-core";
+import { and, eq, or, type SQL, sql } from "drizzle-orm";
 import {
   documentReviews,
   type DocumentReviewStatus,
@@ -16,16 +15,14 @@ export type DocumentActor = AdminActor | VendorActor;
  * while the employee is submitted to the review's facility.
  */
 export function buildActiveReviewCondition(): SQL | undefined {
-  const submission = new QueryBuilder()
-    .select({ employeeId: facilityEmployees.employeeId })
-    .from(facilityEmployees)
-    .where(
-      and(
-        eq(facilityEmployees.facilityId, documentReviews.facilityId),
-        eq(facilityEmployees.employeeId, documents.ownerId),
-      ),
-    );
-  return or(eq(documents.ownerType, "vendor"), exists(submission));
+  const isSubmission = and(
+    eq(facilityEmployees.facilityId, documentReviews.facilityId),
+    eq(facilityEmployees.employeeId, documents.ownerId),
+  );
+  return or(
+    eq(documents.ownerType, "vendor"),
+    sql`exists (select from ${facilityEmployees} where ${isSubmission})`,
+  );
 }
 
 /** The documents that `actor` may see; with `status`, those that have a review with that status. */
@@ -47,12 +44,10 @@ export function buildDocumentScope(
 }
 
 function buildReviewExists(condition: SQL | undefined): SQL {
-  return exists(
-    new QueryBuilder()
-      .select({ documentId: documentReviews.documentId })
-      .from(documentReviews)
-      .where(
-        and(eq(documentReviews.documentId, documents.id), condition, buildActiveReviewCondition()),
-      ),
+  const isMatchingReview = and(
+    eq(documentReviews.documentId, documents.id),
+    condition,
+    buildActiveReviewCondition(),
   );
+  return sql`exists (select from ${documentReviews} where ${isMatchingReview})`;
 }

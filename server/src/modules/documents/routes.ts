@@ -1,17 +1,23 @@
 import { Router } from "express";
 import { defineRoute } from "../../http/defineRoute.js";
+import { fileResponseSchema } from "../../http/fileResponse.js";
 import { createPageSchema, idParamsSchema } from "../../schemas.js";
 import { getDocument } from "./getDocument.js";
+import { getDocumentFile } from "./getDocumentFile.js";
+import { getDocumentPage } from "./getDocumentPage.js";
 import { getRequirements } from "./getRequirements.js";
 import { listDocuments } from "./listDocuments.js";
 import {
   documentOwnerSchema,
+  documentPageParamsSchema,
   documentQuerySchema,
   documentSchema,
   documentShareSchema,
+  newDocumentSchema,
   ownerRequirementsSchema,
 } from "./schemas.js";
 import { shareWithFacility } from "./shareWithFacility.js";
+import { uploadDocument } from "./uploadDocument.js";
 
 export const documentRouter = Router();
 
@@ -32,6 +38,22 @@ defineRoute(
 defineRoute(
   documentRouter,
   {
+    operationId: "uploadDocument",
+    method: "post",
+    path: "/documents",
+    roles: ["vendor_admin", "employee"],
+    entityTypes: ["document"],
+    isMultipart: true,
+    body: newDocumentSchema,
+    response: documentSchema,
+    status: 201,
+  },
+  ({ context, body }) => uploadDocument(context, body),
+);
+
+defineRoute(
+  documentRouter,
+  {
     operationId: "getDocument",
     method: "get",
     path: "/documents/:id",
@@ -41,6 +63,32 @@ defineRoute(
     response: documentSchema,
   },
   ({ context, params }) => getDocument(context, params.id),
+);
+
+defineRoute(
+  documentRouter,
+  {
+    operationId: "getDocumentFile",
+    method: "get",
+    path: "/documents/:id/file",
+    roles: ["admin", "vendor_admin", "employee"],
+    params: idParamsSchema,
+    response: fileResponseSchema,
+  },
+  ({ context, params }) => getDocumentFile(context, params.id),
+);
+
+defineRoute(
+  documentRouter,
+  {
+    operationId: "getDocumentPage",
+    method: "get",
+    path: "/documents/:id/pages/:pageNumber",
+    roles: ["admin", "vendor_admin", "employee"],
+    params: documentPageParamsSchema,
+    response: fileResponseSchema,
+  },
+  ({ context, params }) => getDocumentPage(context, params.id, params.pageNumber),
 );
 
 defineRoute(
