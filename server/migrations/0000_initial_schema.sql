@@ -55,6 +55,13 @@ CREATE TABLE "facility_vendors" (
 	CONSTRAINT "facility_vendors_facility_id_vendor_id_pk" PRIMARY KEY("facility_id","vendor_id")
 );
 --> statement-breakpoint
+CREATE TABLE "sent_expiry_warnings" (
+	"document_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"threshold_days" integer NOT NULL,
+	CONSTRAINT "sent_expiry_warnings_document_id_user_id_pk" PRIMARY KEY("document_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -311,6 +318,8 @@ ALTER TABLE "facility_employees" ADD CONSTRAINT "facility_employees_employee_id_
 ALTER TABLE "facility_vendors" ADD CONSTRAINT "facility_vendors_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facility_vendors" ADD CONSTRAINT "facility_vendors_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facility_vendors" ADD CONSTRAINT "facility_vendors_lapsed_document_id_documents_id_fk" FOREIGN KEY ("lapsed_document_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_expiry_warnings" ADD CONSTRAINT "sent_expiry_warnings_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_expiry_warnings" ADD CONSTRAINT "sent_expiry_warnings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -393,6 +402,22 @@ CREATE INDEX "visits_requested_index" ON "visits" USING btree ("requested_at") W
 CREATE INDEX "visits_location_id_requested_at_id_index" ON "visits" USING btree ("location_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_vendor_id_requested_at_id_index" ON "visits" USING btree ("vendor_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_employee_id_requested_at_id_index" ON "visits" USING btree ("employee_id","requested_at","id");--> statement-breakpoint
+CREATE VIEW "public"."review_items" AS (
+  select id, kind, facility_id, vendor_id, employee_id, document_type, submitted_at,
+    (kind_rank * 1e14 + extract(epoch from submitted_at) * 1000)::bigint as sort_key
+  from (
+    select 1 as kind_rank, 'document' as kind, id, facility_id, vendor_id,
+      case when owner_type = 'employee' then owner_id end as employee_id,
+      type as document_type, updated_at as submitted_at
+    from document_reviews join documents on id = document_id where status = 'submitted'
+    union all
+    select 2, 'vendor', vendor_id, facility_id, vendor_id, null, null, updated_at
+    from facility_vendors where status = 'pending'
+    union all
+    select 3, 'employee', id, facility_id, vendor_id, id, null, updated_at
+    from facility_employees join employees on id = employee_id where status = 'pending'
+  ) as pending_records
+);--> statement-breakpoint
 CREATE VIEW "public"."memberships" AS (
   select id, user_id, role::text, facility_id as organization_id, location_ids from facility_users
   union all

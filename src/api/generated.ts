@@ -11,8 +11,8 @@ export const addTagTypes = [
   "account",
   "notification",
   "staff",
-  "booking",
   "document",
+  "booking",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -142,6 +142,113 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["account", "notification", "staff"],
+      }),
+      listVendors: build.query<ListVendorsApiResponse, ListVendorsApiArg>({
+        query: (queryArg) => ({
+          url: `/vendors`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["employee", "vendor"],
+      }),
+      createVendor: build.mutation<CreateVendorApiResponse, CreateVendorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vendors`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["account"],
+        },
+      ),
+      getVendor: build.query<GetVendorApiResponse, GetVendorApiArg>({
+        query: (queryArg) => ({
+          url: `/vendors/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["document", "employee", "facility", "vendor"],
+      }),
+      updateVendor: build.mutation<UpdateVendorApiResponse, UpdateVendorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vendors/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PATCH",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["vendor", "account"],
+        },
+      ),
+      decideVendorAccess: build.mutation<
+        DecideVendorAccessApiResponse,
+        DecideVendorAccessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vendors/${encodeURIComponent(String(queryArg.id))}/access`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["vendor", "visit"],
+      }),
+      listReviewItems: build.query<
+        ListReviewItemsApiResponse,
+        ListReviewItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/review-items`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["document", "employee", "vendor"],
+      }),
+      getReviewCounts: build.query<
+        GetReviewCountsApiResponse,
+        GetReviewCountsApiArg
+      >({
+        query: () => ({ url: `/review-counts` }),
+        providesTags: ["document", "employee", "vendor"],
+      }),
+      getDocumentReviewContext: build.query<
+        GetDocumentReviewContextApiResponse,
+        GetDocumentReviewContextApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.id))}/review`,
+        }),
+        providesTags: ["document", "employee", "facility", "vendor"],
+      }),
+      reviewDocument: build.mutation<
+        ReviewDocumentApiResponse,
+        ReviewDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.id))}/review`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["document", "vendor", "visit"],
+      }),
+      getEmployeeReviewContext: build.query<
+        GetEmployeeReviewContextApiResponse,
+        GetEmployeeReviewContextApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/review`,
+        }),
+        providesTags: ["document", "employee", "vendor"],
+      }),
+      reviewEmployee: build.mutation<
+        ReviewEmployeeApiResponse,
+        ReviewEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/review`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employee", "vendor", "visit"],
       }),
       requestSignInCode: build.mutation<
         RequestSignInCodeApiResponse,
@@ -342,6 +449,27 @@ const injectedRtkApi = api
           url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
         }),
         providesTags: ["employee", "group", "vendor", "facility"],
+      }),
+      listExpiringDocuments: build.query<
+        ListExpiringDocumentsApiResponse,
+        ListExpiringDocumentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/expiring-documents`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            vendorId: queryArg.vendorId,
+          },
+        }),
+        providesTags: ["document", "employee", "vendor"],
+      }),
+      getExpiryStatus: build.query<
+        GetExpiryStatusApiResponse,
+        GetExpiryStatusApiArg
+      >({
+        query: () => ({ url: `/expiry-status` }),
+        providesTags: ["document", "employee", "facility", "vendor"],
       }),
       createFacility: build.mutation<
         CreateFacilityApiResponse,
@@ -667,16 +795,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["staff", "account"],
       }),
-      createVendor: build.mutation<CreateVendorApiResponse, CreateVendorApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/vendors`,
-            method: "POST",
-            body: queryArg.body,
-          }),
-          invalidatesTags: ["account"],
-        },
-      ),
       joinVendor: build.mutation<JoinVendorApiResponse, JoinVendorApiArg>({
         query: (queryArg) => ({
           url: `/vendors/join`,
@@ -685,16 +803,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["account"],
       }),
-      updateVendor: build.mutation<UpdateVendorApiResponse, UpdateVendorApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/vendors/${encodeURIComponent(String(queryArg.id))}`,
-            method: "PATCH",
-            body: queryArg.body,
-          }),
-          invalidatesTags: ["vendor", "account"],
-        },
-      ),
       regenerateVendorInviteCode: build.mutation<
         RegenerateVendorInviteCodeApiResponse,
         RegenerateVendorInviteCodeApiArg
@@ -879,6 +987,79 @@ export type UpdateAccountApiArg = {
     locale?: Locale;
   };
 };
+export type ListVendorsApiResponse = /** status 200 Success */ {
+  items: VendorSummary[];
+  nextCursor: string | null;
+};
+export type ListVendorsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateVendorApiResponse = /** status 201 Success */ VendorProfile;
+export type CreateVendorApiArg = {
+  body: {
+    name: string;
+    contactEmail: string;
+  };
+};
+export type GetVendorApiResponse = /** status 200 Success */ Vendor;
+export type GetVendorApiArg = {
+  id: string;
+};
+export type UpdateVendorApiResponse = /** status 200 Success */ VendorProfile;
+export type UpdateVendorApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    contactEmail?: string;
+  };
+};
+export type DecideVendorAccessApiResponse = /** status 200 Success */ Vendor;
+export type DecideVendorAccessApiArg = {
+  id: string;
+  body: {
+    status: "approved" | "denied" | "suspended";
+    reason?: string;
+  };
+};
+export type ListReviewItemsApiResponse = /** status 200 Success */ {
+  items: ReviewItem[];
+  nextCursor: string | null;
+};
+export type ListReviewItemsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetReviewCountsApiResponse = /** status 200 Success */ ReviewCounts;
+export type GetReviewCountsApiArg = void;
+export type GetDocumentReviewContextApiResponse =
+  /** status 200 Success */ DocumentReviewContext;
+export type GetDocumentReviewContextApiArg = {
+  id: string;
+};
+export type ReviewDocumentApiResponse = /** status 200 Success */ Document;
+export type ReviewDocumentApiArg = {
+  id: string;
+  body: {
+    status: "approved" | "rejected";
+    reason?: string;
+  };
+};
+export type GetEmployeeReviewContextApiResponse =
+  /** status 200 Success */ EmployeeReviewContext;
+export type GetEmployeeReviewContextApiArg = {
+  id: string;
+};
+export type ReviewEmployeeApiResponse = /** status 200 Success */ Employee;
+export type ReviewEmployeeApiArg = {
+  id: string;
+  body: {
+    status: "approved" | "rejected";
+    /** The portrait that the reviewer saw */
+    portraitId?: string | null;
+    reason?: string;
+  };
+};
 export type RequestSignInCodeApiResponse = unknown;
 export type RequestSignInCodeApiArg = {
   body: {
@@ -1024,6 +1205,17 @@ export type GetEmployeeApiResponse = /** status 200 Success */ Employee;
 export type GetEmployeeApiArg = {
   id: string;
 };
+export type ListExpiringDocumentsApiResponse = /** status 200 Success */ {
+  items: ExpiringDocument[];
+  nextCursor: string | null;
+};
+export type ListExpiringDocumentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  vendorId?: string;
+};
+export type GetExpiryStatusApiResponse = /** status 200 Success */ ExpiryStatus;
+export type GetExpiryStatusApiArg = void;
 export type CreateFacilityApiResponse = /** status 201 Success */ Facility;
 export type CreateFacilityApiArg = {
   body: {
@@ -1240,26 +1432,11 @@ export type RemoveStaffMemberApiResponse = unknown;
 export type RemoveStaffMemberApiArg = {
   id: string;
 };
-export type CreateVendorApiResponse = /** status 201 Success */ VendorProfile;
-export type CreateVendorApiArg = {
-  body: {
-    name: string;
-    contactEmail: string;
-  };
-};
 export type JoinVendorApiResponse = /** status 200 Success */ Employee;
 export type JoinVendorApiArg = {
   body: {
     inviteCode: string;
     fullName: string;
-  };
-};
-export type UpdateVendorApiResponse = /** status 200 Success */ VendorProfile;
-export type UpdateVendorApiArg = {
-  id: string;
-  body: {
-    name?: string;
-    contactEmail?: string;
   };
 };
 export type RegenerateVendorInviteCodeApiResponse =
@@ -1393,36 +1570,22 @@ export type Account = {
   memberships: Membership[];
   invitations: PendingInvitation[];
 };
-export type ResourceKind = "dock" | "elevator";
-export type Assignment = {
-  /** The booking ID */
+export type VendorStatus =
+  "pending" | "approved" | "denied" | "suspended" | "locked";
+export type VendorSummary = {
   id: string;
-  kind: ResourceKind;
-  label: string;
-  locationId: string;
-  locationName: string;
-  start: string;
-  end: string;
+  name: string;
+  /** Enabled employees; for a facility, only those submitted to it */
+  employeeCount: number;
+  /** Sent to facility admins only */
+  status?: VendorStatus;
 };
-export type Booking = Assignment & {
-  resourceId: string;
-  facilityId: string;
-  facilityName: string;
-  timezone: string;
-  /** YYYY-MM-DDTHH:mm in facility time */
-  startLocal: string;
-  /** YYYY-MM-DDTHH:mm in facility time */
-  endLocal: string;
-  employeeId: string | null;
-  employeeName: string | null;
-  portraitId: string | null;
-  groupId: string | null;
-  groupName: string | null;
-  /** Null when the facility holds the resource */
-  vendorId: string | null;
-  vendorName: string | null;
+export type VendorProfile = {
+  id: string;
+  name: string;
+  contactEmail: string;
+  inviteCode: string;
 };
-export type OwnerType = "vendor" | "employee";
 export type DocumentType =
   | "general_liability"
   | "workers_compensation"
@@ -1430,6 +1593,90 @@ export type DocumentType =
   | "criminal_record"
   | "photo_id"
   | "other";
+export type OwnerType = "vendor" | "employee";
+export type DocumentSummary = {
+  id: string;
+  type: DocumentType;
+  vendorId: string;
+  ownerType: OwnerType;
+  ownerId: string;
+  ownerName: string;
+  expiresOn: string;
+};
+export type VendorLock = {
+  facilityId: string;
+  facilityName: string;
+  /** Null when an employee asks and the document is a coworker's */
+  document: DocumentSummary | null;
+  /** A document of the same type that expires later awaits review */
+  hasSubmittedRenewal: boolean;
+};
+export type VendorFacility = {
+  facilityId: string;
+  name: string;
+  timezone: string;
+  status: VendorStatus;
+  reason: string | null;
+};
+export type Vendor = {
+  id: string;
+  name: string;
+  /** Enabled employees; for a facility, only those submitted to it */
+  employeeCount: number;
+  /** Sent to facility admins only */
+  status?: VendorStatus;
+  contactEmail: string;
+  /** The groups to which the counted employees belong */
+  groupCount: number;
+  /** Sent to facility admins only */
+  reason?: string | null;
+  /** Sent to facility admins while status is locked */
+  lock?: VendorLock;
+  /** Sent to vendor admins only */
+  inviteCode?: string;
+  /** Sent to vendor admins only */
+  facilities?: VendorFacility[];
+};
+export type ReviewItem = {
+  /** The document, vendor or employee ID, according to kind */
+  id: string;
+  kind: "document" | "vendor" | "employee";
+  vendorName: string;
+  employeeName: string | null;
+  portraitId: string | null;
+  documentType: DocumentType | null;
+  submittedAt: string;
+};
+export type ReviewCounts = {
+  pendingCount: number;
+  expiringCount: number;
+};
+export type QueuePosition = {
+  /** Starts at 1 */
+  position: number;
+  itemCount: number;
+  nextItem: {
+    /** The document, vendor or employee ID, according to kind */
+    id: string;
+    kind: "document" | "vendor" | "employee";
+  } | null;
+};
+export type DocumentReviewContext = {
+  /** Null when the record is not in the review queue */
+  queue: QueuePosition | null;
+  /** Nobody reviews their own employee record or personal documents */
+  isOwnRecord: boolean;
+  minimumComparison: {
+    minimumAmount: number;
+    isMet: boolean;
+  } | null;
+  previousCoverage: {
+    expiresOn: string;
+    gapDayCount: number;
+  } | null;
+  /** Approving the document lifts the vendor's lock */
+  liftsLock: boolean;
+};
 export type DocumentReviewStatus =
   "submitted" | "approved" | "rejected" | "expired";
 export type DocumentValidity =
@@ -1463,30 +1710,16 @@ export type Document = {
   /** Of the first review, if any */
   reason: string | null;
 };
-export type RequirementStatus =
-  "valid" | "not_yet_valid" | "submitted" | "expired" | "rejected" | "missing";
-export type DocumentRequirement = {
-  type: DocumentType;
-  status: RequirementStatus;
-  /** The document that determines status */
-  document: {
-    id: string;
-    issuedOn: string | null;
-    expiresOn: string | null;
-    reason: string | null;
+export type EmployeeReviewContext = {
+  /** Null when the record is not in the review queue */
+  queue: QueuePosition | null;
+  /** Nobody reviews their own employee record or personal documents */
+  isOwnRecord: boolean;
+  lastRejection: {
+    reason: string;
+    reviewerName: string | null;
+    rejectedAt: string;
   } | null;
-  /** An unexpired document of this type that the facility has not received */
-  shareableDocumentId: string | null;
-};
-export type FacilityRequirements = {
-  facilityId: string;
-  facilityName: string;
-  minimumLiabilityAmount: number | null;
-  requirements: DocumentRequirement[];
-};
-export type OwnerRequirements = {
-  ownerName: string;
-  facilities: FacilityRequirements[];
 };
 export type EmployeeStatus =
   "invited" | "pending" | "approved" | "rejected" | "disabled";
@@ -1514,6 +1747,85 @@ export type Employee = {
   hasAccount?: boolean;
   /** Sent to vendor roles only */
   facilities?: EmployeeFacility[];
+};
+export type ResourceKind = "dock" | "elevator";
+export type Assignment = {
+  /** The booking ID */
+  id: string;
+  kind: ResourceKind;
+  label: string;
+  locationId: string;
+  locationName: string;
+  start: string;
+  end: string;
+};
+export type Booking = Assignment & {
+  resourceId: string;
+  facilityId: string;
+  facilityName: string;
+  timezone: string;
+  /** YYYY-MM-DDTHH:mm in facility time */
+  startLocal: string;
+  /** YYYY-MM-DDTHH:mm in facility time */
+  endLocal: string;
+  employeeId: string | null;
+  employeeName: string | null;
+  portraitId: string | null;
+  groupId: string | null;
+  groupName: string | null;
+  /** Null when the facility holds the resource */
+  vendorId: string | null;
+  vendorName: string | null;
+};
+export type RequirementStatus =
+  "valid" | "not_yet_valid" | "submitted" | "expired" | "rejected" | "missing";
+export type DocumentRequirement = {
+  type: DocumentType;
+  status: RequirementStatus;
+  /** The document that determines status */
+  document: {
+    id: string;
+    issuedOn: string | null;
+    expiresOn: string | null;
+    reason: string | null;
+  } | null;
+  /** An unexpired document of this type that the facility has not received */
+  shareableDocumentId: string | null;
+};
+export type FacilityRequirements = {
+  facilityId: string;
+  facilityName: string;
+  minimumLiabilityAmount: number | null;
+  requirements: DocumentRequirement[];
+};
+export type OwnerRequirements = {
+  ownerName: string;
+  facilities: FacilityRequirements[];
+};
+export type ExpiringDocument = {
+  id: string;
+  type: DocumentType;
+  vendorId: string;
+  ownerType: OwnerType;
+  ownerId: string;
+  ownerName: string;
+  expiresOn: string;
+  vendorName: string;
+  daysLeft: number;
+  /** A document of the same type that expires later awaits review */
+  hasSubmittedRenewal: boolean;
+};
+export type ExpiryWarning = {
+  document: DocumentSummary;
+  daysLeft: number;
+  /** The facilities that lock the vendor when the document lapses */
+  lockoutFacilityNames: string[];
+  /** A document of the same type that expires later awaits review */
+  hasSubmittedRenewal: boolean;
+};
+export type ExpiryStatus = {
+  locks: VendorLock[];
+  warnings: ExpiryWarning[];
 };
 export type Facility = {
   id: string;
@@ -1580,9 +1892,19 @@ export type Location = {
 export type NotificationKind =
   | "admin_asked"
   | "alarm"
+  | "document_approved"
+  | "document_expiring"
+  | "document_rejected"
   | "document_submitted"
+  | "employee_approved"
+  | "employee_rejected"
   | "entry_request"
+  | "vendor_approved"
+  | "vendor_denied"
   | "vendor_joined"
+  | "vendor_locked"
+  | "vendor_suspended"
+  | "vendor_unlocked"
   | "visit_flagged";
 export type SubjectType =
   "visit" | "document" | "vendor" | "employee" | "roll_call" | "report";
@@ -1613,12 +1935,6 @@ export type StaffMember = {
   locationIds: string[];
 };
 export type FacilityRole = "admin" | "security";
-export type VendorProfile = {
-  id: string;
-  name: string;
-  contactEmail: string;
-  inviteCode: string;
-};
 export type VisitState =
   | "requested"
   | "granted"
@@ -1730,6 +2046,23 @@ export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
+  useListVendorsQuery,
+  useLazyListVendorsQuery,
+  useCreateVendorMutation,
+  useGetVendorQuery,
+  useLazyGetVendorQuery,
+  useUpdateVendorMutation,
+  useDecideVendorAccessMutation,
+  useListReviewItemsQuery,
+  useLazyListReviewItemsQuery,
+  useGetReviewCountsQuery,
+  useLazyGetReviewCountsQuery,
+  useGetDocumentReviewContextQuery,
+  useLazyGetDocumentReviewContextQuery,
+  useReviewDocumentMutation,
+  useGetEmployeeReviewContextQuery,
+  useLazyGetEmployeeReviewContextQuery,
+  useReviewEmployeeMutation,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useRevokeSessionMutation,
@@ -1758,6 +2091,10 @@ export const {
   useLazyListUnsubmittedEmployeesQuery,
   useGetEmployeeQuery,
   useLazyGetEmployeeQuery,
+  useListExpiringDocumentsQuery,
+  useLazyListExpiringDocumentsQuery,
+  useGetExpiryStatusQuery,
+  useLazyGetExpiryStatusQuery,
   useCreateFacilityMutation,
   useJoinFacilityMutation,
   useGetFacilityQuery,
@@ -1804,9 +2141,7 @@ export const {
   useLazyGetStaffMemberQuery,
   useUpdateStaffMemberMutation,
   useRemoveStaffMemberMutation,
-  useCreateVendorMutation,
   useJoinVendorMutation,
-  useUpdateVendorMutation,
   useRegenerateVendorInviteCodeMutation,
   useListVisitsQuery,
   useLazyListVisitsQuery,

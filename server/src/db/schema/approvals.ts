@@ -1,6 +1,19 @@
-import { index, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  pgView,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { INSTANT } from "./columns.js";
 import { documents } from "./documents.js";
+import { documentTypeEnum } from "./documentTypes.js";
 import { employees } from "./employees.js";
 import { facilities } from "./facilities.js";
 import { users } from "./users.js";
@@ -87,6 +100,51 @@ export const documentReviews = pgTable(
     index().on(table.facilityId, table.status, table.updatedAt),
   ],
 );
+
+/** The most urgent expiry threshold of which a user has been warned, per document. */
+export const sentExpiryWarnings = pgTable(
+  "sent_expiry_warnings",
+  {
+    documentId: uuid()
+      .notNull()
+      .references(() => documents.id, { onDelete: "cascade" }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    thresholdDays: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.documentId, table.userId] })],
+);
+
+export const REVIEW_ITEM_KINDS = ["document", "vendor", "employee"] as const;
+
+/** Every record that awaits a facility's decision. `id` is the document, vendor or employee ID. */
+export const reviewItems = pgView("review_items", {
+  id: uuid("id").notNull(),
+  kind: text("kind", { enum: REVIEW_ITEM_KINDS }).notNull(),
+  facilityId: uuid("facility_id").notNull(),
+  vendorId: uuid("vendor_id").notNull(),
+  employeeId: uuid("employee_id"),
+  documentType: documentTypeEnum("document_type"),
+  submittedAt: timestamp("submitted_at", INSTANT).notNull(),
+  /** Orders documents before vendors before employees, and each kind from oldest to newest. */
+  sortKey: bigint("sort_key", { mode: "number" }).notNull(),
+}).as(sql`
+  select id, kind, facility_id, vendor_id, employee_id, document_type, submitted_at,
+    (kind_rank * 1e14 + extract(epoch from submitted_at) * 1000)::bigint as sort_key
+  from (
+    select 1 as kind_rank, 'document' as kind, id, facility_id, vendor_id,
+      case when owner_type = 'employee' then owner_id end as employee_id,
+      type as document_type, updated_at as submitted_at
+    from document_reviews join documents on id = document_id where status = 'submitted'
+    union all
+    select 2, 'vendor', vendor_id, facility_id, vendor_id, null, null, updated_at
+    from facility_vendors where status = 'pending'
+    union all
+    select 3, 'employee', id, facility_id, vendor_id, id, null, updated_at
+    from facility_employees join employees on id = employee_id where status = 'pending'
+  ) as pending_records
+`);
 
 export type FacilityVendorStatus = (typeof facilityVendorStatusEnum.enumValues)[number];
 export type FacilityEmployeeStatus = (typeof facilityEmployeeStatusEnum.enumValues)[number];

@@ -1,3 +1,146 @@
 import { Router } from "express";
+import { defineRoute } from "../../http/defineRoute.js";
+import { createPageSchema, idParamsSchema, pageQuerySchema } from "../../schemas.js";
+import { documentSchema } from "../documents/schemas.js";
+import { employeeSchema } from "../employees/schemas.js";
+import { getVendor } from "../vendors/getVendor.js";
+import { listVendors } from "../vendors/listVendors.js";
+import { vendorSchema, vendorSummarySchema } from "../vendors/schemas.js";
+import { decideVendorAccess } from "./decideVendorAccess.js";
+import { getDocumentReviewContext } from "./getDocumentReviewContext.js";
+import { getEmployeeReviewContext } from "./getEmployeeReviewContext.js";
+import { getReviewCounts } from "./getReviewCounts.js";
+import { reviewDocument } from "./reviewDocument.js";
+import { reviewEmployee } from "./reviewEmployee.js";
+import { selectReviewItemPage } from "./reviewQueue.js";
+import { documentDecisionSchema, documentReviewContextSchema, employeeDecisionSchema, employeeReviewContextSchema, reviewCountsSchema, reviewItemSchema, vendorDecisionSchema } from "./schemas.js";
 
 export const approvalRouter = Router();
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "listVendors",
+    method: "get",
+    path: "/vendors",
+    roles: ["admin", "vendor_admin"],
+    entityTypes: ["employee", "vendor"],
+    query: pageQuerySchema,
+    response: createPageSchema(vendorSummarySchema),
+  },
+  ({ context, query }) => listVendors(context, query),
+);
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "getVendor",
+    method: "get",
+    path: "/vendors/:id",
+    roles: ["admin", "vendor_admin"],
+    entityTypes: ["document", "employee", "facility", "vendor"],
+    params: idParamsSchema,
+    response: vendorSchema,
+  },
+  ({ context, params }) => getVendor(context, params.id),
+);
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "decideVendorAccess",
+    method: "patch",
+    path: "/vendors/:id/access",
+    roles: ["admin"],
+    entityTypes: ["vendor", "visit"],
+    params: idParamsSchema,
+    body: vendorDecisionSchema,
+    response: vendorSchema,
+  },
+  ({ context, params, body }) => decideVendorAccess(context, params.id, body),
+);
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "listReviewItems",
+    method: "get",
+    path: "/review-items",
+    roles: ["admin"],
+    entityTypes: ["document", "employee", "vendor"],
+    query: pageQuerySchema,
+    response: createPageSchema(reviewItemSchema),
+  },
+  ({ context, query }) => selectReviewItemPage(context.database, context.actor, query),
+);
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "getReviewCounts",
+    method: "get",
+    path: "/review-counts",
+    roles: ["admin"],
+    entityTypes: ["document", "employee", "vendor"],
+    response: reviewCountsSchema,
+  },
+  ({ context }) => getReviewCounts(context),
+);
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "getDocumentReviewContext",
+    method: "get",
+    path: "/documents/:id/review",
+    roles: ["admin"],
+    entityTypes: ["document", "employee", "facility", "vendor"],
+    params: idParamsSchema,
+    response: documentReviewContextSchema,
+  },
+  ({ context, params }) => getDocumentReviewContext(context, params.id),
+);
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "reviewDocument",
+    method: "patch",
+    path: "/documents/:id/review",
+    roles: ["admin"],
+    entityTypes: ["document", "vendor", "visit"],
+    params: idParamsSchema,
+    body: documentDecisionSchema,
+    response: documentSchema,
+  },
+  ({ context, params, body }) => reviewDocument(context, params.id, body),
+);
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "getEmployeeReviewContext",
+    method: "get",
+    path: "/employees/:id/review",
+    roles: ["admin"],
+    entityTypes: ["document", "employee", "vendor"],
+    params: idParamsSchema,
+    response: employeeReviewContextSchema,
+  },
+  ({ context, params }) => getEmployeeReviewContext(context, params.id),
+);
+
+defineRoute(
+  approvalRouter,
+  {
+    operationId: "reviewEmployee",
+    method: "patch",
+    path: "/employees/:id/review",
+    roles: ["admin"],
+    entityTypes: ["employee", "vendor", "visit"],
+    params: idParamsSchema,
+    body: employeeDecisionSchema,
+    response: employeeSchema,
+  },
+  ({ context, params, body }) => reviewEmployee(context, params.id, body),
+);

@@ -1,0 +1,91 @@
+import { and, eq, exists, isNull, or, type SQL, sql } from "drizzle-orm";
+import type { QueryExecutor } from "../../db/client.js";
+import {
+  buildCursorCondition,
+  buildOrderBy,
+  buildPage,
+  type Page,
+  type PageOrder,
+} from "../../db/pagination.js";
+import { facilityEmployees, reviewItems } from "../../db/schema/approvals.js";
+import { employees } from "../../db/schema/employees.js";
+import { vendors } from "../../db/schema/vendors.js";
+import type { PageQuery } from "../../schemas.js";
+import type { FacilityActor } from "../auth/actor.js";
+import type { QueuePosition, ReviewItem } from "./schemas.js";
+
+const QUEUE_ORDER: PageOrder = {
+  sortColumn: reviewItems.sortKey,
+  idColumn: reviewItems.id,
+  direction: "asc",
+};
+
+export async function selectReviewItemPage(
+  executor: QueryExecutor,
+  actor: FacilityActor,
+  query: PageQuery,
+): Promise<Page<ReviewItem>> {
+  const rows = await executor
+    .select({
+      id: reviewItems.id,
+      kind: reviewItems.kind,
+      documentType: reviewItems.documentType,
+      submittedAt: reviewItems.submittedAt,
+      sortKey: reviewItems.sortKey,
+      vendorName: vendors.name,
+      employeeName: employees.fullName,
+      portraitId: employees.portraitId,
+    })
+    .from(reviewItems)
+    .innerJoin(vendors, eq(vendors.id, reviewItems.vendorId))
+    .leftJoin(employees, eq(employees.id, reviewItems.employeeId))
+    .where(and(buildQueueScope(executor, actor), buildCursorCondition(QUEUE_ORDER, query.cursor)))
+    .orderBy(...buildOrderBy(QUEUE_ORDER))
+    .limit(query.limit + 1);
+  return buildPage(rows, query, (row) => row.sortKey);
+}
+
+export function countReviewItems(executor: QueryExecutor, actor: FacilityActor): Promise<number> {
+  return executor.$count(reviewItems, buildQueueScope(executor, actor));
+}
+
+/** The last item is followed by the first, so that a reviewer who starts midway reaches them all. */
+export async function findQueuePosition(
+  executor: QueryExecutor,
+  actor: FacilityActor,
+  itemId: string,
+): Promise<QueuePosition | null> {
+  const items = await executor
+    .select({ id: reviewItems.id, kind: reviewItems.kind })
+    .from(reviewItems)
+    .where(buildQueueScope(executor, actor))
+    .orderBy(...buildOrderBy(QUEUE_ORDER));
+
+  const index = items.findIndex(({ id }) => id === itemId);
+  if (index === -1) return null;
+  const nextItem = items[index + 1] ?? items.find(({ id }) => id !== itemId) ?? null;
+  return { position: index + 1, itemCount: items.length, nextItem };
+}
+
+/** Leaves out the records of employees who are disabled, withdrawn or the actor themselves. */
+function buildQueueScope(
+  executor: QueryExecutor,
+  { facilityId, userId }: FacilityActor,
+): SQL | undefined {
+  const reviewableEmployees = executor
+    .select({ id: employees.id })
+    .from(employees)
+    .innerJoin(facilityEmployees, eq(facilityEmployees.employeeId, employees.id))
+    .where(
+      and(
+        eq(employees.id, reviewItems.employeeId),
+        eq(facilityEmployees.facilityId, facilityId),
+        isNull(employees.disabledAt),
+        sql`${employees.userId} is distinct from ${userId}`,
+      ),
+    );
+  return and(
+    eq(reviewItems.facilityId, facilityId),
+    or(isNull(reviewItems.employeeId), exists(reviewableEmployees)),
+  );
+}

@@ -1,0 +1,105 @@
+import { expect, it } from "vitest";
+import { listNotificationsByKind } from "../support/fixtures/approvals.js";
+import { linkEmployee } from "../support/fixtures/employees.js";
+import { createFacility, createStaffMember } from "../support/fixtures/facilities.js";
+import { SAMPLE_JPEG } from "../support/fixtures/images.js";
+import { createTenant } from "../support/fixtures/tenant.js";
+import { linkVendor } from "../support/fixtures/vendors.js";
+import { createGrantedVisit } from "../support/fixtures/visits.js";
+import { listAuditEvents } from "../support/rows.js";
+
+const PENDING = { facilityEmployee: { status: "pending" } };
+const REJECTION = { status: "rejected", reason: "The portrait does not match the ID" };
+
+function reviewEmployee({ admin, employee }, decision) {
+  return admin.api.patch(`/employees/${employee.id}/review`).send({ portraitId: employee.portraitId, ...decision });
+}
+
+async function replacePortrait(employee) {
+  await employee.api.put(`/employees/${employee.id}/portrait`).attach("file", SAMPLE_JPEG, "portrait.jpg").expect(200);
+}
+
+it("approves a pending employee", async () => {
+  const response = await reviewEmployee(await createTenant(PENDING), { status: "approved" });
+
+  expect(response).toMatchObject({ status: 200, body: { status: "approved" } });
+});
+
+it("audits which portrait was approved", async () => {
+  const tenant = await createTenant(PENDING);
+
+  await reviewEmployee(tenant, { status: "approved" });
+
+  expect(await listAuditEvents()).toMatchObject([
+    { action: "employee.approve", details: { portraitId: tenant.employee.portraitId } },
+  ]);
+});
+
+it.each([
+  ["portraitId", { status: "approved", portraitId: undefined }],
+  ["reason", { status: "rejected" }],
+])("names %s when the decision lacks it", async (field, decision) => {
+  const response = await reviewEmployee(await createTenant(PENDING), decision);
+
+  expect(response).toMatchObject({ status: 400, body: { fields: { [field]: expect.any(String) } } });
+});
+
+it("returns 409 when the portrait changed after the reviewer viewed it", async () => {
+  const tenant = await createTenant(PENDING);
+  await replacePortrait(tenant.employee);
+
+  const response = await reviewEmployee(tenant, { status: "approved" });
+
+  expect(response).toMatchObject({ status: 409, body: { code: "portrait_changed" } });
+});
+
+it("returns 403 when an admin reviews their own employee record", async () => {
+  const { facility, employee } = await createTenant(PENDING);
+  const admin = await createStaffMember(facility, { role: "admin", user: employee });
+
+  const response = await reviewEmployee({ admin, employee }, { status: "approved" });
+
+  expect(response).toMatchObject({ status: 403, body: { code: "self_review" } });
+});
+
+it.each(["vendorAdmin", "employee"])("tells the %s the reason for a rejection", async (member) => {
+  const tenant = await createTenant(PENDING);
+
+  await reviewEmployee(tenant, REJECTION);
+
+  expect(await listNotificationsByKind(tenant[member], "employee_rejected")).toMatchObject([
+    { body: expect.stringContaining(REJECTION.reason) },
+  ]);
+});
+
+it("flags the open visit of a rejected employee", async () => {
+  const tenant = await createTenant();
+  const visit = await createGrantedVisit(tenant.employee, tenant.location);
+
+  await reviewEmployee(tenant, REJECTION);
+
+  const response = await tenant.security.api.get(`/visits/${visit.id}`);
+  expect(response.body.flag).toBe("employee_rejected");
+});
+
+it("shows the reviewer the earlier rejection after a new portrait", async () => {
+  const tenant = await createTenant(PENDING);
+  await reviewEmployee(tenant, REJECTION);
+  await replacePortrait(tenant.employee);
+
+  const response = await tenant.admin.api.get(`/employees/${tenant.employee.id}/review`);
+
+  expect(response.body.lastRejection).toMatchObject({ reason: REJECTION.reason, reviewerName: "Dana Reyes" });
+});
+
+it("does not show one facility's rejection to another", async () => {
+  const tenant = await createTenant(PENDING);
+  const { facility, admin } = await createFacility();
+  await linkVendor(facility, tenant.vendor);
+  await linkEmployee(facility, tenant.employee, { status: "pending" });
+  await reviewEmployee(tenant, REJECTION);
+
+  const response = await admin.api.get(`/employees/${tenant.employee.id}/review`);
+
+  expect(response.body.lastRejection).toBeNull();
+});
