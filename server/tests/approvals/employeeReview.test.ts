@@ -12,11 +12,16 @@ const PENDING = { facilityEmployee: { status: "pending" } };
 const REJECTION = { status: "rejected", reason: "The portrait does not match the ID" };
 
 function reviewEmployee({ admin, employee }, decision) {
-  return admin.api.patch(`/employees/${employee.id}/review`).send({ portraitId: employee.portraitId, ...decision });
+  return admin.api
+    .patch(`/employees/${employee.id}/review`)
+    .send({ portraitId: employee.portraitId, ...decision });
 }
 
 async function replacePortrait(employee) {
-  await employee.api.put(`/employees/${employee.id}/portrait`).attach("file", SAMPLE_JPEG, "portrait.jpg").expect(200);
+  await employee.api
+    .put(`/employees/${employee.id}/portrait`)
+    .attach("file", SAMPLE_JPEG, "portrait.jpg")
+    .expect(200);
 }
 
 it("approves a pending employee", async () => {
@@ -41,7 +46,10 @@ it.each([
 ])("names %s when the decision lacks it", async (field, decision) => {
   const response = await reviewEmployee(await createTenant(PENDING), decision);
 
-  expect(response).toMatchObject({ status: 400, body: { fields: { [field]: expect.any(String) } } });
+  expect(response).toMatchObject({
+    status: 400,
+    body: { fields: { [field]: expect.any(String) } },
+  });
 });
 
 it("returns 409 when the portrait changed after the reviewer viewed it", async () => {
@@ -89,7 +97,10 @@ it("shows the reviewer the earlier rejection after a new portrait", async () => 
 
   const response = await tenant.admin.api.get(`/employees/${tenant.employee.id}/review`);
 
-  expect(response.body.lastRejection).toMatchObject({ reason: REJECTION.reason, reviewerName: "Dana Reyes" });
+  expect(response.body.lastRejection).toMatchObject({
+    reason: REJECTION.reason,
+    reviewerName: "Dana Reyes",
+  });
 });
 
 it("does not show one facility's rejection to another", async () => {

@@ -36,35 +36,50 @@ it("requires a reason to approve below the minimum", async () => {
   const tenant = await createTenant(MINIMUM);
   const { id } = await createRenewal(tenant, { eachOccurrenceAmount: 500_000 });
 
-  const response = await tenant.admin.api.patch(`/documents/${id}/review`).send({ status: "approved" });
+  const response = await tenant.admin.api
+    .patch(`/documents/${id}/review`)
+    .send({ status: "approved" });
 
-  expect(response).toMatchObject({ status: 400, body: { code: "below_minimum", fields: { reason: expect.any(String) } } });
+  expect(response).toMatchObject({
+    status: 400,
+    body: { code: "below_minimum", fields: { reason: expect.any(String) } },
+  });
 });
 
 it("audits the reason for an approval below the minimum", async () => {
   const tenant = await createTenant(MINIMUM);
   const { id } = await createRenewal(tenant, { eachOccurrenceAmount: 500_000 });
 
-  await tenant.admin.api.patch(`/documents/${id}/review`).send({ status: "approved", reason: "Umbrella policy" });
+  await tenant.admin.api
+    .patch(`/documents/${id}/review`)
+    .send({ status: "approved", reason: "Umbrella policy" });
 
-  expect(await listAuditEvents()).toMatchObject([{ action: "document.approve", details: { reason: "Umbrella policy" } }]);
+  expect(await listAuditEvents()).toMatchObject([
+    { action: "document.approve", details: { reason: "Umbrella policy" } },
+  ]);
 });
 
 it.each([
   ["2027-06-15", 0],
   ["2027-07-01", 0],
   ["2027-07-04", 3],
-])("after coverage through June 30, a start on %s leaves %i days uncovered", async (issuedOn, gapDayCount) => {
-  const tenant = await createTenant({ insurance: { expiresOn: "2027-06-30" } });
-  const renewal = await createRenewal(tenant, { issuedOn });
+])(
+  "after coverage through June 30, a start on %s leaves %i days uncovered",
+  async (issuedOn, gapDayCount) => {
+    const tenant = await createTenant({ insurance: { expiresOn: "2027-06-30" } });
+    const renewal = await createRenewal(tenant, { issuedOn });
 
-  const { previousCoverage } = await getReviewContext(tenant, renewal);
+    const { previousCoverage } = await getReviewContext(tenant, renewal);
 
-  expect(previousCoverage).toEqual({ expiresOn: "2027-06-30", gapDayCount });
-});
+    expect(previousCoverage).toEqual({ expiresOn: "2027-06-30", gapDayCount });
+  },
+);
 
 it("does not count a rejected certificate as previous coverage", async () => {
-  const tenant = await createTenant({ insurance: { expiresOn: "2027-06-30" }, insuranceReview: { status: "rejected" } });
+  const tenant = await createTenant({
+    insurance: { expiresOn: "2027-06-30" },
+    insuranceReview: { status: "rejected" },
+  });
   const renewal = await createRenewal(tenant, { issuedOn: "2027-07-01" });
 
   const { previousCoverage } = await getReviewContext(tenant, renewal);

@@ -9,7 +9,10 @@ const PENDING_RECORDS = {
   facilityVendor: { status: "pending" },
   facilityEmployee: { status: "pending" },
 };
-const PENDING_EMPLOYEE = { photoIdReview: { status: "submitted" }, facilityEmployee: { status: "pending" } };
+const PENDING_EMPLOYEE = {
+  photoIdReview: { status: "submitted" },
+  facilityEmployee: { status: "pending" },
+};
 
 it("lists documents, then vendors, then employees", async () => {
   const { admin, insurance, vendor, employee } = await createTenant(PENDING_RECORDS);
@@ -27,7 +30,9 @@ it("continues from one kind to the next across pages", async () => {
   const { admin } = await createTenant(PENDING_RECORDS);
   const firstPage = await admin.api.get("/review-items").query({ limit: 2 });
 
-  const response = await admin.api.get("/review-items").query({ cursor: firstPage.body.nextCursor });
+  const response = await admin.api
+    .get("/review-items")
+    .query({ cursor: firstPage.body.nextCursor });
 
   expect(response.body).toMatchObject({ items: [{ kind: "employee" }], nextCursor: null });
 });
@@ -42,7 +47,10 @@ it("counts only the facility's own items", async () => {
 });
 
 it("leaves out a disabled employee and their documents", async () => {
-  const { admin } = await createTenant({ ...PENDING_EMPLOYEE, employee: { disabledAt: new Date("2027-01-01") } });
+  const { admin } = await createTenant({
+    ...PENDING_EMPLOYEE,
+    employee: { disabledAt: new Date("2027-01-01") },
+  });
 
   const response = await admin.api.get("/review-items");
 
@@ -73,7 +81,11 @@ it("gives a document its position and the item that follows it", async () => {
 
   const response = await admin.api.get(`/documents/${insurance.id}/review`);
 
-  expect(response.body.queue).toEqual({ position: 1, itemCount: 3, nextItem: { kind: "vendor", id: vendor.id } });
+  expect(response.body.queue).toEqual({
+    position: 1,
+    itemCount: 3,
+    nextItem: { kind: "vendor", id: vendor.id },
+  });
 });
 
 it("follows the last item with the first", async () => {

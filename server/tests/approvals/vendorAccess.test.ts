@@ -1,5 +1,9 @@
 import { expect, it } from "vitest";
-import { createLockedTenant, getVendorStatus, listNotificationsByKind } from "../support/fixtures/approvals.js";
+import {
+  createLockedTenant,
+  getVendorStatus,
+  listNotificationsByKind,
+} from "../support/fixtures/approvals.js";
 import { createFacility } from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { linkVendor } from "../support/fixtures/vendors.js";

@@ -7,7 +7,10 @@ it.each([
   ["2027-04-01T09:59:59Z", "approved"],
   ["2027-04-01T10:00:00Z", "expired"],
 ])("at %s a document that ends March 31 in Honolulu is %s", async (instant, expectedStatus) => {
-  const { admin, insurance } = await createTenant({ facility: { timezone: "Pacific/Honolulu" }, insurance: { expiresOn: "2027-03-31" } });
+  const { admin, insurance } = await createTenant({
+    facility: { timezone: "Pacific/Honolulu" },
+    insurance: { expiresOn: "2027-03-31" },
+  });
 
   await triggerExpiryJob(instant);
 
@@ -16,7 +19,10 @@ it.each([
 });
 
 it("leaves a rejected document rejected", async () => {
-  const { admin, insurance } = await createTenant({ insurance: { expiresOn: "2027-01-10" }, insuranceReview: { status: "rejected" } });
+  const { admin, insurance } = await createTenant({
+    insurance: { expiresOn: "2027-01-10" },
+    insuranceReview: { status: "rejected" },
+  });
 
   await triggerExpiryJob();
 
@@ -25,9 +31,15 @@ it("leaves a rejected document rejected", async () => {
 });
 
 it("expires a document and locks its vendor once when runs overlap", async () => {
-  await createTenant({ facility: { lockoutOnExpiry: true }, insurance: { expiresOn: "2027-01-10" } });
+  await createTenant({
+    facility: { lockoutOnExpiry: true },
+    insurance: { expiresOn: "2027-01-10" },
+  });
 
   await Promise.all([triggerExpiryJob(), triggerExpiryJob(), triggerExpiryJob()]);
 
-  expect(await listAuditEvents()).toMatchObject([{ action: "document.expire" }, { action: "vendor.lock" }]);
+  expect(await listAuditEvents()).toMatchObject([
+    { action: "document.expire" },
+    { action: "vendor.lock" },
+  ]);
 });

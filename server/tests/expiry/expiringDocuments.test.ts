@@ -7,7 +7,10 @@ import { createTenant } from "../support/fixtures/tenant.js";
 const IN_7_DAYS = { expiresOn: "2027-01-18" };
 
 it("lists the facility's expiring documents, soonest first", async () => {
-  const { admin } = await createTenant({ insurance: { expiresOn: "2027-02-01" }, photoId: IN_7_DAYS });
+  const { admin } = await createTenant({
+    insurance: { expiresOn: "2027-02-01" },
+    photoId: IN_7_DAYS,
+  });
   await createTenant({ insurance: IN_7_DAYS });
 
   const response = await admin.api.get("/expiring-documents");
@@ -42,7 +45,10 @@ it("leaves out a document with an approved replacement", async () => {
 
 it("leaves out the documents of a withdrawn employee", async () => {
   const { admin, facility, vendor } = await createTenant();
-  await linkDocument(facility, await createEmployeeDocument(await createEmployee(vendor), IN_7_DAYS));
+  await linkDocument(
+    facility,
+    await createEmployeeDocument(await createEmployee(vendor), IN_7_DAYS),
+  );
 
   const response = await admin.api.get("/expiring-documents");
 

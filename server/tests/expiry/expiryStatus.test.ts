@@ -13,13 +13,19 @@ async function getExpiryStatus(user) {
 it.each([
   [true, ["Harbor Tower"]],
   [false, []],
-])("with lockoutOnExpiry %s, a warning names %j as locking out", async (lockoutOnExpiry, lockoutFacilityNames) => {
-  const { vendorAdmin } = await createTenant({ facility: { lockoutOnExpiry }, insurance: IN_7_DAYS });
+])(
+  "with lockoutOnExpiry %s, a warning names %j as locking out",
+  async (lockoutOnExpiry, lockoutFacilityNames) => {
+    const { vendorAdmin } = await createTenant({
+      facility: { lockoutOnExpiry },
+      insurance: IN_7_DAYS,
+    });
 
-  const { warnings } = await getExpiryStatus(vendorAdmin);
+    const { warnings } = await getExpiryStatus(vendorAdmin);
 
-  expect(warnings).toMatchObject([{ daysLeft: 7, lockoutFacilityNames }]);
-});
+    expect(warnings).toMatchObject([{ daysLeft: 7, lockoutFacilityNames }]);
+  },
+);
 
 it("says when a renewal awaits review", async () => {
   const tenant = await createTenant({ insurance: IN_7_DAYS });
@@ -43,11 +49,16 @@ it("shows a locked vendor which document caused the lock", async () => {
 
   const { locks } = await getExpiryStatus(vendorAdmin);
 
-  expect(locks).toMatchObject([{ facilityName: "Harbor Tower", document: { id: insurance.id, expiresOn: "2027-01-10" } }]);
+  expect(locks).toMatchObject([
+    { facilityName: "Harbor Tower", document: { id: insurance.id, expiresOn: "2027-01-10" } },
+  ]);
 });
 
 it("does not show an employee the coworker's document that caused a lock", async () => {
-  const { facility, vendor } = await createLockedTenant({ insurance: {}, photoId: { expiresOn: "2027-01-10" } });
+  const { facility, vendor } = await createLockedTenant({
+    insurance: {},
+    photoId: { expiresOn: "2027-01-10" },
+  });
   const coworker = await createEmployee(vendor);
   await linkEmployee(facility, coworker);
 

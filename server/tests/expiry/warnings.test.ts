@@ -1,5 +1,9 @@
 import { expect, it } from "vitest";
-import { createRenewal, listNotificationsByKind, triggerExpiryJob } from "../support/fixtures/approvals.js";
+import {
+  createRenewal,
+  listNotificationsByKind,
+  triggerExpiryJob,
+} from "../support/fixtures/approvals.js";
 import { createVendorDocument, linkDocument } from "../support/fixtures/documents.js";
 import { createFacility } from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
@@ -7,7 +11,10 @@ import { createVendor, linkVendor } from "../support/fixtures/vendors.js";
 import { mailGateway, pushGateway, runPendingJobs } from "../support/testServer.js";
 
 const IN_30_DAYS = { expiresOn: "2027-02-10" };
-const MARCH_DATES = Array.from({ length: 31 }, (_value, index) => `2027-03-${String(index + 1).padStart(2, "0")}`);
+const MARCH_DATES = Array.from(
+  { length: 31 },
+  (_value, index) => `2027-03-${String(index + 1).padStart(2, "0")}`,
+);
 
 function listWarnings(user) {
   return listNotificationsByKind(user, "document_expiring");
@@ -64,7 +71,9 @@ it("sends only the most urgent of several crossed thresholds", async () => {
   await triggerExpiryJob();
   await triggerExpiryJob();
 
-  expect(await listWarnings(vendorAdmin)).toMatchObject([{ title: "General liability expires tomorrow" }]);
+  expect(await listWarnings(vendorAdmin)).toMatchObject([
+    { title: "General liability expires tomorrow" },
+  ]);
 });
 
 it("warns an employee of their own documents only", async () => {
@@ -96,7 +105,10 @@ it("warns of a document that is shared with no facility", async () => {
 });
 
 it("does not warn of a rejected document", async () => {
-  const { vendorAdmin } = await createTenant({ insurance: IN_30_DAYS, insuranceReview: { status: "rejected" } });
+  const { vendorAdmin } = await createTenant({
+    insurance: IN_30_DAYS,
+    insuranceReview: { status: "rejected" },
+  });
 
   await triggerExpiryJob();
 
@@ -107,14 +119,17 @@ it.each([
   { status: "approved", issuedOn: "2027-07-01", warningCount: 0 },
   { status: "approved", issuedOn: "2027-07-02", warningCount: 1 },
   { status: "submitted", issuedOn: "2027-07-01", warningCount: 1 },
-])("sends $warningCount warnings of a June 30 expiry when the $status renewal starts $issuedOn", async ({ warningCount, ...renewal }) => {
-  const tenant = await createTenant({ insurance: { expiresOn: "2027-06-30" } });
-  await createRenewal(tenant, { ...renewal, createdAt: new Date("2027-06-20") });
+])(
+  "sends $warningCount warnings of a June 30 expiry when the $status renewal starts $issuedOn",
+  async ({ warningCount, ...renewal }) => {
+    const tenant = await createTenant({ insurance: { expiresOn: "2027-06-30" } });
+    await createRenewal(tenant, { ...renewal, createdAt: new Date("2027-06-20") });
 
-  await triggerExpiryJob("2027-06-29T12:00:00Z");
+    await triggerExpiryJob("2027-06-29T12:00:00Z");
 
-  expect(await listWarnings(tenant.vendorAdmin)).toHaveLength(warningCount);
-});
+    expect(await listWarnings(tenant.vendorAdmin)).toHaveLength(warningCount);
+  },
+);
 
 it("does not treat a document that was uploaded earlier as a replacement", async () => {
   const tenant = await createTenant({ insurance: IN_30_DAYS });
@@ -140,7 +155,9 @@ it("mails a recipient's warnings in one message, also when runs overlap", async 
   await Promise.all([triggerExpiryJob(), triggerExpiryJob(), triggerExpiryJob()]);
   await runPendingJobs();
 
-  expect(mailGateway.messages.filter(({ to }) => to === vendorAdmin.email)).toMatchObject([{ subject: "2 documents expire soon" }]);
+  expect(mailGateway.messages.filter(({ to }) => to === vendorAdmin.email)).toMatchObject([
+    { subject: "2 documents expire soon" },
+  ]);
 });
 
 it("writes the email in the recipient's language", async () => {

@@ -1,5 +1,11 @@
 import { expect, it } from "vitest";
-import { createLockedTenant, createRenewal, getVendorStatus, listNotificationsByKind, triggerExpiryJob } from "../support/fixtures/approvals.js";
+import {
+  createLockedTenant,
+  createRenewal,
+  getVendorStatus,
+  listNotificationsByKind,
+  triggerExpiryJob,
+} from "../support/fixtures/approvals.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGrantedVisit } from "../support/fixtures/visits.js";
 
@@ -11,17 +17,22 @@ async function approveRenewal(tenant, values) {
   await tenant.admin.api.patch(`/documents/${id}/review`).send({ status: "approved" }).expect(200);
 }
 
-it.each(["insurance", "photoId"])("locks the vendor and refuses a scan with an expired %s (acceptance check 5)", async (documentName) => {
-  const tenant = await createTenant({ facility: LOCKOUT, [documentName]: EXPIRED });
+it.each(["insurance", "photoId"])(
+  "locks the vendor and refuses a scan with an expired %s (acceptance check 5)",
+  async (documentName) => {
+    const tenant = await createTenant({ facility: LOCKOUT, [documentName]: EXPIRED });
 
-  const response = await tenant.employee.api.post("/visits/scan").send({ qrToken: tenant.location.qrToken });
+    const response = await tenant.employee.api
+      .post("/visits/scan")
+      .send({ qrToken: tenant.location.qrToken });
 
-  expect(response.body).toMatchObject({
-    state: "alarm",
-    failures: expect.arrayContaining([expect.objectContaining({ code: "vendor_locked" })]),
-  });
-  expect(await getVendorStatus(tenant)).toBe("locked");
-});
+    expect(response.body).toMatchObject({
+      state: "alarm",
+      failures: expect.arrayContaining([expect.objectContaining({ code: "vendor_locked" })]),
+    });
+    expect(await getVendorStatus(tenant)).toBe("locked");
+  },
+);
 
 it("does not lock without lockoutOnExpiry", async () => {
   const tenant = await createTenant({ insurance: EXPIRED });
@@ -36,19 +47,27 @@ it("shows the facility the lapsed document", async () => {
 
   const response = await admin.api.get(`/vendors/${vendor.id}`);
 
-  expect(response.body).toMatchObject({ status: "locked", lock: { document: { id: insurance.id } } });
+  expect(response.body).toMatchObject({
+    status: "locked",
+    lock: { document: { id: insurance.id } },
+  });
 });
 
 it.each(["admin", "vendorAdmin"])("tells the %s which document caused the lock", async (member) => {
   const tenant = await createLockedTenant();
 
   expect(await listNotificationsByKind(tenant[member], "vendor_locked")).toMatchObject([
-    { body: expect.stringContaining("General liability for Brightline Cleaning expired on Jan 10") },
+    {
+      body: expect.stringContaining("General liability for Brightline Cleaning expired on Jan 10"),
+    },
   ]);
 });
 
 it("flags the open visit of a locked vendor's employee", async () => {
-  const { employee, location, security } = await createTenant({ facility: LOCKOUT, insurance: EXPIRED });
+  const { employee, location, security } = await createTenant({
+    facility: LOCKOUT,
+    insurance: EXPIRED,
+  });
   const visit = await createGrantedVisit(employee, location);
 
   await triggerExpiryJob();
@@ -85,11 +104,17 @@ it.each([
   expect(await getVendorStatus(tenant)).toBe(expectedStatus);
 });
 
-it.each(["2027-06-20", "2027-06-30", "2027-07-01"])("does not lock on %s a vendor that renewed early from July 1", async (date) => {
-  const tenant = await createTenant({ facility: LOCKOUT, insurance: { expiresOn: "2027-06-30" } });
-  await approveRenewal(tenant, { issuedOn: "2027-07-01" });
+it.each(["2027-06-20", "2027-06-30", "2027-07-01"])(
+  "does not lock on %s a vendor that renewed early from July 1",
+  async (date) => {
+    const tenant = await createTenant({
+      facility: LOCKOUT,
+      insurance: { expiresOn: "2027-06-30" },
+    });
+    await approveRenewal(tenant, { issuedOn: "2027-07-01" });
 
-  await triggerExpiryJob(`${date}T04:00:00Z`);
+    await triggerExpiryJob(`${date}T04:00:00Z`);
 
-  expect(await getVendorStatus(tenant)).toBe("approved");
-});
+    expect(await getVendorStatus(tenant)).toBe("approved");
+  },
+);

@@ -1,11 +1,18 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { facilityEmployeeStatusEnum, facilityVendorStatusEnum } from "../../src/db/schema/approvals.js";
+import {
+  facilityEmployeeStatusEnum,
+  facilityVendorStatusEnum,
+} from "../../src/db/schema/approvals.js";
 import { runInTransaction } from "../../src/db/unitOfWork.js";
 import { getDocumentValidity } from "../../src/modules/documents/evaluateRequirement.js";
 import { recomputeVendorLocks } from "../../src/modules/lockout/recomputeVendorLocks.js";
 import { getVendorStatus } from "../support/fixtures/approvals.js";
-import { createEmployeeDocument, createVendorDocument, linkDocument } from "../support/fixtures/documents.js";
+import {
+  createEmployeeDocument,
+  createVendorDocument,
+  linkDocument,
+} from "../support/fixtures/documents.js";
 import { createEmployee, linkEmployee } from "../support/fixtures/employees.js";
 import { createFacility } from "../support/fixtures/facilities.js";
 import { createVendor, linkVendor } from "../support/fixtures/vendors.js";
@@ -16,7 +23,10 @@ const TIMEOUT_MS = 60_000;
 
 /** Yields `likelyValue` at least three times in four, so that enough scenarios end in a lock. */
 function buildBiasedArbitrary(likelyValue, otherValues) {
-  return fc.oneof({ weight: 3, arbitrary: fc.constant(likelyValue) }, fc.constantFrom(...otherValues));
+  return fc.oneof(
+    { weight: 3, arbitrary: fc.constant(likelyValue) },
+    fc.constantFrom(...otherValues),
+  );
 }
 
 function buildDocumentsArbitrary(requiredType) {
@@ -50,10 +60,14 @@ async function createScenario(scenario) {
   await linkEmployee(facility, employee, { status: scenario.employeeStatus });
 
   for (const { type, status, dates } of scenario.vendorDocuments) {
-    await linkDocument(facility, await createVendorDocument(vendor, { type, ...dates }), { status });
+    await linkDocument(facility, await createVendorDocument(vendor, { type, ...dates }), {
+      status,
+    });
   }
   for (const { type, status, dates } of scenario.employeeDocuments) {
-    await linkDocument(facility, await createEmployeeDocument(employee, { type, ...dates }), { status });
+    await linkDocument(facility, await createEmployeeDocument(employee, { type, ...dates }), {
+      status,
+    });
   }
   return { admin, vendor };
 }
@@ -75,14 +89,20 @@ function getExpectedStatus(scenario) {
   return scenario.lockoutOnExpiry && hasAnyLapsed ? "locked" : "approved";
 }
 
-it("locks an approved link exactly while a required type has lapsed", { timeout: TIMEOUT_MS }, async () => {
-  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-    const tenant = await createScenario(scenario);
+it(
+  "locks an approved link exactly while a required type has lapsed",
+  { timeout: TIMEOUT_MS },
+  async () => {
+    const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+      const tenant = await createScenario(scenario);
 
-    await runInTransaction(dependencies, (unitOfWork) => recomputeVendorLocks(unitOfWork, { vendorId: tenant.vendor.id }));
+      await runInTransaction(dependencies, (unitOfWork) =>
+        recomputeVendorLocks(unitOfWork, { vendorId: tenant.vendor.id }),
+      );
 
-    expect(await getVendorStatus(tenant)).toBe(getExpectedStatus(scenario));
-  });
+      expect(await getVendorStatus(tenant)).toBe(getExpectedStatus(scenario));
+    });
 
-  await fc.assert(property, { seed: 2027, numRuns: 100 });
-});
+    await fc.assert(property, { seed: 2027, numRuns: 100 });
+  },
+);

@@ -12,7 +12,10 @@ import { findQueuePosition } from "./reviewQueue.js";
 import type { DocumentReviewContext } from "./schemas.js";
 import { isOwnDocument } from "./selfReview.js";
 
-export async function getDocumentReviewContext(context: RequestContext<AdminActor>, documentId: string): Promise<DocumentReviewContext> {
+export async function getDocumentReviewContext(
+  context: RequestContext<AdminActor>,
+  documentId: string,
+): Promise<DocumentReviewContext> {
   const { actor, clock, database } = context;
   const document = await getDocumentRow(database, actor, documentId);
   const facility = await getFacilityRow(database, actor.facilityId);
@@ -27,7 +30,11 @@ export async function getDocumentReviewContext(context: RequestContext<AdminActo
   };
 }
 
-async function wouldLiftLock({ actor, database }: RequestContext<AdminActor>, document: DocumentRow, today: string): Promise<boolean> {
+async function wouldLiftLock(
+  { actor, database }: RequestContext<AdminActor>,
+  document: DocumentRow,
+  today: string,
+): Promise<boolean> {
   const { facilityId } = actor;
   const { vendorId } = document;
   if (getDocumentValidity({ ...document, status: "approved" }, today) !== "valid") return false;
@@ -36,5 +43,7 @@ async function wouldLiftLock({ actor, database }: RequestContext<AdminActor>, do
   if (status !== "locked") return false;
 
   const lapsedDocuments = await selectLapsedDocuments(database, { facilityId, vendorId }, today);
-  return lapsedDocuments.every(({ ownerId, type }) => ownerId === document.ownerId && type === document.type);
+  return lapsedDocuments.every(
+    ({ ownerId, type }) => ownerId === document.ownerId && type === document.type,
+  );
 }

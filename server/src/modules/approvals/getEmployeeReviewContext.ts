@@ -5,7 +5,10 @@ import { findLastRejection } from "./queries.js";
 import { findQueuePosition } from "./reviewQueue.js";
 import type { EmployeeReviewContext } from "./schemas.js";
 
-export async function getEmployeeReviewContext({ actor, database }: RequestContext<AdminActor>, employeeId: string): Promise<EmployeeReviewContext> {
+export async function getEmployeeReviewContext(
+  { actor, database }: RequestContext<AdminActor>,
+  employeeId: string,
+): Promise<EmployeeReviewContext> {
   const { userId } = await getEmployeeRow(database, actor, employeeId);
   const rejection = await findLastRejection(database, actor.facilityId, employeeId);
 
@@ -13,7 +16,11 @@ export async function getEmployeeReviewContext({ actor, database }: RequestConte
     queue: await findQueuePosition(database, actor, employeeId),
     isOwnRecord: userId === actor.userId,
     lastRejection: rejection
-      ? { reason: rejection.details.reason ?? "", reviewerName: rejection.actorName, rejectedAt: rejection.createdAt }
+      ? {
+          reason: rejection.details.reason ?? "",
+          reviewerName: rejection.actorName,
+          rejectedAt: rejection.createdAt,
+        }
       : null,
   };
 }

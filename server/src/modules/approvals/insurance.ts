@@ -29,5 +29,8 @@ export async function findPreviousCoverage(
   if (expiresOn === null) return null;
 
   // Both dates are covered days, so a start on the day after `expiresOn` leaves no gap.
-  return { expiresOn, gapDayCount: Math.max(0, countDaysBetween(expiresOn, document.issuedOn) - 1) };
+  return {
+    expiresOn,
+    gapDayCount: Math.max(0, countDaysBetween(expiresOn, document.issuedOn) - 1),
+  };
 }

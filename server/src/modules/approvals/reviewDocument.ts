@@ -18,7 +18,11 @@ import type { DocumentDecision } from "./schemas.js";
 import { isOwnDocument, SelfReviewError } from "./selfReview.js";
 import { lockVendorLink } from "./vendorLinks.js";
 
-export async function reviewDocument(context: RequestContext<AdminActor>, documentId: string, decision: DocumentDecision): Promise<Document> {
+export async function reviewDocument(
+  context: RequestContext<AdminActor>,
+  documentId: string,
+  decision: DocumentDecision,
+): Promise<Document> {
   const { actor } = context;
   const { facilityId } = actor;
   const { status, reason = null } = decision;

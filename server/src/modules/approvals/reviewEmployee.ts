@@ -3,7 +3,11 @@ import type { EmployeeRow } from "../../db/schema/employees.js";
 import { runInTransaction } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import { ConflictError, NotFoundError } from "../../errors.js";
-import { getFacilityStaffRoom, getMembershipRoom, getVendorAdminRoom } from "../../gateways/realtime/rooms.js";
+import {
+  getFacilityStaffRoom,
+  getMembershipRoom,
+  getVendorAdminRoom,
+} from "../../gateways/realtime/rooms.js";
 import { recordAuditEvent } from "../audit/recordAuditEvent.js";
 import type { AdminActor } from "../auth/actor.js";
 import { getEmployee } from "../employees/getEmployee.js";
@@ -18,7 +22,11 @@ import type { EmployeeDecision } from "./schemas.js";
 import { SelfReviewError } from "./selfReview.js";
 import { lockVendorLink } from "./vendorLinks.js";
 
-export async function reviewEmployee(context: RequestContext<AdminActor>, employeeId: string, decision: EmployeeDecision): Promise<Employee> {
+export async function reviewEmployee(
+  context: RequestContext<AdminActor>,
+  employeeId: string,
+  decision: EmployeeDecision,
+): Promise<Employee> {
   const { actor } = context;
   const { facilityId } = actor;
   const { status } = decision;
@@ -46,14 +54,22 @@ export async function reviewEmployee(context: RequestContext<AdminActor>, employ
     unitOfWork.emitAfterCommit({
       entityType: "employee",
       entityId: employeeId,
-      rooms: [getFacilityStaffRoom(facilityId), getVendorAdminRoom(vendorId), getMembershipRoom(employeeId)],
+      rooms: [
+        getFacilityStaffRoom(facilityId),
+        getVendorAdminRoom(vendorId),
+        getMembershipRoom(employeeId),
+      ],
     });
-    await notifyRecipients(unitOfWork, await listOwnerRecipients(transaction, vendorId, employeeId), {
-      kind: `employee_${status}`,
-      params: { facilityName, employeeName: fullName, reason },
-      subjectType: "employee",
-      subjectId: employeeId,
-    });
+    await notifyRecipients(
+      unitOfWork,
+      await listOwnerRecipients(transaction, vendorId, employeeId),
+      {
+        kind: `employee_${status}`,
+        params: { facilityName, employeeName: fullName, reason },
+        subjectType: "employee",
+        subjectId: employeeId,
+      },
+    );
 
     const updateFlags = status === "approved" ? clearVisitFlags : flagOpenVisits;
     await updateFlags(unitOfWork, { facilityId, employeeId, flag: "employee_rejected" });
@@ -62,11 +78,18 @@ export async function reviewEmployee(context: RequestContext<AdminActor>, employ
   return getEmployee(context, employeeId);
 }
 
-async function assertCurrentPortrait(executor: QueryExecutor, employee: EmployeeRow, portraitId: string): Promise<void> {
+async function assertCurrentPortrait(
+  executor: QueryExecutor,
+  employee: EmployeeRow,
+  portraitId: string,
+): Promise<void> {
   if (portraitId === employee.portraitId) return;
 
   // A replaced portrait may have been deleted, so only one with another owner counts as not found.
   const ownerId = await findPortraitOwnerId(executor, portraitId);
   if (ownerId && ownerId !== employee.id) throw new NotFoundError("Portrait", portraitId);
-  throw new ConflictError("portrait_changed", `portraitId ${portraitId} is not the current portrait of employee ${employee.id}`);
+  throw new ConflictError(
+    "portrait_changed",
+    `portraitId ${portraitId} is not the current portrait of employee ${employee.id}`,
+  );
 }

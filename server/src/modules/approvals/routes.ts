@@ -13,7 +13,15 @@ import { getReviewCounts } from "./getReviewCounts.js";
 import { reviewDocument } from "./reviewDocument.js";
 import { reviewEmployee } from "./reviewEmployee.js";
 import { selectReviewItemPage } from "./reviewQueue.js";
-import { documentDecisionSchema, documentReviewContextSchema, employeeDecisionSchema, employeeReviewContextSchema, reviewCountsSchema, reviewItemSchema, vendorDecisionSchema } from "./schemas.js";
+import {
+  documentDecisionSchema,
+  documentReviewContextSchema,
+  employeeDecisionSchema,
+  employeeReviewContextSchema,
+  reviewCountsSchema,
+  reviewItemSchema,
+  vendorDecisionSchema,
+} from "./schemas.js";
 
 export const approvalRouter = Router();
 

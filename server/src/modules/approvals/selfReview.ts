@@ -10,7 +10,11 @@ export class SelfReviewError extends ForbiddenError {
   }
 }
 
-export async function isOwnDocument(executor: QueryExecutor, actor: AdminActor, { ownerType, ownerId }: DocumentRow): Promise<boolean> {
+export async function isOwnDocument(
+  executor: QueryExecutor,
+  actor: AdminActor,
+  { ownerType, ownerId }: DocumentRow,
+): Promise<boolean> {
   if (ownerType === "vendor") return false;
   const { userId } = await getEmployeeRow(executor, actor, ownerId);
   return userId === actor.userId;

@@ -1,6 +1,11 @@
 import type { QueryExecutor } from "../../db/client.js";
 import { getLocalDate } from "../../utils/zonedTime.js";
-import { type LockableLink, type LockScope, selectLapsedDocuments, selectLockableLinks } from "./queries.js";
+import {
+  type LockableLink,
+  type LockScope,
+  selectLapsedDocuments,
+  selectLockableLinks,
+} from "./queries.js";
 
 interface LockChange {
   facilityId: string;
@@ -10,7 +15,11 @@ interface LockChange {
 }
 
 /** The links in `scope` whose stored lock differs from what their documents imply. */
-export async function listLockChanges(executor: QueryExecutor, scope: LockScope, currentTime: Date): Promise<LockChange[]> {
+export async function listLockChanges(
+  executor: QueryExecutor,
+  scope: LockScope,
+  currentTime: Date,
+): Promise<LockChange[]> {
   const lapsesByFacilityId = new Map<string, Map<string, string>>();
   const changes: LockChange[] = [];
 
@@ -22,7 +31,8 @@ export async function listLockChanges(executor: QueryExecutor, scope: LockScope,
     lapsesByFacilityId.set(facilityId, lapses);
 
     const lapsedDocumentId = lapses.get(vendorId) ?? null;
-    if (!isUpToDate(link, lapsedDocumentId)) changes.push({ facilityId, vendorId, lapsedDocumentId });
+    if (!isUpToDate(link, lapsedDocumentId))
+      changes.push({ facilityId, vendorId, lapsedDocumentId });
   }
   return changes;
 }

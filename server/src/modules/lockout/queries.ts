@@ -1,6 +1,11 @@
 import { and, desc, eq, getTableColumns, or, type SQL } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
-import { documentReviews, facilityEmployees, type FacilityVendorRow, facilityVendors } from "../../db/schema/approvals.js";
+import {
+  documentReviews,
+  facilityEmployees,
+  type FacilityVendorRow,
+  facilityVendors,
+} from "../../db/schema/approvals.js";
 import { type DocumentRow, documents } from "../../db/schema/documents.js";
 import { employees } from "../../db/schema/employees.js";
 import { facilities } from "../../db/schema/facilities.js";
@@ -34,7 +39,10 @@ export interface VendorLockRow {
 }
 
 /** The links in `scope` that are locked or can become locked. */
-export function selectLockableLinks(executor: QueryExecutor, scope: LockScope): Promise<LockableLink[]> {
+export function selectLockableLinks(
+  executor: QueryExecutor,
+  scope: LockScope,
+): Promise<LockableLink[]> {
   return executor
     .select({ ...getTableColumns(facilityVendors), timezone: facilities.timezone })
     .from(facilityVendors)
@@ -58,7 +66,13 @@ export function selectLapsedDocuments(
   today: string,
 ): Promise<LapsedDocument[]> {
   return executor
-    .select({ id: documents.id, facilityId: facilities.id, vendorId: documents.vendorId, ownerId: documents.ownerId, type: documents.type })
+    .select({
+      id: documents.id,
+      facilityId: facilities.id,
+      vendorId: documents.vendorId,
+      ownerId: documents.ownerId,
+      type: documents.type,
+    })
     .from(documents)
     .innerJoin(documentReviews, eq(documentReviews.documentId, documents.id))
     .innerJoin(facilities, eq(facilities.id, documentReviews.facilityId))

@@ -21,4 +21,3 @@ export async function recomputeVendorLocks(
     if (change) await applyLockChange(unitOfWork, link, change.lapsedDocumentId);
   }
 }
-

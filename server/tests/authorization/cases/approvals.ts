@@ -16,7 +16,9 @@ export const cases = {
   },
   "PATCH /documents/{id}/review": {
     roles: ["admin"],
-    foreignRequests: { document: (_own, foreign) => ({ params: foreign.insurance, body: { status: "approved" } }) },
+    foreignRequests: {
+      document: (_own, foreign) => ({ params: foreign.insurance, body: { status: "approved" } }),
+    },
   },
   "GET /employees/{id}/review": {
     roles: ["admin"],
@@ -25,8 +27,14 @@ export const cases = {
   "PATCH /employees/{id}/review": {
     roles: ["admin"],
     foreignRequests: {
-      employee: (_own, { employee }) => ({ params: employee, body: { status: "approved", portraitId: employee.portraitId } }),
-      portrait: (own, foreign) => ({ params: own.employee, body: { status: "approved", portraitId: foreign.employee.portraitId } }),
+      employee: (_own, { employee }) => ({
+        params: employee,
+        body: { status: "approved", portraitId: employee.portraitId },
+      }),
+      portrait: (own, foreign) => ({
+        params: own.employee,
+        body: { status: "approved", portraitId: foreign.employee.portraitId },
+      }),
     },
   },
   "GET /review-items": { roles: ["admin"] },
