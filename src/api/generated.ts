@@ -429,6 +429,17 @@ const injectedRtkApi = api
           providesTags: ["employee", "group", "vendor"],
         },
       ),
+      createEmployee: build.mutation<
+        CreateEmployeeApiResponse,
+        CreateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employee"],
+      }),
       listUnsubmittedEmployees: build.query<
         ListUnsubmittedEmployeesApiResponse,
         ListUnsubmittedEmployeesApiArg
@@ -449,6 +460,88 @@ const injectedRtkApi = api
           url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
         }),
         providesTags: ["employee", "group", "vendor", "facility"],
+      }),
+      updateEmployee: build.mutation<
+        UpdateEmployeeApiResponse,
+        UpdateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employee"],
+      }),
+      disableEmployee: build.mutation<
+        DisableEmployeeApiResponse,
+        DisableEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/disable`,
+          method: "POST",
+        }),
+        invalidatesTags: ["employee"],
+      }),
+      enableEmployee: build.mutation<
+        EnableEmployeeApiResponse,
+        EnableEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/enable`,
+          method: "POST",
+        }),
+        invalidatesTags: ["employee"],
+      }),
+      submitEmployee: build.mutation<
+        SubmitEmployeeApiResponse,
+        SubmitEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/submit`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employee", "document"],
+      }),
+      submitEmployees: build.mutation<
+        SubmitEmployeesApiResponse,
+        SubmitEmployeesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/submit`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employee", "document"],
+      }),
+      withdrawEmployee: build.mutation<
+        WithdrawEmployeeApiResponse,
+        WithdrawEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/withdraw`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employee", "document"],
+      }),
+      importEmployees: build.mutation<
+        ImportEmployeesApiResponse,
+        ImportEmployeesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/import`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employee", "group"],
+      }),
+      getImportTemplate: build.query<
+        GetImportTemplateApiResponse,
+        GetImportTemplateApiArg
+      >({
+        query: () => ({ url: `/employees/import/template` }),
+        providesTags: [],
       }),
       listExpiringDocuments: build.query<
         ListExpiringDocumentsApiResponse,
@@ -743,6 +836,27 @@ const injectedRtkApi = api
           },
         }),
         providesTags: [],
+      }),
+      uploadPortrait: build.mutation<
+        UploadPortraitApiResponse,
+        UploadPortraitApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/portrait`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["employee"],
+      }),
+      deletePortrait: build.mutation<
+        DeletePortraitApiResponse,
+        DeletePortraitApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/portrait`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["employee"],
       }),
       registerPushToken: build.mutation<
         RegisterPushTokenApiResponse,
@@ -1191,6 +1305,14 @@ export type ListEmployeesApiArg = {
   status?: EmployeeStatus;
   isDisabled?: string;
 };
+export type CreateEmployeeApiResponse = /** status 201 Success */ Employee;
+export type CreateEmployeeApiArg = {
+  body: {
+    fullName: string;
+    email?: string | null;
+    groupId?: string | null;
+  };
+};
 export type ListUnsubmittedEmployeesApiResponse = /** status 200 Success */ {
   items: Employee[];
   nextCursor: string | null;
@@ -1205,6 +1327,56 @@ export type GetEmployeeApiResponse = /** status 200 Success */ Employee;
 export type GetEmployeeApiArg = {
   id: string;
 };
+export type UpdateEmployeeApiResponse = /** status 200 Success */ Employee;
+export type UpdateEmployeeApiArg = {
+  id: string;
+  body: {
+    fullName?: string;
+    email?: string | null;
+    groupId?: string | null;
+  };
+};
+export type DisableEmployeeApiResponse = /** status 200 Success */ Employee;
+export type DisableEmployeeApiArg = {
+  id: string;
+};
+export type EnableEmployeeApiResponse = /** status 200 Success */ Employee;
+export type EnableEmployeeApiArg = {
+  id: string;
+};
+export type SubmitEmployeeApiResponse = /** status 200 Success */ Employee;
+export type SubmitEmployeeApiArg = {
+  id: string;
+  body: {
+    facilityId: string;
+  };
+};
+export type SubmitEmployeesApiResponse = /** status 200 Success */ {
+  submittedCount: number;
+};
+export type SubmitEmployeesApiArg = {
+  body: {
+    facilityId: string;
+    employeeIds: string[];
+  };
+};
+export type WithdrawEmployeeApiResponse = /** status 200 Success */ Employee;
+export type WithdrawEmployeeApiArg = {
+  id: string;
+  body: {
+    facilityId: string;
+  };
+};
+export type ImportEmployeesApiResponse = /** status 200 Success */ ImportResult;
+export type ImportEmployeesApiArg = {
+  body: {
+    file: Blob;
+    /** When true, nothing is saved */
+    dryRun?: string;
+  };
+};
+export type GetImportTemplateApiResponse = /** status 200 File */ Blob;
+export type GetImportTemplateApiArg = void;
 export type ListExpiringDocumentsApiResponse = /** status 200 Success */ {
   items: ExpiringDocument[];
   nextCursor: string | null;
@@ -1401,6 +1573,19 @@ export type GetPortraitFileApiResponse = /** status 200 File */ Blob;
 export type GetPortraitFileApiArg = {
   id: string;
   size?: "thumbnail" | "full";
+};
+export type UploadPortraitApiResponse = /** status 200 Success */ Employee;
+export type UploadPortraitApiArg = {
+  id: string;
+  body: {
+    file: Blob;
+    /** Chosen by the client, so that a retry changes nothing */
+    id?: string;
+  };
+};
+export type DeletePortraitApiResponse = /** status 200 Success */ Employee;
+export type DeletePortraitApiArg = {
+  id: string;
 };
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
@@ -1744,6 +1929,8 @@ export type Employee = {
   /** Sent to vendor roles only */
   email?: string | null;
   /** Sent to vendor roles only */
+  portraitCreatedAt?: string | null;
+  /** Sent to vendor roles only */
   hasAccount?: boolean;
   /** Sent to vendor roles only */
   facilities?: EmployeeFacility[];
@@ -1801,6 +1988,32 @@ export type FacilityRequirements = {
 export type OwnerRequirements = {
   ownerName: string;
   facilities: FacilityRequirements[];
+};
+export type ImportRowStatus = "new" | "existing" | "invalid";
+export type ImportRowError =
+  | "name_missing"
+  | "name_invalid"
+  | "name_duplicate"
+  | "email_invalid"
+  | "email_duplicate"
+  | "group_invalid"
+  | "group_disabled"
+  | "extra_cells";
+export type ImportRow = {
+  /** As a spreadsheet shows it, starting at 1 */
+  rowNumber: number;
+  fullName: string;
+  email: string | null;
+  groupName: string | null;
+  status: ImportRowStatus;
+  errors: ImportRowError[];
+};
+export type ImportResult = {
+  newCount: number;
+  existingCount: number;
+  invalidCount: number;
+  newGroupNames: string[];
+  rows: ImportRow[];
 };
 export type ExpiringDocument = {
   id: string;
@@ -1892,12 +2105,15 @@ export type Location = {
 export type NotificationKind =
   | "admin_asked"
   | "alarm"
+  | "crew_submitted"
   | "document_approved"
   | "document_expiring"
   | "document_rejected"
   | "document_submitted"
   | "employee_approved"
+  | "employee_identity_changed"
   | "employee_rejected"
+  | "employee_submitted"
   | "entry_request"
   | "vendor_approved"
   | "vendor_denied"
@@ -2087,10 +2303,20 @@ export const {
   useLazyGetDocumentRequirementsQuery,
   useListEmployeesQuery,
   useLazyListEmployeesQuery,
+  useCreateEmployeeMutation,
   useListUnsubmittedEmployeesQuery,
   useLazyListUnsubmittedEmployeesQuery,
   useGetEmployeeQuery,
   useLazyGetEmployeeQuery,
+  useUpdateEmployeeMutation,
+  useDisableEmployeeMutation,
+  useEnableEmployeeMutation,
+  useSubmitEmployeeMutation,
+  useSubmitEmployeesMutation,
+  useWithdrawEmployeeMutation,
+  useImportEmployeesMutation,
+  useGetImportTemplateQuery,
+  useLazyGetImportTemplateQuery,
   useListExpiringDocumentsQuery,
   useLazyListExpiringDocumentsQuery,
   useGetExpiryStatusQuery,
@@ -2134,6 +2360,8 @@ export const {
   useMarkNotificationReadMutation,
   useGetPortraitFileQuery,
   useLazyGetPortraitFileQuery,
+  useUploadPortraitMutation,
+  useDeletePortraitMutation,
   useRegisterPushTokenMutation,
   useListStaffQuery,
   useLazyListStaffQuery,

@@ -1,4 +1,5 @@
-import { and, eq, ilike, isNotNull, isNull, not, type SQL, sql } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, not, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { facilityEmployees, type FacilityEmployeeStatus } from "../../db/schema/approvals.js";
 import { employees } from "../../db/schema/employees.js";
 import { type Actor, isFacilityActor } from "../auth/actor.js";
@@ -45,7 +46,12 @@ export function buildEmployeeFilter(actor: Actor, query: EmployeeQuery): SQL | u
 /** Every word of `search` must occur in the name, in any order. */
 function buildSearchCondition(search: string): SQL | undefined {
   const patterns = search.split(/\s+/).map((word) => `%${word.replaceAll(/[\\%_]/g, "\\$&")}%`);
-  return and(...patterns.map((pattern) => ilike(employees.fullName, pattern)));
+  const foldedName = foldCaseAndAccents(employees.fullName);
+  return and(...patterns.map((pattern) => sql`${foldedName} like ${foldCaseAndAccents(pattern)}`));
+}
+
+function foldCaseAndAccents(text: PgColumn | string): SQL {
+  return sql`translate(lower(${text}), 'áàâãäçéèêëíîïñóôõöúûü', 'aaaaaceeeeiiinoooouuu')`;
 }
 
 function buildDisabledCondition(isDisabled: boolean): SQL {

@@ -9,7 +9,7 @@ import {
   type Page,
   type PageOrder,
 } from "../../db/pagination.js";
-import { type EmployeeRow, employees, groups } from "../../db/schema/employees.js";
+import { type EmployeeRow, employees, groups, portraits } from "../../db/schema/employees.js";
 import { vendors } from "../../db/schema/vendors.js";
 import { ConflictError, NotFoundError } from "../../errors.js";
 import type { PageQuery } from "../../schemas.js";
@@ -19,6 +19,7 @@ import { buildEmployeeScope } from "./conditions.js";
 export interface EmployeeDetailRow extends EmployeeRow {
   vendorName: string;
   groupName: string | null;
+  portraitCreatedAt: Date | null;
 }
 
 const EMPLOYEE_ORDER: PageOrder = {
@@ -33,10 +34,16 @@ export async function selectEmployeePage(
   query: PageQuery,
 ): Promise<Page<EmployeeDetailRow>> {
   const rows = await executor
-    .select({ ...getTableColumns(employees), vendorName: vendors.name, groupName: groups.name })
+    .select({
+      ...getTableColumns(employees),
+      vendorName: vendors.name,
+      groupName: groups.name,
+      portraitCreatedAt: portraits.createdAt,
+    })
     .from(employees)
     .innerJoin(vendors, eq(vendors.id, employees.vendorId))
     .leftJoin(groups, eq(groups.id, employees.groupId))
+    .leftJoin(portraits, eq(portraits.id, employees.portraitId))
     .where(and(condition, buildCursorCondition(EMPLOYEE_ORDER, query.cursor)))
     .orderBy(...buildOrderBy(EMPLOYEE_ORDER))
     .limit(query.limit + 1);

@@ -1,10 +1,28 @@
 import { Router } from "express";
 import { ROLES } from "../../db/schema/memberships.js";
 import { defineRoute } from "../../http/defineRoute.js";
+import { fileResponseSchema } from "../../http/fileResponse.js";
 import { createPageSchema, idParamsSchema } from "../../schemas.js";
+import { createEmployee } from "./createEmployee.js";
 import { getEmployee } from "./getEmployee.js";
+import { buildImportTemplate } from "./import/buildImportTemplate.js";
+import { importEmployees } from "./import/importEmployees.js";
+import { importInputSchema, importResultSchema } from "./import/schemas.js";
 import { listEmployees, listUnsubmittedEmployees } from "./listEmployees.js";
-import { employeeQuerySchema, employeeSchema, unsubmittedQuerySchema } from "./schemas.js";
+import {
+  crewSubmissionResultSchema,
+  crewSubmissionSchema,
+  employeeChangesSchema,
+  employeeQuerySchema,
+  employeeSchema,
+  newEmployeeSchema,
+  submissionSchema,
+  unsubmittedQuerySchema,
+} from "./schemas.js";
+import { setEmployeeDisabled } from "./setEmployeeDisabled.js";
+import { submitEmployees } from "./submitEmployees.js";
+import { updateEmployee } from "./updateEmployee.js";
+import { withdrawEmployee } from "./withdrawEmployee.js";
 
 export const employeeRouter = Router();
 
@@ -48,4 +66,136 @@ defineRoute(
     response: employeeSchema,
   },
   ({ context, params }) => getEmployee(context, params.id),
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "createEmployee",
+    method: "post",
+    path: "/employees",
+    roles: ["vendor_admin"],
+    entityTypes: ["employee"],
+    body: newEmployeeSchema,
+    response: employeeSchema,
+    status: 201,
+  },
+  ({ context, body }) => createEmployee(context, body),
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "updateEmployee",
+    method: "patch",
+    path: "/employees/:id",
+    roles: ["vendor_admin", "employee"],
+    entityTypes: ["employee"],
+    params: idParamsSchema,
+    body: employeeChangesSchema,
+    response: employeeSchema,
+  },
+  ({ context, params, body }) => updateEmployee(context, params.id, body),
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "disableEmployee",
+    method: "post",
+    path: "/employees/:id/disable",
+    roles: ["vendor_admin"],
+    entityTypes: ["employee"],
+    params: idParamsSchema,
+    response: employeeSchema,
+  },
+  ({ context, params }) => setEmployeeDisabled(context, params.id, true),
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "enableEmployee",
+    method: "post",
+    path: "/employees/:id/enable",
+    roles: ["vendor_admin"],
+    entityTypes: ["employee"],
+    params: idParamsSchema,
+    response: employeeSchema,
+  },
+  ({ context, params }) => setEmployeeDisabled(context, params.id, false),
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "submitEmployee",
+    method: "post",
+    path: "/employees/:id/submit",
+    roles: ["vendor_admin"],
+    entityTypes: ["employee", "document"],
+    params: idParamsSchema,
+    body: submissionSchema,
+    response: employeeSchema,
+  },
+  async ({ context, params, body }) => {
+    await submitEmployees(context, { ...body, employeeIds: [params.id] });
+    return getEmployee(context, params.id);
+  },
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "submitEmployees",
+    method: "post",
+    path: "/employees/submit",
+    roles: ["vendor_admin"],
+    entityTypes: ["employee", "document"],
+    body: crewSubmissionSchema,
+    response: crewSubmissionResultSchema,
+  },
+  ({ context, body }) => submitEmployees(context, body),
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "withdrawEmployee",
+    method: "post",
+    path: "/employees/:id/withdraw",
+    roles: ["vendor_admin"],
+    entityTypes: ["employee", "document"],
+    params: idParamsSchema,
+    body: submissionSchema,
+    response: employeeSchema,
+  },
+  ({ context, params, body }) => withdrawEmployee(context, params.id, body.facilityId),
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "importEmployees",
+    method: "post",
+    path: "/employees/import",
+    roles: ["vendor_admin"],
+    entityTypes: ["employee", "group"],
+    isMultipart: true,
+    body: importInputSchema,
+    response: importResultSchema,
+  },
+  ({ context, body }) => importEmployees(context, body),
+);
+
+defineRoute(
+  employeeRouter,
+  {
+    operationId: "getImportTemplate",
+    method: "get",
+    path: "/employees/import/template",
+    roles: ["vendor_admin"],
+    response: fileResponseSchema,
+  },
+  ({ context }) => buildImportTemplate(context.actor.locale),
 );

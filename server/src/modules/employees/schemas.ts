@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { facilityEmployeeStatusEnum } from "../../db/schema/approvals.js";
-import { emailSchema, idSchema, nameSchema, pageQuerySchema, textSchema } from "../../schemas.js";
+import {
+  emailSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  pageQuerySchema,
+  textSchema,
+} from "../../schemas.js";
 
 const MAX_CREW_SIZE = 500;
 
@@ -35,6 +42,7 @@ export const employeeSchema = z
       .optional()
       .describe("Sent to facility admins only. With status pending, the earlier rejection"),
     email: z.string().nullable().optional().describe("Sent to vendor roles only"),
+    portraitCreatedAt: instantSchema.nullable().optional().describe("Sent to vendor roles only"),
     hasAccount: z.boolean().optional().describe("Sent to vendor roles only"),
     facilities: z.array(employeeFacilitySchema).optional().describe("Sent to vendor roles only"),
   })

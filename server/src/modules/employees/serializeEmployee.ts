@@ -25,6 +25,7 @@ export function serializeEmployee(
     ...identity,
     status: getStatus(employee, submissions),
     email: employee.email,
+    portraitCreatedAt: employee.portraitCreatedAt,
     hasAccount: employee.userId !== null,
     facilities: submissions.map((submission) => ({
       facilityId: submission.facilityId,

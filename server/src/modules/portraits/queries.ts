@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, not, or, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { employees, type PortraitRow, portraits } from "../../db/schema/employees.js";
 import { visits } from "../../db/schema/visits.js";
@@ -40,4 +40,24 @@ export async function getPortraitRow(
     .where(and(eq(portraits.id, portraitId), buildPortraitScope(actor)));
   if (!portrait) throw new NotFoundError("Portrait", portraitId);
   return portrait;
+}
+
+/** Returns false, and changes nothing, when a portrait with that ID exists. */
+export async function insertPortrait(
+  executor: QueryExecutor,
+  values: PortraitRow,
+): Promise<boolean> {
+  const rows = await executor.insert(portraits).values(values).onConflictDoNothing().returning();
+  return rows.length > 0;
+}
+
+/** Deletes and returns the employee's portraits, except those that a visit shows. */
+export function deleteUnusedPortraits(
+  executor: QueryExecutor,
+  employeeId: string,
+): Promise<PortraitRow[]> {
+  return executor
+    .delete(portraits)
+    .where(and(eq(portraits.employeeId, employeeId), not(buildVisitCondition())))
+    .returning();
 }

@@ -1,0 +1,31 @@
+import { randomUUID } from "node:crypto";
+import type { PortraitRow } from "../../db/schema/employees.js";
+import type { Dependencies } from "../../dependencies.js";
+import { normalizeImage } from "../files/normalizeImage.js";
+
+const PORTRAIT_SIDE_PX = 1200;
+const THUMBNAIL_SIDE_PX = 256;
+
+export type PortraitPaths = Pick<PortraitRow, "filePath" | "thumbnailPath">;
+
+export async function storePortraitFiles(
+  { fileGateway }: Dependencies,
+  content: Buffer,
+): Promise<PortraitPaths> {
+  const image = await normalizeImage(content, PORTRAIT_SIDE_PX);
+  const thumbnail = await normalizeImage(image, THUMBNAIL_SIDE_PX);
+
+  const filePath = `portraits/${randomUUID()}`;
+  const thumbnailPath = `${filePath}-thumbnail`;
+  await fileGateway.writeFile(filePath, image);
+  await fileGateway.writeFile(thumbnailPath, thumbnail);
+  return { filePath, thumbnailPath };
+}
+
+export async function deletePortraitFiles(
+  { fileGateway }: Dependencies,
+  { filePath, thumbnailPath }: PortraitPaths,
+): Promise<void> {
+  await fileGateway.deleteFile(filePath);
+  await fileGateway.deleteFile(thumbnailPath);
+}
