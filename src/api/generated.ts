@@ -1203,7 +1203,7 @@ export type ListBookingsApiArg = {
   /** A facility date. Default: the bookings that have not ended */
   date?: string;
   locationId?: string;
-  hasAssignee?: string;
+  hasAssignee?: boolean;
 };
 export type CreateBookingApiResponse = /** status 201 Success */ Booking;
 export type CreateBookingApiArg = {

@@ -1,11 +1,8 @@
 import type { QueryExecutor } from "../../db/client.js";
 import { InvalidFieldError } from "../../errors.js";
 import type { AdminActor } from "../auth/actor.js";
-import {
-  assertLocationsAreVisible,
-  assertVendorIsVisible,
-  assertVendorOwnsGroup,
-} from "./referenceQueries.js";
+import { assertVendorVisible, getGroupRow } from "../groups/queries.js";
+import { assertLocationsVisible } from "../locations/assertLocationsVisible.js";
 import type { AccessWindowBatch } from "./schemas.js";
 
 export async function validateAccessWindow(
@@ -16,7 +13,12 @@ export async function validateAccessWindow(
   if (toDate && toDate < fromDate) {
     throw new InvalidFieldError("toDate", `must not be earlier than fromDate ${fromDate}`);
   }
-  await assertLocationsAreVisible(executor, actor, locationIds);
-  await assertVendorIsVisible(executor, actor, vendorId);
-  if (groupId) await assertVendorOwnsGroup(executor, vendorId, groupId);
+  await assertLocationsVisible(executor, actor, locationIds);
+  await assertVendorVisible(executor, actor, vendorId);
+  if (!groupId) return;
+
+  const group = await getGroupRow(executor, actor, groupId);
+  if (group.vendorId !== vendorId) {
+    throw new InvalidFieldError("groupId", `must be a group of vendor ${vendorId}`);
+  }
 }

@@ -1,6 +1,6 @@
 import type { Page } from "../../db/pagination.js";
 import type { RequestContext } from "../../dependencies.js";
-import { assertLocationsAreVisible } from "../accessWindows/referenceQueries.js";
+import { assertLocationsVisible } from "../locations/assertLocationsVisible.js";
 import { selectBookingPage } from "./queries.js";
 import type { Booking, BookingQuery } from "./schemas.js";
 
@@ -8,6 +8,6 @@ export async function listBookings(
   { actor, clock, database }: RequestContext,
   query: BookingQuery,
 ): Promise<Page<Booking>> {
-  if (query.locationId) await assertLocationsAreVisible(database, actor, [query.locationId]);
+  if (query.locationId) await assertLocationsVisible(database, actor, [query.locationId]);
   return selectBookingPage(database, actor, query, clock.getCurrentTime());
 }

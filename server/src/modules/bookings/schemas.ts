@@ -40,7 +40,7 @@ export const bookingQuerySchema = pageQuerySchema.extend({
     .optional()
     .describe("A facility date. Default: the bookings that have not ended"),
   locationId: idSchema.optional(),
-  hasAssignee: z.stringbool().optional(),
+  hasAssignee: z.stringbool().meta({ type: "boolean" }).optional(),
 });
 
 export const newBookingSchema = z.object({

@@ -3,12 +3,10 @@ import type { Locale } from "../../db/schema/users.js";
 import { ConflictError, InvalidFieldError } from "../../errors.js";
 import { resolveLocalDateTime } from "../../utils/zonedTime.js";
 import type { AdminActor } from "../auth/actor.js";
+import { getEmployeeRow } from "../employees/queries.js";
+import { getGroupRow } from "../groups/queries.js";
+import { lockResource } from "./lockResource.js";
 import { type BookingValues, findOverlappingBooking } from "./queries.js";
-import {
-  assertEmployeeIsSubmitted,
-  assertGroupIsLinked,
-  lockResource,
-} from "./referenceQueries.js";
 import type { Booking, NewBooking } from "./schemas.js";
 
 /**
@@ -31,11 +29,12 @@ export async function validateBooking(
       `Resource ${resourceId} or its location is disabled`,
     );
   }
+  // Both lookups throw unless the assignee is submitted or linked to the facility.
   if (employeeId && employeeId !== currentBooking?.employeeId) {
-    await assertEmployeeIsSubmitted(transaction, actor.facilityId, employeeId);
+    await getEmployeeRow(transaction, actor, employeeId);
   }
   if (groupId && groupId !== currentBooking?.groupId) {
-    await assertGroupIsLinked(transaction, actor.facilityId, groupId);
+    await getGroupRow(transaction, actor, groupId);
   }
 
   const overlappingBooking = await findOverlappingBooking(transaction, values, currentBooking?.id);

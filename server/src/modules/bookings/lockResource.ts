@@ -1,7 +1,5 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
-import { facilityEmployees, facilityVendors } from "../../db/schema/approvals.js";
-import { groups } from "../../db/schema/employees.js";
 import { facilities } from "../../db/schema/facilities.js";
 import { locations, resources } from "../../db/schema/locations.js";
 import { NotFoundError } from "../../errors.js";
@@ -32,29 +30,4 @@ export async function lockResource(
     .for("update", { of: resources });
   if (!resource) throw new NotFoundError("Resource", resourceId);
   return resource;
-}
-
-export async function assertEmployeeIsSubmitted(
-  executor: QueryExecutor,
-  facilityId: string,
-  employeeId: string,
-): Promise<void> {
-  const rowCount = await executor.$count(
-    facilityEmployees,
-    and(eq(facilityEmployees.facilityId, facilityId), eq(facilityEmployees.employeeId, employeeId)),
-  );
-  if (rowCount === 0) throw new NotFoundError("Employee", employeeId);
-}
-
-export async function assertGroupIsLinked(
-  executor: QueryExecutor,
-  facilityId: string,
-  groupId: string,
-): Promise<void> {
-  const [group] = await executor
-    .select({ id: groups.id })
-    .from(groups)
-    .innerJoin(facilityVendors, eq(facilityVendors.vendorId, groups.vendorId))
-    .where(and(eq(groups.id, groupId), eq(facilityVendors.facilityId, facilityId)));
-  if (!group) throw new NotFoundError("Group", groupId);
 }
