@@ -869,6 +869,70 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      listReadiness: build.query<ListReadinessApiResponse, ListReadinessApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/readiness`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              date: queryArg.date,
+              facilityId: queryArg.facilityId,
+              employeeId: queryArg.employeeId,
+            },
+          }),
+          providesTags: [
+            "facility",
+            "location",
+            "vendor",
+            "group",
+            "employee",
+            "document",
+            "access_window",
+            "access_override",
+            "booking",
+          ],
+        },
+      ),
+      listReadinessTotals: build.query<
+        ListReadinessTotalsApiResponse,
+        ListReadinessTotalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/readiness/totals`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: [
+          "facility",
+          "location",
+          "vendor",
+          "group",
+          "employee",
+          "document",
+          "access_window",
+          "access_override",
+        ],
+      }),
+      getVendorReadiness: build.query<
+        GetVendorReadinessApiResponse,
+        GetVendorReadinessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vendors/${encodeURIComponent(String(queryArg.id))}/readiness`,
+        }),
+        providesTags: [
+          "facility",
+          "location",
+          "vendor",
+          "group",
+          "employee",
+          "document",
+          "access_window",
+          "access_override",
+        ],
+      }),
       listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
         query: (queryArg) => ({
           url: `/staff`,
@@ -1591,6 +1655,31 @@ export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenInput: PushTokenInput;
 };
+export type ListReadinessApiResponse = /** status 200 Success */ {
+  items: Readiness[];
+  nextCursor: string | null;
+};
+export type ListReadinessApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Default: each facility's current date */
+  date?: string;
+  facilityId?: string;
+  employeeId?: string;
+};
+export type ListReadinessTotalsApiResponse = /** status 200 Success */ {
+  items: ReadinessTotal[];
+  nextCursor: string | null;
+};
+export type ListReadinessTotalsApiArg = {
+  /** Default: each facility's current date */
+  date?: string;
+};
+export type GetVendorReadinessApiResponse =
+  /** status 200 Success */ VendorReadiness;
+export type GetVendorReadinessApiArg = {
+  id: string;
+};
 export type ListStaffApiResponse = /** status 200 Success */ {
   items: StaffMember[];
   nextCursor: string | null;
@@ -2141,24 +2230,6 @@ export type PushTokenInput = {
   modelName?: string | null;
   osVersion?: string | null;
 };
-export type StaffMember = {
-  /** The membership ID */
-  id: string;
-  userId: string;
-  fullName: string | null;
-  email: string;
-  role: Role;
-  locationIds: string[];
-};
-export type FacilityRole = "admin" | "security";
-export type VisitState =
-  | "requested"
-  | "granted"
-  | "denied"
-  | "alarm"
-  | "cancelled"
-  | "checked_out"
-  | "auto_checked_out";
 export type FailureCode =
   | "vendor_not_approved"
   | "vendor_suspended"
@@ -2183,6 +2254,76 @@ export type AccessFailure = {
     endTime: string;
   }[];
 };
+export type DayHours = {
+  startTime: string;
+  endTime: string;
+  isOverride: boolean;
+  /** Empty means every location */
+  locationNames: string[];
+};
+export type Readiness = {
+  /** Identifies the pair of employeeId and facilityId */
+  id: string;
+  employeeId: string;
+  employeeName: string;
+  portraitId: string | null;
+  facilityId: string;
+  facilityName: string;
+  timezone: string;
+  date: string;
+  /** True exactly when failures is empty */
+  isCleared: boolean;
+  /** Whether a scan at some location would pass now. False unless date is today */
+  canEnterNow: boolean;
+  failures: AccessFailure[];
+  hours: DayHours[];
+  /** Empty unless date is today */
+  assignments: Assignment[];
+};
+export type ReadinessTotal = {
+  facilityId: string;
+  facilityName: string;
+  /** Enabled employees who are submitted to the facility */
+  employeeCount: number;
+  clearedCount: number;
+  /** Employees whose only failure is a day without hours */
+  unscheduledCount: number;
+};
+export type BlockedEmployee = {
+  employeeId: string;
+  employeeName: string;
+  portraitId: string | null;
+  failures: AccessFailure[];
+};
+export type VendorReadiness = {
+  /** Of the vendor's status and company documents */
+  failures: AccessFailure[];
+  /** Whether any access window has not ended yet */
+  hasAccessHours: boolean;
+  employeeCount: number;
+  /** Employees without a failure of their own */
+  readyCount: number;
+  /** The first 20 others, by name */
+  blockedEmployees: BlockedEmployee[];
+};
+export type StaffMember = {
+  /** The membership ID */
+  id: string;
+  userId: string;
+  fullName: string | null;
+  email: string;
+  role: Role;
+  locationIds: string[];
+};
+export type FacilityRole = "admin" | "security";
+export type VisitState =
+  | "requested"
+  | "granted"
+  | "denied"
+  | "alarm"
+  | "cancelled"
+  | "checked_out"
+  | "auto_checked_out";
 export type Credential = {
   documentType: DocumentType;
   ownerType: OwnerType;
@@ -2363,6 +2504,12 @@ export const {
   useUploadPortraitMutation,
   useDeletePortraitMutation,
   useRegisterPushTokenMutation,
+  useListReadinessQuery,
+  useLazyListReadinessQuery,
+  useListReadinessTotalsQuery,
+  useLazyListReadinessTotalsQuery,
+  useGetVendorReadinessQuery,
+  useLazyGetVendorReadinessQuery,
   useListStaffQuery,
   useLazyListStaffQuery,
   useGetStaffMemberQuery,

@@ -1,6 +1,9 @@
-import { inArray } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
+import type { Database } from "../../src/db/client.js";
 import { migrateDatabase } from "../../src/db/migrateDatabase.js";
 import type { EmployeeRow } from "../../src/db/schema/employees.js";
+import { facilities } from "../../src/db/schema/facilities.js";
+import { locations } from "../../src/db/schema/locations.js";
 import { users } from "../../src/db/schema/users.js";
 import { DiskFileGateway } from "../../src/gateways/files/DiskFileGateway.js";
 import { createLogger } from "../../src/logger.js";
@@ -25,6 +28,19 @@ async function seedSampleData(context: SeedContext): Promise<void> {
   await seedVisits(context, seededFacility, employees);
 }
 
+async function printQrTokens(database: Database): Promise<void> {
+  const rows = await database
+    .select({ facilityName: facilities.name, name: locations.name, qrToken: locations.qrToken })
+    .from(locations)
+    .innerJoin(facilities, eq(facilities.id, locations.facilityId))
+    .orderBy(facilities.name, locations.name);
+
+  console.log("Location codes, for pasting into the scanner:");
+  for (const { facilityName, name, qrToken } of rows) {
+    console.log(`  ${facilityName}, ${name}: ${qrToken}`);
+  }
+}
+
 const database = await openDevDatabase(createLogger("warn"));
 await migrateDatabase(database);
 
@@ -44,4 +60,5 @@ if ((await database.$count(users, inArray(users.email, testEmails))) > 0) {
   console.log("Added the sample facility. `npm run dev` prints the code for each sign-in.");
 }
 console.table(TEST_LOGINS);
+await printQrTokens(database);
 await database.$client.end();

@@ -1,15 +1,71 @@
 import { CameraView } from "expo-camera";
-import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import CameraSlash from "iconsax-react-nativejs/dist/esm/CameraSlash";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { ScannerProps } from "../../services/ScannerProps";
+import { sizes } from "../../theme/tokens";
+import { Banner } from "../Banner";
+import { PermissionPrompt } from "../states/PermissionPrompt";
+import { configureQrDecoder } from "./configureQrDecoder";
+import { useCameraAccess } from "./useCameraAccess";
+import { Viewfinder } from "./Viewfinder";
 
+configureQrDecoder();
+
+/** The camera's picture fills the parent; the viewfinder takes the parent's remaining height. */
 export function CameraScanner({ isTorchOn, onScan }: ScannerProps): ReactElement {
+  const { t } = useTranslation();
+  const cameraAccess = useCameraAccess();
+  const [hasMountError, setHasMountError] = useState(false);
+  const isCameraActive = cameraAccess === "granted" && !hasMountError;
+
+  // In a browser, CameraView keeps calling the first `onBarcodeScanned` that it received.
+  const onScanRef = useRef(onScan);
+  useEffect(() => {
+    onScanRef.current = onScan;
+  }, [onScan]);
+
   return (
-    <CameraView
-      enableTorch={isTorchOn}
-      barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
-      onBarcodeScanned={({ data }) => onScan(data)}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      {isCameraActive && (
+        <CameraView
+          enableTorch={isTorchOn}
+          barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
+          onBarcodeScanned={({ data }) => onScanRef.current(data)}
+          onMountError={() => setHasMountError(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View style={styles.center}>
+        {isCameraActive && <Viewfinder />}
+        {cameraAccess === "denied" && (
+          <PermissionPrompt
+            icon={CameraSlash}
+            title={t("checkIn.scanner.permissionTitle")}
+            message={t("checkIn.scanner.permissionMessage")}
+          />
+        )}
+        {hasMountError && (
+          <Banner
+            tone="danger"
+            icon={CameraSlash}
+            title={t("checkIn.scanner.cameraErrorTitle")}
+            message={t("checkIn.scanner.cameraErrorMessage")}
+            action={{ label: t("common.tryAgain"), onPress: () => setHasMountError(false) }}
+          />
+        )}
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  center: {
+    flex: 1,
+    alignSelf: "center",
+    justifyContent: "center",
+    width: "100%",
+    maxWidth: sizes.contentMaxWidth,
+  },
+});
