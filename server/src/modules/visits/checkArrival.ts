@@ -1,10 +1,18 @@
 import { getSingleRow } from "../../db/getSingleRow.js";
 import type { LocationRow } from "../../db/schema/locations.js";
 import type { UnitOfWork } from "../../db/unitOfWork.js";
+import { getLocalDate } from "../../utils/zonedTime.js";
 import type { AccessFacts } from "../access/AccessFacts.js";
 import { type AccessEvaluation, evaluateAccess } from "../access/evaluateAccess.js";
+import { evaluateCredentials } from "../access/evaluateCredentials.js";
 import { loadAccessFacts } from "../access/loadAccessFacts.js";
-import { type CurrentVisits, lockArrivals, lockCurrentVisits } from "./arrivalQueries.js";
+import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
+import {
+  countNewlyExpiredDocuments,
+  type CurrentVisits,
+  lockArrivals,
+  lockCurrentVisits,
+} from "./arrivalQueries.js";
 
 export interface Arrival extends CurrentVisits {
   location: LocationRow;
@@ -23,7 +31,11 @@ export async function checkArrival(
   const factsFilter = { employeeIds: [employeeId], facilityIds: [facilityId], currentTime };
   await lockArrivals(transaction, employeeId);
 
-  const facts = getSingleRow(await loadAccessFacts(transaction, factsFilter));
+  let facts = getSingleRow(await loadAccessFacts(transaction, factsFilter));
+  if (await needsLockRecomputation(unitOfWork, facts)) {
+    await recomputeVendorLocks(unitOfWork, { facilityId, vendorId: facts.vendorId });
+    facts = getSingleRow(await loadAccessFacts(transaction, factsFilter));
+  }
 
   return {
     location,
@@ -31,4 +43,19 @@ export async function checkArrival(
     evaluation: evaluateAccess(facts, { locationId: location.id, currentTime }),
     ...(await lockCurrentVisits(transaction, employeeId, location)),
   };
+}
+
+/** Recomputation locks a row that all of the vendor's scans share, so a usual scan skips it. */
+async function needsLockRecomputation(
+  { transaction, currentTime }: UnitOfWork,
+  facts: AccessFacts,
+): Promise<boolean> {
+  // An approved replacement may have become valid since the expiry job last ran.
+  if (facts.vendorStatus === "locked") return true;
+  if (facts.vendorStatus !== "approved" || !facts.lockoutOnExpiry) return false;
+
+  const today = getLocalDate(currentTime, facts.timezone);
+  const { failures } = evaluateCredentials(facts, today);
+  if (failures.some(({ documentType }) => documentType !== undefined)) return true;
+  return (await countNewlyExpiredDocuments(transaction, facts, today)) > 0;
 }

@@ -1,0 +1,91 @@
+import TickCircle from "iconsax-react-nativejs/dist/esm/TickCircle";
+import { type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useDecideVisitMutation, type Visit } from "../../api/generated";
+import { Button } from "../../components/Button";
+import { Columns } from "../../components/Columns";
+import { Sheet } from "../../components/sheets/Sheet";
+import { useDisclosure } from "../../hooks/useDisclosure";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { playHaptic } from "../../services/haptics";
+import { showInfoToast, showSuccessToast } from "../../services/toast";
+import { getFirstName } from "../../utils/text";
+import { DenyForm } from "./DenyForm";
+import { useAlarmAction } from "./useAlarmAction";
+
+/** Grant is disabled this long on a new card, so that a double tap cannot admit the next person. */
+const GRANT_DELAY_MS = 600;
+
+interface VisitActionsProps {
+  visit: Visit;
+  onDecided: () => void;
+}
+
+export function VisitActions({ visit, onDecided }: VisitActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const denySheet = useDisclosure();
+  const alarmAction = useAlarmAction(visit);
+  const buttonStyle = useIsWideLayout() && styles.largeButton;
+  const denyAction = { label: t("desk.deny.open"), onPress: denySheet.open };
+
+  return (
+    <>
+      {visit.state === "alarm" ? (
+        <Columns>
+          {alarmAction && <Button {...alarmAction} variant="secondary" style={buttonStyle} />}
+          <Button {...denyAction} variant="danger" style={buttonStyle} />
+        </Columns>
+      ) : (
+        <Columns weights={[2, 3]}>
+          <Button {...denyAction} variant="dangerTint" style={buttonStyle} />
+          <GrantButton visit={visit} onDecided={onDecided} />
+        </Columns>
+      )}
+      <Sheet
+        control={denySheet}
+        title={t("desk.deny.title")}
+        subtitle={t("desk.deny.subtitle", { name: getFirstName(visit.employeeName) })}
+      >
+        <DenyForm visit={visit} onDecided={onDecided} />
+      </Sheet>
+    </>
+  );
+}
+
+function GrantButton({ visit, onDecided }: VisitActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const isWideLayout = useIsWideLayout();
+  const [decideVisit] = useDecideVisitMutation();
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), GRANT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  async function grantEntry(): Promise<void> {
+    const name = visit.employeeName;
+    const { state } = await decideVisit({ id: visit.id, body: { decision: "grant" } }).unwrap();
+    if (state === "alarm") return showInfoToast(t("desk.request.noLongerCleared", { name }));
+
+    playHaptic("success");
+    showSuccessToast(t("desk.request.granted", { name }));
+    onDecided();
+  }
+
+  return (
+    <Button
+      label={t("desk.request.grant")}
+      icon={TickCircle}
+      variant="success"
+      isDisabled={!isEnabled}
+      onPress={grantEntry}
+      style={isWideLayout && styles.largeButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  largeButton: { minHeight: 72 },
+});

@@ -1,0 +1,3 @@
+export function isPlaybackAllowed(): boolean {
+  return true;
+}
