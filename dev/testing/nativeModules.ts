@@ -49,5 +49,16 @@ jest.mock("expo-audio", () => ({
   useAudioPlayer: jest.fn(() => ({ play: jest.fn(), seekTo: jest.fn(async () => undefined) })),
 }));
 
+// Like React Native's FormData, reads a `{ uri, name, type }` part from the file system.
+globalThis.FormData = class extends FormData {
+  append(fieldName, value) {
+    if (!value.uri) return super.append(fieldName, value);
+    const { File } = require("expo-file-system");
+    const file = new File(value.uri);
+    const content = new Blob([file.exists ? file.textSync() : ""], { type: value.type });
+    super.append(fieldName, content, value.name);
+  }
+};
+
 // A DOM component needs a web view.
 jest.mock("../../src/pages/locations/GeofenceMap", () => "GeofenceMap");

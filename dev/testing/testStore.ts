@@ -1,3 +1,4 @@
+import { clearAllListeners } from "@reduxjs/toolkit";
 import { api } from "../../src/api/generated";
 import { createAppStore } from "../../src/redux/createAppStore";
 import { restoreAppStore } from "../../src/redux/restoreAppStore";
@@ -24,6 +25,7 @@ export async function createTestStore({ account, services } = {}) {
 /** Writes pending state to device storage and stops the stores, as closing the app does. */
 export async function disposeTestStores() {
   for (const { store, persistor } of openStores.splice(0)) {
+    store.dispatch(clearAllListeners());
     await persistor.flush();
     persistor.pause();
     store.dispatch(api.util.resetApiState());

@@ -6,6 +6,7 @@ import { i18n } from "../i18n/i18n";
 import type { AppServices } from "../services/AppServices";
 import { showInfoToast } from "../services/toast";
 import { queryCacheMiddleware } from "./queryCache";
+import { createQueueMiddleware } from "./queue/createQueueMiddleware";
 import { type AppDispatch, rootReducer, type RootState, type Services } from "./rootReducer";
 import { endSession, refreshAccount } from "./sessionThunks";
 
@@ -29,7 +30,7 @@ export function createAppStore(appServices: AppServices): AppStore {
     },
     onSlowRequest: () => showInfoToast(i18n.t("common.slowRequest")),
   });
-  const services: Services = { ...appServices, apiClient };
+  const services: Services = { ...appServices, apiClient, flushStorage: () => persistor.flush() };
 
   const store: AppStore["store"] = configureStore({
     reducer: rootReducer,
@@ -39,8 +40,9 @@ export function createAppStore(appServices: AppServices): AppStore {
         // Both checks walk the whole query cache on every action.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(queryCacheMiddleware, baseApi.middleware),
+      }).concat(queryCacheMiddleware, baseApi.middleware, createQueueMiddleware()),
   });
+  const persistor = persistStore(store);
 
-  return { store, persistor: persistStore(store), services };
+  return { store, persistor, services };
 }

@@ -10,12 +10,14 @@ import { connectionSlice } from "./connectionSlice";
 import { persistSlice } from "./persistSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { persistedApiReducer } from "./queryCache";
+import { queueSlice } from "./queue/queueSlice";
 import { sessionSlice } from "./sessionSlice";
 
 export const rootReducer = combineReducers({
   api: persistedApiReducer,
   connection: connectionSlice.reducer,
   preferences: persistSlice(preferencesSlice.reducer, { key: "preferences" }),
+  queue: persistSlice(queueSlice.reducer, { key: "queue", whitelist: ["requests"] }),
   // The token is stored by services/tokenStorage.
   session: persistSlice(sessionSlice.reducer, { key: "session", blacklist: ["token"] }),
 });
@@ -23,6 +25,8 @@ export const rootReducer = combineReducers({
 /** The entry point's services and the API client built from them. Also the thunk argument. */
 export interface Services extends AppServices {
   apiClient: AxiosInstance;
+  /** Resolves once the persisted slices are written to device storage. */
+  flushStorage: () => Promise<void>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

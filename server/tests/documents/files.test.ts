@@ -42,6 +42,16 @@ it("takes the type and extension from the bytes", async () => {
 });
 
 it.each([
+  ["P%C3%B3liza%202027.pdf", "Póliza 2027.pdf"],
+  ["100%.pdf", "100%.pdf"],
+  ["%00.pdf", "document.pdf"],
+])("stores the file name %s as %s", async (fileName, expected) => {
+  const response = await uploadFile(await createPdf(), fileName);
+
+  expect(response.body.fileName).toBe(expected);
+});
+
+it.each([
   ["HTML", async () => Buffer.from("<html><body>Certificate</body></html>")],
   ["a GIF", () => createImage(40, 30).gif().toBuffer()],
   ["an empty file", async () => Buffer.alloc(0)],

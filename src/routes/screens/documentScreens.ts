@@ -9,6 +9,7 @@ export type DocumentParamList = {
     ownerId: string;
     type?: DocumentType;
     facilityId?: string;
+    refusedUploadId?: string;
   };
   PortraitCapture: { employeeId: string };
 };

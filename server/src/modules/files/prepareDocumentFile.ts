@@ -1,4 +1,5 @@
 import path from "node:path";
+import { unescape } from "node:querystring";
 import type { UploadedFile } from "../../http/multipart.js";
 import { countPdfPages } from "./countPdfPages.js";
 import { detectFileType } from "./detectFileType.js";
@@ -28,6 +29,7 @@ export async function prepareDocumentFile({ name, content }: UploadedFile): Prom
 }
 
 function getBaseName(fileName: string): string {
-  const baseName = path.parse(fileName).name.slice(0, MAX_BASE_NAME_LENGTH);
+  // React Native percent-encodes the names of uploaded files.
+  const baseName = path.parse(unescape(fileName)).name.slice(0, MAX_BASE_NAME_LENGTH);
   return baseName.replaceAll(/[\p{Control}\p{Surrogate}]/gu, "") || "document";
 }

@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Document } from "../../api/generated";
+import { useMembership } from "../../hooks/useMembership";
+import { i18n } from "../../i18n/i18n";
+import { countDaysBetween, formatDate, getLocalDate, getToday } from "../../utils/calendarDates";
+import { joinDetails } from "../../utils/text";
+import { Badge, type BadgeProps } from "../Badge";
+import { IconTile } from "../IconTile";
+import { Row } from "../Row";
+import { documentIcons } from "./documentIcons";
+import { statusTones } from "./statusTones";
+
+const EXPIRY_WARNING_DAYS = 30;
+
+interface DocumentRowProps {
+  document: Document;
+  onPress: () => void;
+  /** For a list with the documents of several owners. */
+  hasOwnerName?: boolean;
+}
+
+/** A line of a RowGroup. A vendor sees the least favorable of its facilities' statuses. */
+export function DocumentRow({ document, onPress, hasOwnerName }: DocumentRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { role, timezone } = useMembership();
+  const validity = document.reviews[0]?.validity;
+  const typeName = t(`documentTypes.${document.type}`);
+  const dateText = describeDates(document, timezone ?? undefined);
+
+  return (
+    <Row
+      title={hasOwnerName ? document.ownerName : typeName}
+      subtitle={joinDetails(hasOwnerName && typeName, dateText)}
+      leading={
+        <IconTile
+          icon={documentIcons[document.type]}
+          tone={validity === "expired" ? "neutral" : "accent"}
+        />
+      }
+      trailing={
+        <Badge {...getBadge(document, getToday(timezone ?? undefined), role === "admin")} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function describeDates(
+  { issuedOn, expiresOn, createdAt }: Document,
+  timezone: string | undefined,
+): string {
+  const today = getToday(timezone);
+  const formatShortDate = (date: string): string =>
+    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "monthDay" : "full");
+
+  if (issuedOn && issuedOn > today)
+    return i18n.t("documents.row.starts", { date: formatShortDate(issuedOn) });
+  if (!expiresOn) {
+    return i18n.t("documents.row.uploaded", {
+      date: formatShortDate(getLocalDate(createdAt, timezone)),
+    });
+  }
+  const date = formatShortDate(expiresOn);
+  return i18n.t(expiresOn < today ? "documents.row.ended" : "documents.row.ends", { date });
+}
+
+function getBadge(
+  { reviews, expiresOn }: Document,
+  today: string,
+  isReviewer: boolean,
+): BadgeProps {
+  const validity = reviews[0]?.validity;
+  if (!validity) return { label: i18n.t("documents.notShared") };
+  if (validity === "submitted" && isReviewer)
+    return { label: i18n.t("documents.row.review"), tone: "accent" };
+
+  const daysLeft = expiresOn ? countDaysBetween(today, expiresOn) : Infinity;
+  if (validity === "valid" && daysLeft <= EXPIRY_WARNING_DAYS) {
+    const label =
+      daysLeft > 0
+        ? i18n.t("documents.row.daysLeft", { count: daysLeft })
+        : i18n.t("documents.row.lastDay");
+    return { label, tone: "warning" };
+  }
+  return { label: i18n.t(`documents.validity.${validity}`), tone: statusTones[validity] };
+}
