@@ -143,6 +143,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["account", "notification", "staff"],
       }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
       listVendors: build.query<ListVendorsApiResponse, ListVendorsApiArg>({
         query: (queryArg) => ({
           url: `/vendors`,
@@ -1165,6 +1172,8 @@ export type UpdateAccountApiArg = {
     locale?: Locale;
   };
 };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type ListVendorsApiResponse = /** status 200 Success */ {
   items: VendorSummary[];
   nextCursor: string | null;
@@ -2403,6 +2412,7 @@ export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
+  useDeleteAccountMutation,
   useListVendorsQuery,
   useLazyListVendorsQuery,
   useCreateVendorMutation,

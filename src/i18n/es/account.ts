@@ -1,5 +1,116 @@
 import type * as english from "../en/account";
 
-export const account: typeof english.account = {};
+export const account: typeof english.account = {
+  title: "Cuenta",
+  subtitle: "Tu perfil y tus preferencias",
+  name: {
+    label: "Tu nombre",
+    placeholder: "Nombre y apellido",
+    missing: "Agrega tu nombre",
+    edit: "Editar nombre",
+    employeeHint: "Seguridad ve el nombre de tu perfil de empleado, que no cambia con esto.",
+  },
+  memberships: {
+    title: "Espacios de trabajo",
+    current: "Actual",
+    add: "Agregar un espacio",
+    addHint: "Otra instalación o empresa",
+  },
+  preferences: {
+    title: "Preferencias",
+    appearance: "Apariencia",
+    language: "Idioma",
+    system: "Automático",
+    light: "Claro",
+    dark: "Oscuro",
+    languageHint: "También se usa en tus alertas y correos.",
+  },
+  invitations: {
+    title: "Invitaciones para ti",
+    validUntil: "Válida hasta el {{date}}",
+    accept: "Aceptar",
+    decline: "Rechazar",
+    declineTitle: "¿Rechazar esta invitación?",
+    declineMessage: "Para unirte a {{organizationName}} más tarde, necesitarás otra invitación.",
+  },
+  signOut: {
+    title: "¿Cerrar sesión?",
+    message: "Para volver a entrar, necesitarás un código enviado a {{email}}.",
+  },
+  deletion: {
+    action: "Eliminar cuenta",
+    title: "¿Eliminar tu cuenta?",
+    message: "Esto no se puede deshacer.",
+    erased: "Lo que se borra",
+    erasedHint: "Tu acceso, tu correo, tus retratos y tus documentos personales.",
+    kept: "Lo que conservan las instalaciones",
+    keptHint: "Tu nombre y tus horarios en su registro de visitas y de auditoría.",
+    handover: "Si eres el único administrador",
+    handoverHint: "Nombra antes a otro administrador para que tu equipo pueda continuar.",
+    confirm: "Eliminar mi cuenta",
+    deleted: "Se eliminó tu cuenta",
+  },
+  onboarding: {
+    title: "Hola",
+    nameTitle: "¿Cómo te llamas?",
+    nameMessage: "Las personas con las que trabajas verán tu nombre en aprobaciones y entradas.",
+    choose: "¿Cómo usarás Gatewell?",
+    chooseOther: "O empieza algo nuevo",
+    nextSteps: "Lo que sigue",
+    facility: {
+      audience: "Administro un edificio",
+      title: "Instalación",
+      description: "Aprueba proveedores y mira quién está en el sitio.",
+    },
+    vendor: {
+      audience: "Dirijo una empresa",
+      title: "Proveedor",
+      description: "Envía tus documentos e inscribe a tu equipo.",
+    },
+    employee: {
+      audience: "Trabajo para un proveedor",
+      title: "Unirme con código",
+      description: "Usa el código de tu empresa para registrar tus entradas.",
+    },
+  },
+  createFacility: {
+    title: "Tu instalación",
+    subtitle: "Serás su primer administrador",
+    submit: "Crear instalación",
+    addLocation: "Agrega una ubicación",
+    addLocationHint: "Cada entrada tiene un código QR",
+    inviteVendors: "Invita a tus proveedores",
+    inviteVendorsHint: "Ellos inscriben a su personal",
+    addSecurity: "Agrega a un oficial de seguridad",
+    addSecurityHint: "Autoriza o niega la entrada",
+  },
+  createVendor: {
+    title: "Tu empresa",
+    subtitle: "Serás su primer administrador",
+    submit: "Crear empresa",
+    joinFacility: "Únete a una instalación",
+    joinFacilityHint: "Con el código de invitación que te dio",
+    uploadInsurance: "Sube tu seguro",
+    uploadInsuranceHint: "Una foto o un PDF del certificado",
+    enrollCrew: "Inscribe a tu equipo",
+    enrollCrewHint: "Todas las personas que necesites",
+  },
+  joinVendor: {
+    title: "Únete a tu empresa",
+    subtitle: "Pide el código a tu supervisor",
+    nameHint: "Escríbelo como aparece en tu identificación.",
+    submit: "Unirme a la empresa",
+    takePortrait: "Toma tu retrato",
+    takePortraitHint: "Seguridad lo compara contigo al llegar",
+    uploadId: "Sube tu identificación",
+    uploadIdHint: "La instalación la revisa antes de tu primera visita",
+    checkIn: "Escanea para registrar tu entrada",
+    checkInHint: "El código QR está en el control de seguridad",
+  },
+};
 
-export const accountErrors: typeof english.accountErrors = {};
+export const accountErrors: typeof english.accountErrors = {
+  invitation_not_found: "Esta invitación venció o ya no está disponible.",
+  handover_required:
+    "Eres el único administrador de {{organizationName}} y otras personas aún lo usan. Nombra a otro administrador con acceso completo y vuelve a intentarlo.",
+};

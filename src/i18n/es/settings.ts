@@ -1,5 +1,168 @@
 import type * as english from "../en/settings";
 
-export const settings: typeof english.settings = {};
+export const settings: typeof english.settings = {
+  title: "Ajustes",
+  subtitle: "Tu instalación, su personal y sus reglas",
+  links: {
+    locationsHint: "Códigos QR, andenes y elevadores",
+    auditTrail: "Registro de auditoría",
+    auditTrailHint: "Quién hizo qué y cuándo",
+    accountHint: "Idioma, apariencia y sesión",
+  },
+  limitedAdmin:
+    "Solo administras algunas ubicaciones. Un administrador de todas cambia el personal y los ajustes de la instalación.",
+  facility: {
+    edit: "Editar instalación",
+    editSubtitle: "Los proveedores ven este nombre",
+    name: "Nombre de la instalación",
+    namePlaceholder: "Tu edificio o sitio",
+    timezone: "Zona horaria",
+    timezoneHint: "Los horarios de acceso, los vencimientos y los informes siguen esta zona.",
+    timezonesUnavailable: "No se cargaron las demás zonas horarias. Revisa tu conexión.",
+  },
+  rules: {
+    title: "Reglas de documentos",
+    subtitle: "Lo que un proveedor necesita para entrar",
+    requiredDocuments: "Documentos obligatorios",
+    none: "Ninguno",
+    vendorDocuments: "De cada proveedor",
+    employeeDocuments: "De cada empleado",
+    requiredHint: "Quien llegue sin tenerlos aprobados y vigentes activa una alarma.",
+    minimumLiability: "Cobertura mínima",
+    minimumLiabilityShort: "Monto mínimo",
+    minimumLiabilityPlaceholder: "Sin mínimo",
+    minimumLiabilityHint: "Por incidente, como $2,000,000. Aprobar menos requiere un motivo.",
+    eachOccurrence: "por incidente",
+    expiry: "Cuando vence un documento",
+    firstWarning: "Primer aviso",
+    dayCount_one: "{{count}} día",
+    dayCount_other: "{{count}} días",
+    beforeExpiry: "antes de vencer",
+    warnDays: "Días de aviso",
+    warnDaysHint:
+      "Avisamos al proveedor con estos días de anticipación, y también 7 días y 1 día antes.",
+    lockout: "Bloquear al proveedor",
+    lockoutOn: "Bloqueo activado",
+    lockoutOff: "Bloqueo desactivado",
+    lockoutOnHint:
+      "Si vence un documento obligatorio de un proveedor o de uno de sus empleados, nadie de ese proveedor entra hasta que apruebes uno nuevo.",
+    lockoutOffHint:
+      "Solo activan una alarma las personas a las que cubre el documento vencido. Las demás siguen entrando.",
+  },
+  inviteCode: {
+    label: "Código de invitación",
+    hint: "8 letras y números. No importan las mayúsculas ni los guiones.",
+    replace: "Reemplazar este código",
+    replaceTitle: "¿Reemplazar este código de invitación?",
+    replaceMessage:
+      "El código anterior deja de funcionar de inmediato. Quienes ya se unieron se quedan.",
+    replaceConfirm: "Reemplazar código",
+    replaced: "Nuevo código listo para compartir",
+  },
+  inviteVendor: {
+    title: "Invitar a un proveedor",
+    subtitle: "Un código para todos",
+    codeHint: "Tu código de invitación",
+    shareMessage:
+      "{{facilityName}} usa Gatewell para el acceso de proveedores. Regístrate como proveedor en la app de Gatewell, toca Unirse a una instalación y escribe el código {{inviteCode}}.",
+    howItWorks: "Cómo funciona",
+    share: "Envíale el código",
+    shareHint: "Se registra como proveedor y lo escribe en Unirse a una instalación.",
+    enroll: "El proveedor hace el papeleo",
+    enrollHint: "Sube su seguro e inscribe a su propio personal.",
+    approve: "Tú apruebas",
+    approveHint: "Recibes una alerta cuando se une. El código por sí solo no deja entrar a nadie.",
+  },
+  staff: {
+    facility: {
+      title: "Personal y roles",
+      subtitle: "Administradores y seguridad",
+      invite: "Invitar personal",
+      onlyMemberMessage:
+        "Invita a los oficiales de tu control de seguridad y a otros administradores.",
+    },
+    vendor: {
+      title: "Administradores",
+      subtitle: "Gestionan documentos y personal",
+      invite: "Invitar a un administrador",
+      onlyMemberMessage: "Invita a otro administrador para que renueve los documentos si no estás.",
+    },
+    onlyMemberTitle: "Por ahora solo estás tú",
+    restrictedTitle: "Otro administrador gestiona el personal",
+    members: "Equipo",
+    you: "{{name}} (tú)",
+    allLocations: "Todas las ubicaciones",
+    allLocationsHint: "Incluidas las que agregues después",
+    locationCount_one: "{{count}} ubicación",
+    locationCount_other: "{{count}} ubicaciones",
+    locations: "Solo estas ubicaciones",
+    locationsHint:
+      "Solo verá las visitas y alertas de estas, y no podrá gestionar el personal ni los ajustes.",
+    locationsRequired: "Elige al menos una ubicación.",
+    role: "Rol",
+    roleHints: {
+      admin: "Aprueba documentos, define horarios y genera informes",
+      security: "Atiende el control y ve quién está en el sitio",
+      vendor_admin:
+        "Puede hacer lo mismo que tú: subir documentos, inscribir personal y gestionar administradores.",
+    },
+    edit: "Cambiar rol o ubicaciones",
+    editTitle: "Rol y acceso",
+    editSubtitle: "Los cambios se aplican de inmediato",
+    removeTitle: "¿Quitar a {{name}}?",
+    removeMessage:
+      "El acceso a {{organizationName}} termina de inmediato. Su actividad queda registrada.",
+    removed: "Se quitó a {{name}}",
+  },
+  invitation: {
+    title: "Invitados",
+    subtitle: "La invitación es válida por 14 días",
+    email: "Correo",
+    emailHint: "La persona inicia sesión con este correo y toca Aceptar.",
+    send: "Enviar invitación",
+    sent: "Invitación enviada a {{email}}",
+    expired: "Invitación vencida",
+    resend: "Enviar de nuevo",
+    resendHint: "Válida por otros 14 días",
+    revoke: "Revocar invitación",
+    revokeTitle: "¿Revocar esta invitación?",
+    revokeMessage: "{{email}} ya no podrá aceptarla.",
+    revoked: "Invitación revocada",
+  },
+  company: {
+    title: "Empresa",
+    subtitle: "Perfil, instalaciones y administradores",
+    edit: "Editar empresa",
+    editSubtitle: "Las instalaciones ven estos datos",
+    name: "Nombre de la empresa",
+    namePlaceholder: "Como aparece en tu seguro",
+    contactEmail: "Correo de contacto",
+    contactEmailHint: "Donde las instalaciones pueden contactar a tu oficina.",
+    facilities: "Instalaciones",
+    inviteCode: "Código de invitación para empleados",
+    inviteCodeHint: "Tu equipo se une con él",
+    shareMessage:
+      "Únete a {{vendorName}} en Gatewell: inicia sesión en la app, toca Unirme con código y escribe {{inviteCode}}.",
+    manage: "Gestionar",
+  },
+  joinFacility: {
+    title: "Unirse a una instalación",
+    subtitle: "Con el código de invitación que te dio",
+    submit: "Unirse",
+    joined: "Te uniste a {{name}}. Revisará tus documentos.",
+    alreadyJoined: "Ya te habías unido a {{name}}",
+    share: "Verá tu empresa",
+    shareHint:
+      "El nombre, el correo de contacto y los documentos de la empresa que aún no compartiste.",
+    submitEmployees: "Tú eliges quién va",
+    submitEmployeesHint: "Solo ve a un empleado cuando tú lo presentas.",
+    review: "Revisa y aprueba",
+    reviewHint: "Recibes una alerta con cada decisión.",
+  },
+};
 
-export const settingsErrors: typeof english.settingsErrors = {};
+export const settingsErrors: typeof english.settingsErrors = {
+  invite_code_not_found: "Ese código no se reconoce aquí. Revísalo o pide el actual.",
+  already_member: "Esta persona ya es parte del equipo.",
+  last_admin: "Debe quedar un administrador con acceso completo. Agrega otro primero.",
+};

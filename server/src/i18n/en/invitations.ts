@@ -17,6 +17,8 @@ const ROLE_NAMES: Record<Role, string> = {
 };
 
 export const invitations = {
+  /** Replaces the address of a deleted account in invitation events and other history. */
+  deletedAccountName: "Deleted account",
   invitationMail: ({
     email,
     role,

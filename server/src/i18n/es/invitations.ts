@@ -9,6 +9,7 @@ const ROLE_NAMES: Record<Role, string> = {
 };
 
 export const invitations: typeof english.invitations = {
+  deletedAccountName: "Cuenta eliminada",
   invitationMail: ({ email, role, inviterName, organizationName, lifetimeDays }) => ({
     subject: `Únete a ${organizationName} en Gatewell`,
     text: [

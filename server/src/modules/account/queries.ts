@@ -78,3 +78,8 @@ export async function updateUserRow(
 ): Promise<void> {
   await executor.update(users).set(changes).where(eq(users.id, userId));
 }
+
+/** Sessions, push tokens, staff memberships and notifications are deleted by cascade. */
+export async function deleteUserRow(executor: QueryExecutor, userId: string): Promise<void> {
+  await executor.delete(users).where(eq(users.id, userId));
+}

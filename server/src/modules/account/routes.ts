@@ -1,5 +1,7 @@
 import { Router } from "express";
+import { z } from "zod";
 import { defineRoute } from "../../http/defineRoute.js";
+import { deleteAccount } from "./deleteAccount.js";
 import { getAccount } from "./getAccount.js";
 import { accountChangesSchema, accountSchema } from "./schemas.js";
 import { updateAccount } from "./updateAccount.js";
@@ -31,4 +33,17 @@ defineRoute(
     response: accountSchema,
   },
   ({ context, body }) => updateAccount(context, body),
+);
+
+defineRoute(
+  accountRouter,
+  {
+    operationId: "deleteAccount",
+    method: "delete",
+    path: "/me",
+    roles: "authenticated",
+    response: z.void(),
+    status: 204,
+  },
+  ({ context }) => deleteAccount(context),
 );

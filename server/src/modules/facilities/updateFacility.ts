@@ -5,6 +5,7 @@ import { listChangedFields } from "../../utils/listChangedFields.js";
 import { emitMemberAccountChanges } from "../account/emitAccountChange.js";
 import type { AdminActor } from "../auth/actor.js";
 import { assertUnlimitedAdmin } from "../auth/locationLimit.js";
+import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
 import { getOwnFacilityRow, selectLinkedVendorIds, updateFacilityRow } from "./queries.js";
 import { recordFacilityChange } from "./recordFacilityChange.js";
 import type { Facility, FacilityChanges } from "./schemas.js";
@@ -27,6 +28,7 @@ export async function updateFacility(
       action: "facility.update",
       details: { changedFields },
     });
+    await recomputeVendorLocks(unitOfWork, { facilityId });
     await emitChangeToVendors(unitOfWork, facilityId);
     if (changedFields.includes("name") || changedFields.includes("timezone")) {
       await emitMemberAccountChanges(unitOfWork, facilityId);

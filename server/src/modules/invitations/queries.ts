@@ -115,6 +115,20 @@ export function deleteEmployeeInvitations(
     .returning();
 }
 
+export function deleteSentInvitations(
+  executor: QueryExecutor,
+  organization: Organization,
+): Promise<InvitationRow[]> {
+  return executor.delete(invitations).where(buildInvitationScope(organization)).returning();
+}
+
+export function deleteReceivedInvitations(
+  executor: QueryExecutor,
+  email: string,
+): Promise<InvitationRow[]> {
+  return executor.delete(invitations).where(eq(invitations.email, email)).returning();
+}
+
 function buildInvitationScope({ kind, id }: Organization): SQL {
   return eq(kind === "facility" ? invitations.facilityId : invitations.vendorId, id);
 }

@@ -1,0 +1,190 @@
+import { expect, it } from "vitest";
+import { facilityVendors } from "../../src/db/schema/approvals.js";
+import { documents } from "../../src/db/schema/documents.js";
+import { portraits } from "../../src/db/schema/employees.js";
+import { invitations } from "../../src/db/schema/invitations.js";
+import { vendors } from "../../src/db/schema/vendors.js";
+import { visits } from "../../src/db/schema/visits.js";
+import { createEmployee } from "../support/fixtures/employees.js";
+import { createFacility } from "../support/fixtures/facilities.js";
+import { createTenant } from "../support/fixtures/tenant.js";
+import { createUser } from "../support/fixtures/users.js";
+import { createVendor, createVendorAdmin } from "../support/fixtures/vendors.js";
+import { createGrantedVisit, createVisit } from "../support/fixtures/visits.js";
+import { listRows } from "../support/rows.js";
+import { connectSocket } from "../support/socketClient.js";
+import { clock, database, fileGateway, runPendingJobs } from "../support/testServer.js";
+
+async function listTablesContaining(text) {
+  const client = database.$client;
+  const { rows } = await client.query(
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
+  const tableNames = [];
+  for (const { tablename } of rows) {
+    const matches = await client.query(
+      `select from ${tablename} as record where strpos(record::text, $1) > 0`,
+      [text],
+    );
+    if (matches.rowCount > 0) tableNames.push(tablename);
+  }
+  return tableNames;
+}
+
+it("revokes the user's token", async () => {
+  const { employee } = await createTenant();
+
+  await employee.api.delete("/me");
+
+  expect((await employee.api.get("/me")).status).toBe(401);
+});
+
+it("disconnects the user's sockets", async () => {
+  const { security } = await createFacility();
+  const socket = await connectSocket(security);
+
+  await security.api.delete("/me");
+
+  expect(await socket.disconnection).toBe("io server disconnect");
+});
+
+it("deletes the stored portrait and personal document", async () => {
+  const { employee, photoId } = await createTenant();
+  const [portrait] = await listRows(portraits);
+
+  await employee.api.delete("/me");
+  await runPendingJobs();
+
+  await expect(fileGateway.readFile(portrait.filePath)).rejects.toThrow();
+  await expect(fileGateway.readFile(photoId.filePath)).rejects.toThrow();
+});
+
+it("keeps the company's documents", async () => {
+  const { employee, insurance } = await createTenant();
+
+  await employee.api.delete("/me");
+
+  expect(await listRows(documents)).toEqual([insurance]);
+});
+
+it("keeps the name and times in the facility's visit log", async () => {
+  const { admin, employee, location } = await createTenant();
+  const checkOutAt = new Date("2027-01-11T17:00:00Z");
+  const visit = await createGrantedVisit(employee, location, { state: "checked_out", checkOutAt });
+
+  await employee.api.delete("/me").expect(204);
+
+  expect((await admin.api.get(`/visits/${visit.id}`)).body).toMatchObject({
+    employeeName: "Marisol Vega",
+    decidedAt: visit.decidedAt.toISOString(),
+    checkOutAt: checkOutAt.toISOString(),
+  });
+});
+
+it("flags the visit of an employee who is on site", async () => {
+  const { employee, location } = await createTenant();
+  await createGrantedVisit(employee, location);
+
+  await employee.api.delete("/me");
+
+  expect(await listRows(visits)).toMatchObject([
+    { state: "granted", flags: ["employee_disabled"] },
+  ]);
+});
+
+it("lifts a lock that the employee's expired ID caused", async () => {
+  const { employee } = await createTenant({
+    facility: { lockoutOnExpiry: true },
+    photoId: { expiresOn: "2027-01-10" },
+    facilityVendor: { status: "locked" },
+  });
+
+  await employee.api.delete("/me");
+
+  expect(await listRows(facilityVendors)).toMatchObject([{ status: "approved" }]);
+});
+
+it("leaves the address of a nameless user with every kind of record in no table", async () => {
+  const { admin, employee, location, vendor, vendorAdmin } = await createTenant();
+  const user = await createUser({ fullName: null });
+  const { email } = user;
+  const visit = await createVisit(employee, location);
+  const invitation = await admin.api.post("/invitations").send({ email, role: "admin" });
+  await user.api.post(`/invitations/${invitation.body.id}/accept`).expect(200);
+  await user.api.post(`/visits/${visit.id}/decision`).send({ decision: "grant" }).expect(200);
+  await user.api
+    .post("/access-overrides")
+    .send({ employeeId: employee.id, locationId: location.id, durationHours: 1, reason: "Leak" })
+    .expect(201);
+  await user.api.post("/vendors").send({ name: "Apex Elevator", contactEmail: email }).expect(201);
+  await user.api.post("/auth/request-code").send({ email }).expect(204);
+  await vendorAdmin.api.post("/invitations").send({ email, role: "vendor_admin" }).expect(201);
+  await createEmployee(vendor, { user });
+  await runPendingJobs();
+
+  await user.api.delete("/me");
+
+  expect(await listTablesContaining(email)).toEqual([]);
+});
+
+it("makes a remaining admin the vendor's contact", async () => {
+  const user = await createUser();
+  const { vendor, vendorAdmin } = await createVendor({ contactEmail: user.email });
+  await createVendorAdmin(vendor, { user });
+
+  await user.api.delete("/me");
+
+  expect(await listRows(vendors)).toMatchObject([{ contactEmail: vendorAdmin.email }]);
+});
+
+it.each([
+  ["admin", "Harbor Tower"],
+  ["vendorAdmin", "Brightline Cleaning"],
+])("requires the last %s to hand over %s first", async (memberName, organizationName) => {
+  const tenant = await createTenant();
+
+  const response = await tenant[memberName].api.delete("/me");
+
+  expect(response).toMatchObject({
+    status: 409,
+    body: { code: "handover_required", details: { organizationName } },
+  });
+});
+
+it("deletes an admin who has handed over", async () => {
+  const { admin, security } = await createFacility();
+  await admin.api.patch(`/staff/${security.membershipId}`).send({ role: "admin" });
+
+  const response = await admin.api.delete("/me");
+
+  expect(response.status).toBe(204);
+});
+
+it("deletes the last admin of a vendor whose employees are all disabled", async () => {
+  const { vendorAdmin } = await createTenant({ employee: { disabledAt: clock.getCurrentTime() } });
+
+  const response = await vendorAdmin.api.delete("/me");
+
+  expect(response.status).toBe(204);
+});
+
+it("invalidates the invite code of an organization that loses its only member", async () => {
+  const { vendor, vendorAdmin } = await createVendor();
+
+  await vendorAdmin.api.delete("/me");
+
+  const [{ inviteCode }] = await listRows(vendors);
+  expect(inviteCode).not.toBe(vendor.inviteCode);
+});
+
+it("revokes the invitations of an organization that loses its only member", async () => {
+  const { vendorAdmin } = await createVendor();
+  await vendorAdmin.api
+    .post("/invitations")
+    .send({ email: "ana@example.com", role: "vendor_admin" })
+    .expect(201);
+
+  await vendorAdmin.api.delete("/me");
+
+  expect(await listRows(invitations)).toEqual([]);
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import ArchiveBook from "iconsax-react-nativejs/dist/esm/ArchiveBook";
+import Briefcase from "iconsax-react-nativejs/dist/esm/Briefcase";
+import LocationIcon from "iconsax-react-nativejs/dist/esm/Location";
+import SecurityUser from "iconsax-react-nativejs/dist/esm/SecurityUser";
+import User from "iconsax-react-nativejs/dist/esm/User";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { IconTile } from "../../components/IconTile";
+import { Row } from "../../components/Row";
+import { RowGroup } from "../../components/RowGroup";
+import { useIsUnlimitedAdmin } from "../../hooks/useMembership";
+
+export function SettingsLinks(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canManageStaff = useIsUnlimitedAdmin();
+
+  return (
+    <RowGroup>
+      <Row
+        title={t("locations.title")}
+        subtitle={t("settings.links.locationsHint")}
+        leading={<IconTile icon={LocationIcon} />}
+        onPress={() => navigation.navigate("Locations")}
+      />
+      {canManageStaff && (
+        <Row
+          title={t("settings.staff.facility.title")}
+          subtitle={t("settings.staff.facility.subtitle")}
+          leading={<IconTile icon={SecurityUser} />}
+          onPress={() => navigation.navigate("Staff")}
+        />
+      )}
+      <Row
+        title={t("settings.inviteVendor.title")}
+        subtitle={t("settings.inviteVendor.subtitle")}
+        leading={<IconTile icon={Briefcase} />}
+        onPress={() => navigation.navigate("InviteVendor")}
+      />
+      <Row
+        title={t("settings.links.auditTrail")}
+        subtitle={t("settings.links.auditTrailHint")}
+        leading={<IconTile icon={ArchiveBook} />}
+        onPress={() => navigation.navigate("AuditTrail")}
+      />
+      <Row
+        title={t("account.title")}
+        subtitle={t("settings.links.accountHint")}
+        leading={<IconTile icon={User} />}
+        onPress={() => navigation.navigate("Account")}
+      />
+    </RowGroup>
+  );
+}
