@@ -96,6 +96,15 @@ it("matches an employee without an email address to one row only", async () => {
   expect(response.body.rows).toMatchObject([{ status: "existing" }, { status: "new" }]);
 });
 
+it("matches a name whose apostrophe a word processor replaced", async () => {
+  const { vendor, vendorAdmin } = await createVendor();
+  await createEmployee(vendor, { fullName: "Mary O'Brien" });
+
+  const response = await importFile(vendorAdmin, "Name\nMary O’Brien");
+
+  expect(response.body.existingCount).toBe(1);
+});
+
 it("writes one audit event", async () => {
   const { vendorAdmin } = await createVendor();
 

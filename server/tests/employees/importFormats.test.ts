@@ -78,3 +78,9 @@ it.each([
 
   expect(response.body.rows.at(-1)).toMatchObject({ rowNumber: 5, errors: [expectedError] });
 });
+
+it("reports a last name without a first name", async () => {
+  const response = await previewFile("First name,Last name\n,Núñez");
+
+  expect(response.body.rows).toMatchObject([{ errors: ["name_missing"] }]);
+});

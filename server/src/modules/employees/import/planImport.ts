@@ -42,9 +42,14 @@ export function planImport(
   };
 }
 
-/** Names are compared without regard to case, spacing or Unicode composition. */
+/** Names are compared without regard to case, spacing, typographic punctuation or composition. */
 export function buildNameKey(name: string | null): string {
-  return (name ?? "").normalize("NFC").replaceAll(/\s+/g, " ").toLowerCase();
+  return (name ?? "")
+    .normalize("NFC")
+    .replaceAll(/\s+/g, " ")
+    .replaceAll(/[‘’]/g, "'")
+    .replaceAll(/\p{Dash}/gu, "-")
+    .toLowerCase();
 }
 
 export function indexGroups(groups: GroupRow[]): Map<string, GroupRow> {

@@ -54,10 +54,12 @@ function buildRecord({ rowNumber, cells }: TableRow, header: Header): EmployeeRe
   const { nameIndexes, emailIndex, groupIndex } = header.columns;
   const getCell = (index: number | undefined): string =>
     index === undefined ? "" : (cells[index] ?? "");
+  const nameParts = nameIndexes.map(getCell);
 
   return {
     rowNumber,
-    fullName: nameIndexes.map(getCell).filter(Boolean).join(" "),
+    // A last name without a first name counts as a missing name.
+    fullName: nameParts[0] ? nameParts.filter(Boolean).join(" ") : "",
     email: getCell(emailIndex).toLowerCase() || null,
     groupName: getCell(groupIndex) || null,
     hasExtraCells: cells.slice(header.cells.length).some(Boolean),
