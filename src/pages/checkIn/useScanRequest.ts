@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { isConnectionError } from "../../api/ApiError";
 import { api, useScanQrCodeMutation, type Visit } from "../../api/generated";
 import { useOpenVisitList } from "../../hooks/useOpenVisitList";
@@ -9,8 +8,7 @@ export function useScanRequest(): (qrToken: string) => Promise<Visit> {
   const position = useRecentPosition();
   const [scanQrCode] = useScanQrCodeMutation();
   const [listVisits] = api.useLazyListVisitsQuery();
-  const openVisits = useOpenVisitList().currentData ?? [];
-  const [earlierVisitIds] = useState(() => openVisits.map(({ id }) => id));
+  const earlierVisitIds = useOpenVisitList().currentData?.map(({ id }) => id) ?? [];
 
   async function findNewOpenVisit(): Promise<Visit | undefined> {
     const { data, isError } = await listVisits({ state: ["requested", "granted"] });
