@@ -832,6 +832,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notification"],
       }),
+      getOverview: build.query<GetOverviewApiResponse, GetOverviewApiArg>({
+        query: () => ({ url: `/overview` }),
+        providesTags: [
+          "visit",
+          "facility",
+          "location",
+          "staff",
+          "vendor",
+          "employee",
+          "document",
+          "access_window",
+        ],
+      }),
       getPortraitFile: build.query<
         GetPortraitFileApiResponse,
         GetPortraitFileApiArg
@@ -1642,6 +1655,8 @@ export type MarkNotificationReadApiResponse =
 export type MarkNotificationReadApiArg = {
   id: string;
 };
+export type GetOverviewApiResponse = /** status 200 Success */ Overview;
+export type GetOverviewApiArg = void;
 export type GetPortraitFileApiResponse = /** status 200 File */ Blob;
 export type GetPortraitFileApiArg = {
   id: string;
@@ -2233,6 +2248,35 @@ export type Notification = {
   createdAt: string;
   readAt: string | null;
 };
+export type SetupProgress = {
+  hasLocation: boolean;
+  hasVendor: boolean;
+  /** Also true while an officer's invitation is pending */
+  hasSecurityOfficer: boolean;
+  hasAccessWindow: boolean;
+};
+export type AdminOverview = {
+  pendingCount: number;
+  expiringCount: number;
+  /** Null once the first-run checklist is not needed */
+  setup: SetupProgress | null;
+};
+export type Overview = {
+  onSiteCount: number;
+  /** Vendors that have someone on site */
+  vendorCount: number;
+  /** The on-site count at each recent full hour, oldest first */
+  onSiteByHour: {
+    time: string;
+    count: number;
+  }[];
+  /** Requests and alarms that await a decision */
+  waitingCount: number;
+  /** Today's visits with failures, whatever their later state */
+  alarmCount: number;
+  /** Sent to facility admins only */
+  admin?: AdminOverview;
+};
 export type PushTokenInput = {
   token: string;
   platform: "ios" | "android";
@@ -2509,6 +2553,8 @@ export const {
   useLazyGetUnreadCountQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
+  useGetOverviewQuery,
+  useLazyGetOverviewQuery,
   useGetPortraitFileQuery,
   useLazyGetPortraitFileQuery,
   useUploadPortraitMutation,

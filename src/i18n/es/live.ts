@@ -1,5 +1,82 @@
 import type * as english from "../en/live";
 
-export const live: typeof english.live = {};
+export const live: typeof english.live = {
+  title: "En vivo",
+  connected: "En vivo",
+  connecting: "Conectando",
+  onSiteCaption_zero: "en el sitio",
+  onSiteCaption_one: "dentro, de {{count}} proveedor",
+  onSiteCaption_other: "dentro, de {{count}} proveedores",
+  now: "Ahora",
+  chartLabel: "Personas en el sitio por hora. {{values}}",
+  toApprove: "Por aprobar",
+  expiring: "Por vencer",
+  alarmsToday_one: "Alarma hoy",
+  alarmsToday_other: "Alarmas hoy",
+  desk: "Control de acceso",
+  nobodyWaiting: "Nadie está esperando",
+  waiting: "{{waitingCount}} en espera",
+  onSiteNow: "En el sitio ahora",
+  allLocations: "Todas las ubicaciones",
+  chooseLocation: "Elige una ubicación",
+  overdue: "{{hours}} horas en el sitio",
+  autoCheckOut: "Salida automática",
+  autoCheckOutHint: "Su teléfono avisa cuando se va",
+  manualCheckOut: "Salida manual",
+  manualCheckOutHint: "Su salida no se registra al irse",
+  emptyTitle: "No hay nadie en el sitio",
+  emptyLocationTitle: "No hay nadie en esta ubicación",
+  emptyMessage:
+    "Las personas aparecen aquí cuando escanean tu código QR y seguridad las deja entrar.",
+  printQrCode: "Imprimir código QR",
+  setup: {
+    title: "Configura tu instalación",
+    remainingSteps_one: "Un paso para la primera entrada",
+    remainingSteps_other: "{{count}} pasos para la primera entrada",
+    hasLocation: { title: "Agrega una ubicación", hint: "Cada entrada tiene un código QR" },
+    hasVendor: { title: "Invita a un proveedor", hint: "Registra a su propio personal" },
+    hasSecurityOfficer: {
+      title: "Agrega un oficial de seguridad",
+      hint: "Permite o niega la entrada",
+    },
+    hasAccessWindow: {
+      title: "Define horarios de acceso",
+      hint: "Cuándo puede entrar cada proveedor",
+    },
+  },
+  alarms: {
+    title: "Alarmas recientes",
+    subtitle: "Llegadas que no pasaron una revisión",
+    emptyTitle: "No hay alarmas",
+    emptyMessage:
+      "Aquí aparece quien llega sin aprobación, documentos vigentes u horario de acceso.",
+  },
+  visit: {
+    title: "Visita",
+    flagMessage: "Esto ocurrió después de su entrada.",
+    overdueTitle: "Más de 14 horas en el sitio",
+    overdueMessage: "Quizá se fue sin registrar su salida.",
+    denied: "Entrada denegada",
+    checkedIn: "Entrada",
+    timeOnSite: "Tiempo en el sitio",
+    minutes: "{{minutes}} min",
+    hoursAndMinutes: "{{hours}} h {{minutes}} min",
+    ongoing: "Hasta ahora",
+    until: "Salida: {{time}}",
+    assignments: "Andén y elevador",
+    checks: "Revisiones al llegar",
+    details: "Detalles",
+    scanned: "Escaneó el código QR",
+    arrivedByName: "Dio su nombre en el control",
+    grantedBy: "Autorizó {{name}}",
+    deniedBy: "Denegó {{name}}",
+    openDesk: "Responder en el control",
+    checkOut: "Registrar salida",
+    checkOutTitle: "¿Registrar la salida de {{name}}?",
+    checkOutMessage:
+      "La visita termina ahora. Para volver a entrar tendrá que registrar otra entrada.",
+    checkedOut: "Se registró la salida de {{name}}",
+  },
+};
 
 export const liveErrors: typeof english.liveErrors = {};

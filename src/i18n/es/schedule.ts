@@ -1,5 +1,80 @@
 import type * as english from "../en/schedule";
 
-export const schedule: typeof english.schedule = {};
+export const schedule: typeof english.schedule = {
+  title: "Agenda",
+  timezone: "Hora de {{city}}",
+  vendor: "Proveedor",
+  noVendors: "Aún no se ha unido ningún proveedor. Invita a uno desde la pestaña Empresas.",
+  group: "Grupo",
+  noGroups: "Este proveedor no ha creado grupos.",
+  everyone: "Todos",
+  startTime: "Hora de inicio",
+  endTime: "Hora de fin",
+  accessWindows: {
+    title: "Horarios de acceso",
+    add: "Agregar horario",
+    addForVendor: "Agregar horario para {{vendorName}}",
+    edit: "Editar horario",
+    allVendors: "Todos los proveedores",
+    findVendor: "Buscar un proveedor",
+    emptyTitle: "Aún no hay horarios de acceso",
+    emptyMessage:
+      "Define los días y las horas en que puede entrar un proveedor. Llegar a otra hora activa una alarma.",
+    overnight: "Nocturno",
+    overnightTitle: "Este horario termina al día siguiente",
+    overnightMessage:
+      "Por ejemplo, de {{startDay}} {{startTime}} a {{endDay}} {{endTime}}. Elige los días en que empieza.",
+    startsOn: "Empieza el {{date}}",
+    endsOn: "Hasta el {{date}}",
+    endedOn: "Terminó el {{date}}",
+    location: "Ubicación",
+    locations: "Ubicaciones",
+    locationsPlaceholder: "Elige una o varias",
+    days: "Días",
+    dayPresets: { weekdays: "Entre semana", weekends: "Fin de semana", everyDay: "Diario" },
+    daysRequired: "Elige al menos un día.",
+    fromDate: "Primer día",
+    toDate: "Último día",
+    noToDate: "Sin fecha de fin",
+    dateOrder: "El último día no puede ser anterior al primero.",
+    saved: "Horario guardado",
+    deleteTitle: "¿Eliminar este horario de acceso?",
+    deleteMessage:
+      "Llegar en este horario activará una alarma, salvo que aplique otro. Quienes ya están dentro conservan su entrada.",
+    deleted: "Horario eliminado",
+  },
+  bookings: {
+    title: "Andenes y elevadores",
+    add: "Agregar reserva",
+    edit: "Editar reserva",
+    chooseLocation: "Elige una ubicación",
+    previousWeek: "Semana anterior",
+    nextWeek: "Semana siguiente",
+    bookSlot: "Reservar {{label}}, {{time}}",
+    held: "Apartado",
+    emptyTitle: "Aún no hay nada que reservar aquí",
+    emptyMessage: "Agrega los andenes y elevadores de carga de una ubicación y resérvalos aquí.",
+    emptyMessageLimited:
+      "Un administrador de todas las ubicaciones puede agregar andenes y elevadores de carga.",
+    addResource: "Agregar andén o elevador",
+    resource: "Andén o elevador",
+    date: "Fecha",
+    endDate: "Termina",
+    sameDay: "El mismo día",
+    timeOrder: "El fin debe ser posterior al inicio.",
+    assignee: "Reservado para",
+    assigneeTypes: { employee: "Empleado", group: "Grupo", facility: "La instalación" },
+    assigneeHint: "Una reserva no da acceso. Los horarios de acceso siguen aplicando.",
+    holdHint: "Aparta este tiempo para uso propio, como mantenimiento.",
+    saved: "Reserva guardada",
+    deleteTitle: "¿Eliminar esta reserva?",
+    deleteMessage: "Su horario queda libre y desaparece de las asignaciones de quien la tenía.",
+    deleted: "Reserva eliminada",
+  },
+};
 
-export const scheduleErrors: typeof english.scheduleErrors = {};
+export const scheduleErrors: typeof english.scheduleErrors = {
+  booking_overlap: "Se cruza con otra reserva. {{label}} está ocupado: {{timeRange}}.",
+  nonexistent_local_time: "Esa hora no existe por el cambio al horario de verano. Elige otra.",
+  resource_disabled: "Este andén o elevador ya no está en uso. Elige otro.",
+};

@@ -1,3 +1,28 @@
 import { Router } from "express";
+import { defineRoute } from "../../http/defineRoute.js";
+import { getOverview } from "./getOverview.js";
+import { overviewSchema } from "./schemas.js";
 
 export const overviewRouter = Router();
+
+defineRoute(
+  overviewRouter,
+  {
+    operationId: "getOverview",
+    method: "get",
+    path: "/overview",
+    roles: ["admin", "security"],
+    entityTypes: [
+      "visit",
+      "facility",
+      "location",
+      "staff",
+      "vendor",
+      "employee",
+      "document",
+      "access_window",
+    ],
+    response: overviewSchema,
+  },
+  ({ context }) => getOverview(context),
+);

@@ -1,0 +1,3 @@
+export const cases = {
+  "GET /overview": { roles: ["admin", "security"] },
+};

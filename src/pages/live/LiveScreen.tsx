@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Logo } from "../../components/Logo";
+import { ListScreen } from "../../components/screen/ListScreen";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useFacilityTimezone, useMembership } from "../../hooks/useMembership";
+import { sizes } from "../../theme/tokens";
+import { formatDate, getLocalDate } from "../../utils/calendarDates";
+import { joinDetails } from "../../utils/text";
+import { AlertsButton } from "./AlertsButton";
+import { BoardHeading } from "./BoardHeading";
+import { EmptyBoard } from "./EmptyBoard";
+import { OnSiteCard } from "./OnSiteCard";
+import { OverviewSection } from "./overview/OverviewSection";
+import { REFRESH_INTERVAL_MS, useLiveBoard } from "./useLiveBoard";
+
+export function LiveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { role, organizationName } = useMembership();
+  const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
+  const dateText = formatDate(getLocalDate(currentTime, useFacilityTimezone()), "long");
+  const [locationId, setLocationId] = useState<string>();
+  const { overview, visitList } = useLiveBoard(locationId);
+  const isAdmin = role === "admin";
+
+  return (
+    <ListScreen
+      title={isAdmin ? organizationName : t("live.title")}
+      subtitle={isAdmin ? dateText : joinDetails(organizationName, dateText)}
+      leading={isAdmin && <Logo size={sizes.touchTarget} />}
+      actions={isAdmin && <AlertsButton />}
+      listHeader={
+        overview && (
+          <>
+            <OverviewSection overview={overview} />
+            {!overview.admin?.setup && (
+              <BoardHeading locationId={locationId} onLocationChange={setLocationId} />
+            )}
+          </>
+        )
+      }
+      list={visitList}
+      skeleton={{ cardHeights: overview ? [] : [128], rowCount: 6 }}
+      renderItem={(visit) => <OnSiteCard visit={visit} currentTime={currentTime} />}
+      emptyState={<EmptyBoard locationId={locationId} />}
+    />
+  );
+}

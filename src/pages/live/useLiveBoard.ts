@@ -1,0 +1,28 @@
+import { type Overview, useGetOverviewQuery, type Visit } from "../../api/generated";
+import { useVisitList } from "../../api/lists/visits";
+import { combineQueries, getVisibleData, type ListResult } from "../../api/QueryResult";
+
+/** The 14-hour flag and the hourly figures change with time alone, which emits no event. */
+export const REFRESH_INTERVAL_MS = 60_000;
+
+interface LiveBoard {
+  overview: Overview | undefined;
+  /** The people on site. Its loading and error states cover `overview` too. */
+  visitList: ListResult<Visit>;
+}
+
+export function useLiveBoard(locationId: string | undefined): LiveBoard {
+  const options = { pollingInterval: REFRESH_INTERVAL_MS };
+  const overviewQuery = useGetOverviewQuery(undefined, options);
+  const visitList = useVisitList({ state: "granted", locationId }, options);
+  const combinedQuery = combineQueries(visitList, overviewQuery);
+
+  return {
+    overview: getVisibleData(overviewQuery),
+    visitList: {
+      ...combinedQuery,
+      currentData: combinedQuery.currentData?.[0],
+      fetchNextPage: visitList.fetchNextPage,
+    },
+  };
+}
