@@ -2,11 +2,14 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect, useState } from "react";
 import { AppProviders } from "./src/components/AppProviders";
+import { AutoCheckOutProvider } from "./src/components/autoCheckOut/AutoCheckOutProvider";
 import { ErrorBoundary } from "./src/components/states/ErrorBoundary";
 import { useDeviceStateSync } from "./src/hooks/useDeviceStateSync";
 import { useLocaleSync } from "./src/hooks/useLocaleSync";
+import { usePushRegistration } from "./src/hooks/usePushRegistration";
 import { useRealtimeSync } from "./src/hooks/useRealtimeSync";
-import { createAppStore } from "./src/redux/createAppStore";
+import { useRevocationRetry } from "./src/hooks/useRevocationRetry";
+import { type AppStore, createAppStore } from "./src/redux/createAppStore";
 import { restoreAppStore } from "./src/redux/restoreAppStore";
 import { RootNavigator } from "./src/routes/RootNavigator";
 import type { AppServices } from "./src/services/AppServices";
@@ -28,7 +31,11 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  if (!isReady) return null;
+  return isReady ? <AppShell appStore={appStore} /> : null;
+}
+
+/** The app on a store that has been restored. */
+export function AppShell({ appStore }: { appStore: AppStore }): ReactElement {
   return (
     <AppProviders appStore={appStore}>
       <ErrorBoundary>
@@ -43,11 +50,13 @@ function AppContent(): ReactElement {
   useLocaleSync();
   useDeviceStateSync();
   useRealtimeSync();
+  usePushRegistration();
+  useRevocationRetry();
 
   return (
-    <>
+    <AutoCheckOutProvider>
       <StatusBar style={isDark ? "light" : "dark"} />
       <RootNavigator />
-    </>
+    </AutoCheckOutProvider>
   );
 }

@@ -1,4 +1,4 @@
 const appConfig = require("../app.json");
 
-// Asset paths are relative to the Expo project, which for development is this directory.
-module.exports = JSON.parse(JSON.stringify(appConfig).replaceAll('"./assets/', '"../assets/'));
+// Asset and plugin paths are relative to the Expo project, which for development is this directory.
+module.exports = JSON.parse(JSON.stringify(appConfig).replaceAll('"./', '"../'));

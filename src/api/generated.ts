@@ -286,6 +286,28 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: [],
       }),
+      recordPosition: build.mutation<
+        RecordPositionApiResponse,
+        RecordPositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/position`,
+          method: "POST",
+          body: queryArg.positionFix,
+        }),
+        invalidatesTags: ["visit"],
+      }),
+      setAutoCheckOut: build.mutation<
+        SetAutoCheckOutApiResponse,
+        SetAutoCheckOutApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/auto-check-out`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["visit"],
+      }),
       listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
         query: (queryArg) => ({
           url: `/bookings`,
@@ -1279,6 +1301,18 @@ export type VerifySignInCodeApiArg = {
 };
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
+export type RecordPositionApiResponse = /** status 200 Success */ Visit;
+export type RecordPositionApiArg = {
+  id: string;
+  positionFix: PositionFix;
+};
+export type SetAutoCheckOutApiResponse = /** status 200 Success */ Visit;
+export type SetAutoCheckOutApiArg = {
+  id: string;
+  body: {
+    isEnabled: boolean;
+  };
+};
 export type ListBookingsApiResponse = /** status 200 Success */ {
   items: Booking[];
   nextCursor: string | null;
@@ -2048,6 +2082,48 @@ export type Employee = {
   /** Sent to vendor roles only */
   facilities?: EmployeeFacility[];
 };
+export type VisitState =
+  | "requested"
+  | "granted"
+  | "denied"
+  | "alarm"
+  | "cancelled"
+  | "checked_out"
+  | "auto_checked_out";
+export type FailureCode =
+  | "vendor_not_approved"
+  | "vendor_suspended"
+  | "vendor_locked"
+  | "employee_not_approved"
+  | "employee_disabled"
+  | "document_missing"
+  | "document_not_approved"
+  | "document_not_yet_valid"
+  | "document_expired"
+  | "outside_access_window";
+export type AccessFailure = {
+  code: FailureCode;
+  approvalStatus?: "not_submitted" | "pending" | "rejected";
+  documentType?: DocumentType;
+  ownerType?: OwnerType;
+  issuedOn?: string | null;
+  expiresOn?: string | null;
+  allowedHours?: {
+    days: number[];
+    startTime: string;
+    endTime: string;
+  }[];
+};
+export type Credential = {
+  documentType: DocumentType;
+  ownerType: OwnerType;
+  expiresOn: string | null;
+};
+export type MatchedHours = {
+  startTime: string;
+  endTime: string;
+  isOverride: boolean;
+};
 export type ResourceKind = "dock" | "elevator";
 export type Assignment = {
   /** The booking ID */
@@ -2058,6 +2134,65 @@ export type Assignment = {
   locationName: string;
   start: string;
   end: string;
+};
+export type Proximity = "inside" | "outside" | "unknown";
+export type VisitFlag =
+  | "vendor_suspended"
+  | "vendor_denied"
+  | "vendor_locked"
+  | "employee_rejected"
+  | "employee_withdrawn"
+  | "employee_disabled";
+export type NoPassReason = "other_location" | "overdue" | "check_failed";
+export type DenyReasonCode = "photo_mismatch" | "not_at_desk" | "not_expected";
+export type CancelReason = "employee" | "timeout" | "superseded";
+export type Visit = {
+  id: string;
+  state: VisitState;
+  facilityId: string;
+  facilityName: string;
+  timezone: string;
+  locationId: string;
+  locationName: string;
+  vendorId: string;
+  vendorName: string;
+  employeeId: string;
+  employeeName: string;
+  groupName: string | null;
+  portraitId: string | null;
+  failures: AccessFailure[];
+  credentials: Credential[];
+  matchedHours: MatchedHours | null;
+  /** Empty unless the visit is open */
+  assignments: Assignment[];
+  proximity: Proximity;
+  isCheckInByName: boolean;
+  /** Why access was withdrawn after the grant */
+  flag: VisitFlag | null;
+  /** Still on site more than 14 hours after the grant */
+  isOverdue: boolean;
+  /** Why an open visit gives no pass */
+  noPassReason: NoPassReason | null;
+  requestedAt: string;
+  lastVisitAt: string | null;
+  escalatedAt: string | null;
+  adminAskedAt: string | null;
+  decidedAt: string | null;
+  decidedBy: string | null;
+  decidedByName: string | null;
+  denyReasonCode: DenyReasonCode | null;
+  denyReason: string | null;
+  cancelReason: CancelReason | null;
+  /** The visit that superseded this alarm */
+  successorId: string | null;
+  checkOutAt: string | null;
+  isAutoCheckOutEnabled: boolean;
+};
+export type PositionFix = {
+  lat: number;
+  lng: number;
+  accuracyM?: number;
+  recordedAt?: string;
 };
 export type Booking = Assignment & {
   resourceId: string;
@@ -2218,6 +2353,7 @@ export type Location = {
 export type NotificationKind =
   | "admin_asked"
   | "alarm"
+  | "auto_check_out"
   | "crew_submitted"
   | "document_approved"
   | "document_expiring"
@@ -2228,6 +2364,8 @@ export type NotificationKind =
   | "employee_rejected"
   | "employee_submitted"
   | "entry_request"
+  | "request_timed_out"
+  | "request_unanswered"
   | "vendor_approved"
   | "vendor_denied"
   | "vendor_joined"
@@ -2282,30 +2420,6 @@ export type PushTokenInput = {
   platform: "ios" | "android";
   modelName?: string | null;
   osVersion?: string | null;
-};
-export type FailureCode =
-  | "vendor_not_approved"
-  | "vendor_suspended"
-  | "vendor_locked"
-  | "employee_not_approved"
-  | "employee_disabled"
-  | "document_missing"
-  | "document_not_approved"
-  | "document_not_yet_valid"
-  | "document_expired"
-  | "outside_access_window";
-export type AccessFailure = {
-  code: FailureCode;
-  approvalStatus?: "not_submitted" | "pending" | "rejected";
-  documentType?: DocumentType;
-  ownerType?: OwnerType;
-  issuedOn?: string | null;
-  expiresOn?: string | null;
-  allowedHours?: {
-    days: number[];
-    startTime: string;
-    endTime: string;
-  }[];
 };
 export type DayHours = {
   startTime: string;
@@ -2369,77 +2483,6 @@ export type StaffMember = {
   locationIds: string[];
 };
 export type FacilityRole = "admin" | "security";
-export type VisitState =
-  | "requested"
-  | "granted"
-  | "denied"
-  | "alarm"
-  | "cancelled"
-  | "checked_out"
-  | "auto_checked_out";
-export type Credential = {
-  documentType: DocumentType;
-  ownerType: OwnerType;
-  expiresOn: string | null;
-};
-export type MatchedHours = {
-  startTime: string;
-  endTime: string;
-  isOverride: boolean;
-};
-export type Proximity = "inside" | "outside" | "unknown";
-export type VisitFlag =
-  | "vendor_suspended"
-  | "vendor_denied"
-  | "vendor_locked"
-  | "employee_rejected"
-  | "employee_withdrawn"
-  | "employee_disabled";
-export type NoPassReason = "other_location" | "overdue" | "check_failed";
-export type DenyReasonCode = "photo_mismatch" | "not_at_desk" | "not_expected";
-export type CancelReason = "employee" | "timeout" | "superseded";
-export type Visit = {
-  id: string;
-  state: VisitState;
-  facilityId: string;
-  facilityName: string;
-  timezone: string;
-  locationId: string;
-  locationName: string;
-  vendorId: string;
-  vendorName: string;
-  employeeId: string;
-  employeeName: string;
-  groupName: string | null;
-  portraitId: string | null;
-  failures: AccessFailure[];
-  credentials: Credential[];
-  matchedHours: MatchedHours | null;
-  /** Empty unless the visit is open */
-  assignments: Assignment[];
-  proximity: Proximity;
-  isCheckInByName: boolean;
-  /** Why access was withdrawn after the grant */
-  flag: VisitFlag | null;
-  /** Still on site more than 14 hours after the grant */
-  isOverdue: boolean;
-  /** Why an open visit gives no pass */
-  noPassReason: NoPassReason | null;
-  requestedAt: string;
-  lastVisitAt: string | null;
-  escalatedAt: string | null;
-  adminAskedAt: string | null;
-  decidedAt: string | null;
-  decidedBy: string | null;
-  decidedByName: string | null;
-  denyReasonCode: DenyReasonCode | null;
-  denyReason: string | null;
-  cancelReason: CancelReason | null;
-  /** The visit that superseded this alarm */
-  successorId: string | null;
-  checkOutAt: string | null;
-  isAutoCheckOutEnabled: boolean;
-};
 export const {
   useListAccessOverridesQuery,
   useLazyListAccessOverridesQuery,
@@ -2477,6 +2520,8 @@ export const {
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useRevokeSessionMutation,
+  useRecordPositionMutation,
+  useSetAutoCheckOutMutation,
   useListBookingsQuery,
   useLazyListBookingsQuery,
   useCreateBookingMutation,

@@ -6,28 +6,38 @@ import type { Credentials } from "../api/createApiClient";
 import { persistSlice } from "./persistSlice";
 import { clearSession } from "./sessionSlice";
 
-/** Android limits an AsyncStorage entry to about 2 MB, and storing the JSON escapes it once more. */
-const MAX_PERSISTED_CHARACTER_COUNT = 1_000_000;
-const MAX_RETAINED_QUERY_COUNT = 200;
+/** Android limits an AsyncStorage entry to about 2 MB. */
+const MAX_PERSISTED_BYTE_COUNT = 1_800_000;
+const MAX_RETAINED_RESULT_COUNT = 200;
 const PERSIST_THROTTLE_MS = 150;
 
 type Queries = ApiState["queries"];
+type QueryEntry = [cacheKey: string, query: Queries[string]];
 
-/** The most recently loaded results that fit in MAX_PERSISTED_CHARACTER_COUNT. */
-function selectPersistedQueries(queries: Queries): Record<string, unknown> {
-  const newestFirst = Object.entries(queries)
+/** The most recently loaded results, newest first. */
+function listRetainedResults(queries: Queries): QueryEntry[] {
+  return Object.entries(queries)
     .filter(([, query]) => query?.data !== undefined)
     .sort(
       ([, first], [, second]) =>
         (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0),
-    );
+    )
+    .slice(0, MAX_RETAINED_RESULT_COUNT);
+}
 
+/** redux-persist stores each key's JSON inside another JSON text, which escapes it once more. */
+function countStoredBytes(entry: QueryEntry): number {
+  return new TextEncoder().encode(JSON.stringify(JSON.stringify(entry))).length;
+}
+
+/** The retained results that fit in MAX_PERSISTED_BYTE_COUNT. */
+function selectPersistedQueries(queries: Queries): Record<string, unknown> {
   const persistedQueries: Record<string, unknown> = {};
-  let remainingCharacterCount = MAX_PERSISTED_CHARACTER_COUNT;
-  for (const [cacheKey, query] of newestFirst) {
-    const characterCount = JSON.stringify(query).length;
-    if (characterCount > remainingCharacterCount) continue;
-    remainingCharacterCount -= characterCount;
+  let remainingByteCount = MAX_PERSISTED_BYTE_COUNT;
+  for (const [cacheKey, query] of listRetainedResults(queries)) {
+    const byteCount = countStoredBytes([cacheKey, query]);
+    if (byteCount > remainingByteCount) continue;
+    remainingByteCount -= byteCount;
     persistedQueries[cacheKey] = { ...query, status: QueryStatus.fulfilled, error: undefined };
   }
   return persistedQueries;
@@ -41,10 +51,20 @@ export const persistedApiReducer = persistSlice<ApiState>(baseApi.reducer, {
   stateReconciler: false,
   transforms: [
     createTransform(selectPersistedQueries, null, { whitelist: ["queries"] }),
-    // Rehydration needs the key, but a mutation result can hold the session token.
+    // Rehydration needs both keys, but not their content: a query provides its tags again when it
+    // refetches on mount, and a mutation result can hold the session token.
+    createTransform(() => ({ tags: {}, keys: {} }), null, { whitelist: ["provided"] }),
     createTransform(() => ({}), null, { whitelist: ["mutations"] }),
   ],
 });
+
+/** RTK Query removes a result that no mounted screen uses, although it is needed offline. */
+function isRemovalOfRetainedResult(action: unknown, queries: Queries): boolean {
+  return (
+    baseApi.internalActions.removeQueryResult.match(action) &&
+    listRetainedResults(queries).some(([cacheKey]) => cacheKey === action.payload.queryCacheKey)
+  );
+}
 
 /** Keeps results for offline use, and erases them when the user or the membership changes. */
 export const queryCacheMiddleware: Middleware<object, { api: ApiState; session: Credentials }> =
@@ -52,10 +72,7 @@ export const queryCacheMiddleware: Middleware<object, { api: ApiState; session: 
   (next) =>
   (action) => {
     const { api, session } = getState();
-
-    // RTK Query would drop a result that no mounted screen uses, although it is needed offline.
-    const isRemoval = baseApi.internalActions.removeQueryResult.match(action);
-    if (isRemoval && Object.keys(api.queries).length <= MAX_RETAINED_QUERY_COUNT) return action;
+    if (isRemovalOfRetainedResult(action, api.queries)) return action;
 
     const result = next(action);
     const hasLeftMembership =

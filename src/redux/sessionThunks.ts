@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
-import { buildAuthHeaders } from "../api/createApiClient";
 import { type Account, api } from "../api/generated";
+import { enqueueRevocation, sendPendingRevocation } from "../services/sessionRevocation";
 import { deleteToken, readToken, writeToken } from "../services/tokenStorage";
+import { stopTracking } from "../services/tracking/reconcileTracking";
 import type { AppThunk } from "./rootReducer";
 import { clearSession, setToken } from "./sessionSlice";
 
@@ -13,9 +14,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
 }
 
 export function startSession(token: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, services) => {
+    // A previous user's visit and account are still stored if their token was lost without a sign-out.
+    await stopTracking(services);
     await writeToken(token);
-    // A previous user's account is still stored if their token was lost without a sign-out.
     dispatch(clearSession());
     dispatch(setToken(token));
   };
@@ -33,21 +35,28 @@ export function refreshAccount(): AppThunk<Promise<Account | undefined>> {
   };
 }
 
-/** Erases the token and all cached data from this device. */
+/** Erases the token and all cached data from this device, and stops its tracking and push. */
 export function endSession(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, services) => {
     dispatch(clearSession());
-    await Promise.all([deleteToken(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+    // Not awaited: on Android it waits for the network.
+    void services.pushService.unregisterDevice();
+    await Promise.all([
+      deleteToken(),
+      stopTracking(services),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
   };
 }
 
 /** Signs out on the device at once, so it works offline, and asks the server to revoke the token. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { apiClient }) => {
-    const headers = buildAuthHeaders(getState().session);
-    await Promise.allSettled([
-      dispatch(endSession()),
-      apiClient.post("/auth/sign-out", undefined, { headers }),
-    ]);
+  return async (dispatch, getState, { apiUrl }) => {
+    const { token } = getState().session;
+    if (!token) return;
+
+    await Promise.allSettled([enqueueRevocation(token), dispatch(endSession())]);
+    await sendPendingRevocation(apiUrl);
   };
 }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetAccountQuery } from "../api/generated";
+import { MembershipContext } from "../hooks/useMembership";
 import { AccountLoadingScreen } from "../pages/signIn/AccountLoadingScreen";
 import { SignInScreen } from "../pages/signIn/SignInScreen";
 import { VerifyCodeScreen } from "../pages/signIn/VerifyCodeScreen";
@@ -11,6 +12,7 @@ import { useAppSelector } from "../redux/hooks";
 import { selectAccount, selectMembership, selectToken } from "../redux/sessionSlice";
 import { useTheme } from "../theme/theme";
 import { linking } from "./linking";
+import { PushTapHandler } from "./PushTapHandler";
 import { RoleNavigator } from "./RoleNavigator";
 import type { SignInParamList } from "./RootParamList";
 import { appScreens } from "./screens";
@@ -56,6 +58,12 @@ export function RootNavigator(): ReactElement {
             </Stack.Screen>
           )}
         </Stack.Navigator>
+        {token && membership && (
+          // After the navigator, so that the role's screens are mounted when its effects run.
+          <MembershipContext value={membership}>
+            <PushTapHandler />
+          </MembershipContext>
+        )}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -6,14 +6,14 @@ const TOKEN_KEY = "sessionToken";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Rejects on an iPhone that has not been unlocked since it started. */
-export function readToken(): Promise<string | null> {
-  return SecureStore.getItemAsync(TOKEN_KEY, OPTIONS);
+export function readToken(key = TOKEN_KEY): Promise<string | null> {
+  return SecureStore.getItemAsync(key, OPTIONS);
 }
 
-export function writeToken(token: string): Promise<void> {
-  return SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS);
+export function writeToken(token: string, key = TOKEN_KEY): Promise<void> {
+  return SecureStore.setItemAsync(key, token, OPTIONS);
 }
 
-export function deleteToken(): Promise<void> {
-  return SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS);
+export function deleteToken(key = TOKEN_KEY): Promise<void> {
+  return SecureStore.deleteItemAsync(key, OPTIONS);
 }

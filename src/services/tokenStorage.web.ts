@@ -2,14 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 const TOKEN_KEY = "sessionToken";
 
-export function readToken(): Promise<string | null> {
-  return AsyncStorage.getItem(TOKEN_KEY);
+export function readToken(key = TOKEN_KEY): Promise<string | null> {
+  return AsyncStorage.getItem(key);
 }
 
-export function writeToken(token: string): Promise<void> {
-  return AsyncStorage.setItem(TOKEN_KEY, token);
+export function writeToken(token: string, key = TOKEN_KEY): Promise<void> {
+  return AsyncStorage.setItem(key, token);
 }
 
-export function deleteToken(): Promise<void> {
-  return AsyncStorage.removeItem(TOKEN_KEY);
+export function deleteToken(key = TOKEN_KEY): Promise<void> {
+  return AsyncStorage.removeItem(key);
 }
