@@ -1,10 +1,10 @@
 import type { EmployeeRow } from "../../src/db/schema/employees.js";
 import type { LocationRow } from "../../src/db/schema/locations.js";
 import { visits } from "../../src/db/schema/visits.js";
-import { addMilliseconds, MINUTE_MS } from "../../src/utils/durations.js";
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from "../../src/utils/durations.js";
 import { toDate } from "../../src/utils/zonedTime.js";
 import { findEmployee } from "./findEmployee.js";
-import type { SeedContext } from "./SeedContext.js";
+import { getRelativeDate, type SeedContext } from "./SeedContext.js";
 import type { SeededFacility } from "./seedFacility.js";
 import { TEST_LOGINS } from "./testLogins.js";
 
@@ -50,7 +50,42 @@ export async function seedVisits(
       addMilliseconds(context.currentTime, -minutes * MINUTE_MS),
     ),
   );
-  await context.transaction.insert(visits).values([...pastVisits, ...openVisits]);
+  const deniedVisits = buildDeniedVisits(context, employees, lobby);
+  await context.transaction.insert(visits).values([...pastVisits, ...openVisits, ...deniedVisits]);
+}
+
+/** Two denied alarms and two denied requests. None is undecided, so the desk starts empty. */
+function buildDeniedVisits(
+  context: SeedContext,
+  employees: EmployeeRow[],
+  location: LocationRow,
+): NewVisit[] {
+  function buildDenial(fullName: string, hoursAgo: number, values: Partial<NewVisit>): NewVisit {
+    const decidedAt = addMilliseconds(context.currentTime, -hoursAgo * HOUR_MS);
+    const employee = findEmployee(employees, fullName);
+    return { ...buildDecidedVisit(employee, location, decidedAt), ...values, state: "denied" };
+  }
+
+  return [
+    buildDenial("Andre Cole", 0.5, {
+      denyReason: "Your company’s insurance has expired",
+      failures: [
+        { code: "vendor_locked" },
+        {
+          code: "document_expired",
+          ownerType: "vendor",
+          documentType: "general_liability",
+          expiresOn: getRelativeDate(context, -2),
+        },
+      ],
+    }),
+    buildDenial("Ivy Chen", 27, {
+      denyReasonCode: "not_expected",
+      failures: [{ code: "vendor_suspended" }, { code: "outside_access_window", allowedHours: [] }],
+    }),
+    buildDenial("Hana Sato", 74, { denyReasonCode: "not_at_desk", proximity: "outside" }),
+    buildDenial("Ben Carter", 168, { denyReasonCode: "photo_mismatch" }),
+  ];
 }
 
 function buildVisitHistory(
@@ -82,16 +117,32 @@ function buildGrantedVisit(
   decidedAt: Date,
 ): NewVisit {
   return {
+    ...buildDecidedVisit(employee, location, decidedAt),
+    state: "granted",
+    credentials: [
+      { ownerType: "vendor", documentType: "general_liability", expiresOn: null },
+      { ownerType: "employee", documentType: "photo_id", expiresOn: null },
+    ],
+    matchedHours: { startTime: "00:00", endTime: "00:00", isOverride: false },
+    isAutoCheckOutEnabled: true,
+  };
+}
+
+function buildDecidedVisit(
+  employee: EmployeeRow,
+  location: LocationRow,
+  decidedAt: Date,
+): Omit<NewVisit, "state"> {
+  return {
     facilityId: location.facilityId,
     locationId: location.id,
     vendorId: employee.vendorId,
     employeeId: employee.id,
+    groupId: employee.groupId,
     portraitId: employee.portraitId,
-    state: "granted",
     proximity: "inside",
     requestedAt: addMilliseconds(decidedAt, -MINUTE_MS),
     decidedAt,
     decidedByName: TEST_LOGINS.security.fullName,
-    isAutoCheckOutEnabled: true,
   };
 }

@@ -46,7 +46,10 @@ export function DenyForm({ visit, onDecided }: DenyFormProps): ReactElement {
   }
 
   const form = useForm<DenyValues>({
-    initialValues: { reasonCode: "photo_mismatch", reason: "" },
+    initialValues: {
+      reasonCode: visit.state === "alarm" ? "not_expected" : "photo_mismatch",
+      reason: "",
+    },
     validationSchema,
     onSubmit: denyEntry,
   });

@@ -47,3 +47,13 @@ export interface AccessFacts {
   /** The employee's overrides that are neither revoked nor over. */
   overrides: OverrideFact[];
 }
+
+export type CredentialFacts = Pick<
+  AccessFacts,
+  | "requiredVendorDocumentTypes"
+  | "requiredEmployeeDocumentTypes"
+  | "vendorStatus"
+  | "employeeStatus"
+  | "isEmployeeDisabled"
+  | "documents"
+>;

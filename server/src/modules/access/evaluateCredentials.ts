@@ -6,7 +6,7 @@ import {
   evaluateRequirement,
   type RequirementEvaluation,
 } from "../documents/evaluateRequirement.js";
-import type { AccessFacts, DocumentFact } from "./AccessFacts.js";
+import type { CredentialFacts, DocumentFact } from "./AccessFacts.js";
 
 export interface CredentialEvaluation {
   failures: AccessFailure[];
@@ -19,7 +19,7 @@ interface Requirement extends RequirementEvaluation<DocumentFact> {
 }
 
 /** Every check but the access window. `date` is a date of the facility's calendar. */
-export function evaluateCredentials(facts: AccessFacts, date: string): CredentialEvaluation {
+export function evaluateCredentials(facts: CredentialFacts, date: string): CredentialEvaluation {
   const requirements = [
     ...facts.requiredVendorDocumentTypes.map((type) => getRequirement(facts, "vendor", type, date)),
     ...facts.requiredEmployeeDocumentTypes.map((type) =>
@@ -44,7 +44,7 @@ export function evaluateCredentials(facts: AccessFacts, date: string): Credentia
 }
 
 function getRequirement(
-  facts: AccessFacts,
+  facts: CredentialFacts,
   ownerType: OwnerType,
   documentType: DocumentType,
   date: string,
@@ -75,7 +75,7 @@ function listVendorFailures(vendorStatus: FacilityVendorStatus | null): AccessFa
 function listEmployeeFailures({
   employeeStatus,
   isEmployeeDisabled,
-}: AccessFacts): AccessFailure[] {
+}: CredentialFacts): AccessFailure[] {
   const failures: AccessFailure[] = [];
   if (employeeStatus !== "approved") {
     failures.push({
