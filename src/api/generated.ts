@@ -2042,11 +2042,37 @@ export type Document = {
   /** Of the first review, if any */
   reason: string | null;
 };
+export type FailureCode =
+  | "vendor_not_approved"
+  | "vendor_suspended"
+  | "vendor_locked"
+  | "employee_not_approved"
+  | "employee_disabled"
+  | "document_missing"
+  | "document_not_approved"
+  | "document_not_yet_valid"
+  | "document_expired"
+  | "outside_access_window";
+export type AccessFailure = {
+  code: FailureCode;
+  approvalStatus?: "not_submitted" | "pending" | "rejected";
+  documentType?: DocumentType;
+  ownerType?: OwnerType;
+  issuedOn?: string | null;
+  expiresOn?: string | null;
+  allowedHours?: {
+    days: number[];
+    startTime: string;
+    endTime: string;
+  }[];
+};
 export type EmployeeReviewContext = {
   /** Null when the record is not in the review queue */
   queue: QueuePosition | null;
   /** Nobody reviews their own employee record or personal documents */
   isOwnRecord: boolean;
+  /** The unmet personal requirements */
+  documentFailures: AccessFailure[];
   lastRejection: {
     reason: string;
     reviewerName: string | null;
@@ -2090,30 +2116,6 @@ export type VisitState =
   | "cancelled"
   | "checked_out"
   | "auto_checked_out";
-export type FailureCode =
-  | "vendor_not_approved"
-  | "vendor_suspended"
-  | "vendor_locked"
-  | "employee_not_approved"
-  | "employee_disabled"
-  | "document_missing"
-  | "document_not_approved"
-  | "document_not_yet_valid"
-  | "document_expired"
-  | "outside_access_window";
-export type AccessFailure = {
-  code: FailureCode;
-  approvalStatus?: "not_submitted" | "pending" | "rejected";
-  documentType?: DocumentType;
-  ownerType?: OwnerType;
-  issuedOn?: string | null;
-  expiresOn?: string | null;
-  allowedHours?: {
-    days: number[];
-    startTime: string;
-    endTime: string;
-  }[];
-};
 export type Credential = {
   documentType: DocumentType;
   ownerType: OwnerType;

@@ -114,3 +114,16 @@ it("does not show one facility's rejection to another", async () => {
 
   expect(response.body.lastRejection).toBeNull();
 });
+
+it("lists the employee's unmet requirements, without the company's", async () => {
+  const { admin, employee } = await createTenant({
+    photoIdReview: { status: "submitted" },
+    insuranceReview: { status: "submitted" },
+  });
+
+  const response = await admin.api.get(`/employees/${employee.id}/review`);
+
+  expect(response.body.documentFailures).toMatchObject([
+    { code: "document_not_approved", documentType: "photo_id" },
+  ]);
+});

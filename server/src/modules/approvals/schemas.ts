@@ -7,6 +7,7 @@ import {
   instantSchema,
   reasonSchema,
 } from "../../schemas.js";
+import { accessFailureSchema } from "../access/schemas.js";
 
 const MISSING_REASON_ISSUE = { path: ["reason"], message: "is required unless status is approved" };
 
@@ -73,6 +74,7 @@ export const documentReviewContextSchema = z
 export const employeeReviewContextSchema = z
   .object({
     ...reviewContextShape,
+    documentFailures: z.array(accessFailureSchema).describe("The unmet personal requirements"),
     lastRejection: z
       .object({
         reason: z.string(),

@@ -1,0 +1,88 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useGetDocumentQuery, useGetDocumentReviewContextQuery } from "../../api/generated";
+import { combineQueries, getVisibleData } from "../../api/QueryResult";
+import { DocumentViewer } from "../../components/documents/DocumentViewer";
+import { ScrollScreen } from "../../components/screen/ScrollScreen";
+import { QueryContent } from "../../components/states/QueryContent";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { spacing } from "../../theme/tokens";
+import { joinDetails } from "../../utils/text";
+import { DocumentDecision } from "./DocumentDecision";
+import { DocumentFacts } from "./DocumentFacts";
+import { DocumentStatusBanner } from "./DocumentStatusBanner";
+import type { AfterDecision } from "./useReviewNavigation";
+
+/** The share of the window's height that the viewer takes in the two-pane layout. */
+const WIDE_VIEWER_HEIGHT_RATIO = 0.85;
+
+export function DocumentReviewScreen({
+  route,
+}: StaticScreenProps<{ documentId: string; afterDecision?: AfterDecision }>): ReactElement {
+  const { documentId: id, afterDecision } = route.params;
+  const { t } = useTranslation();
+  const isWideLayout = useIsWideLayout();
+  const windowHeight = useWindowDimensions().height;
+  const reviewQuery = combineQueries(
+    useGetDocumentQuery({ id }),
+    useGetDocumentReviewContextQuery({ id }),
+  );
+  const [loadedDocument, loadedContext] = getVisibleData(reviewQuery) ?? [];
+  const decision = loadedDocument && loadedContext && (
+    <DocumentDecision
+      document={loadedDocument}
+      context={loadedContext}
+      afterDecision={afterDecision}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      title={
+        loadedDocument ? t(`documentTypes.${loadedDocument.type}`) : t("approvals.document.title")
+      }
+      subtitle={joinDetails(
+        loadedDocument?.ownerName,
+        loadedContext?.queue && t("approvals.review.position", loadedContext.queue),
+      )}
+      isFullWidth
+      footer={!isWideLayout && decision}
+      onRefresh={reviewQuery.refetch}
+    >
+      <QueryContent query={reviewQuery} skeleton={{ cardHeights: [320], rowCount: 3 }}>
+        {([document, context]) =>
+          isWideLayout ? (
+            <View style={styles.panes}>
+              <View style={styles.viewerPane}>
+                <DocumentViewer
+                  document={document}
+                  height={windowHeight * WIDE_VIEWER_HEIGHT_RATIO}
+                />
+              </View>
+              <View style={styles.decisionPane}>
+                <DocumentStatusBanner document={document} />
+                <DocumentFacts document={document} context={context} />
+                <View style={styles.decision}>{decision}</View>
+              </View>
+            </View>
+          ) : (
+            <>
+              <DocumentStatusBanner document={document} />
+              <DocumentViewer document={document} />
+              <DocumentFacts document={document} context={context} />
+            </>
+          )
+        }
+      </QueryContent>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: "row", gap: spacing.gutter },
+  viewerPane: { flex: 3 },
+  decisionPane: { flex: 2, minWidth: 320, gap: spacing.gap },
+  decision: { gap: spacing.gap, marginTop: "auto" },
+});
