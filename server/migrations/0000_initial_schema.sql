@@ -363,6 +363,7 @@ CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("sub
 CREATE INDEX "documents_owner_id_type_index" ON "documents" USING btree ("owner_id","type");--> statement-breakpoint
 CREATE INDEX "documents_vendor_id_created_at_id_index" ON "documents" USING btree ("vendor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_created_at_id_index" ON "documents" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "documents_expires_on_id_index" ON "documents" USING btree ("expires_on","id");--> statement-breakpoint
 CREATE INDEX "employees_vendor_id_full_name_id_index" ON "employees" USING btree ("vendor_id","full_name","id");--> statement-breakpoint
 CREATE INDEX "employees_full_name_id_index" ON "employees" USING btree ("full_name","id");--> statement-breakpoint
 CREATE INDEX "employees_group_id_index" ON "employees" USING btree ("group_id");--> statement-breakpoint

@@ -25,8 +25,11 @@ export function attemptRequest(
     } catch (error) {
       if (!isPermanentError(error)) return;
       showErrorToast(error);
-      // A refused upload stays listed until the user removes or replaces it.
-      if (isUpload) return void dispatch(setRequestError({ id: request.id, error }));
+      // A refused upload stays in its membership's list until the user removes or replaces it.
+      if (isUpload && error.code !== "membership_not_found") {
+        dispatch(setRequestError({ id: request.id, error }));
+        return;
+      }
     }
 
     dispatch(

@@ -1,17 +1,23 @@
-import type { DocumentType, OwnerType } from "../../api/generated";
+import type { Role } from "../../api/generated";
+import { DocumentDetailScreen } from "../../pages/documents/DocumentDetailScreen";
+import type { DocumentUploadParams } from "../../pages/documents/documentForm";
+import { DocumentsScreen } from "../../pages/documents/DocumentsScreen";
+import { DocumentUploadScreen } from "../../pages/documents/DocumentUploadScreen";
+import { PortraitCaptureScreen } from "../../pages/documents/PortraitCaptureScreen";
 import type { ScreenDefinitions } from "../ScreenDefinition";
 
 export type DocumentParamList = {
   Documents: undefined;
   DocumentDetail: { documentId: string };
-  DocumentUpload: {
-    ownerType: OwnerType;
-    ownerId: string;
-    type?: DocumentType;
-    facilityId?: string;
-    refusedUploadId?: string;
-  };
+  DocumentUpload: DocumentUploadParams;
   PortraitCapture: { employeeId: string };
 };
 
-export const documentScreens: Partial<ScreenDefinitions<DocumentParamList>> = {};
+const roles: Role[] = ["vendor_admin", "employee"];
+
+export const documentScreens: ScreenDefinitions<DocumentParamList> = {
+  Documents: { component: DocumentsScreen, roles, tabBar: "always" },
+  DocumentDetail: { component: DocumentDetailScreen, roles, tabBar: "wideOnly" },
+  DocumentUpload: { component: DocumentUploadScreen, roles, tabBar: "wideOnly" },
+  PortraitCapture: { component: PortraitCaptureScreen, roles, tabBar: "wideOnly" },
+};

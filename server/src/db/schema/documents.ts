@@ -42,6 +42,7 @@ export const documents = pgTable(
     index().on(table.ownerId, table.type),
     index().on(table.vendorId, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
+    index().on(table.expiresOn, table.id),
     check("documents_date_order", sql`${table.expiresOn} > ${table.issuedOn}`),
   ],
 );

@@ -1,0 +1,101 @@
+import { useNavigation } from "@react-navigation/native";
+import Add from "iconsax-react-nativejs/dist/esm/Add";
+import DocumentUpload from "iconsax-react-nativejs/dist/esm/DocumentUpload";
+import Personalcard from "iconsax-react-nativejs/dist/esm/Personalcard";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type OwnerType, useGetDocumentRequirementsQuery } from "../../api/generated";
+import { useDocumentList } from "../../api/lists/documents";
+import { DocumentRow } from "../../components/documents/DocumentRow";
+import { RequirementList } from "../../components/documents/RequirementList";
+import { UploadQueueList } from "../../components/documents/UploadQueueList";
+import { FilterChips } from "../../components/FilterChips";
+import { IconButton } from "../../components/IconButton";
+import { RowGroup } from "../../components/RowGroup";
+import { ListScreen } from "../../components/screen/ListScreen";
+import { Section } from "../../components/Section";
+import { EmptyState } from "../../components/states/EmptyState";
+import { useMembership } from "../../hooks/useMembership";
+import { OwnPortraitCard } from "./OwnPortraitCard";
+
+const OWNER_TYPES: OwnerType[] = ["vendor", "employee"];
+
+export function DocumentsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const isEmployee = membership.role === "employee";
+  const owner = isEmployee
+    ? ({ ownerType: "employee", ownerId: membership.id } as const)
+    : ({ ownerType: "vendor", ownerId: membership.organizationId } as const);
+  const [listedOwnerType, setListedOwnerType] = useState<OwnerType>(owner.ownerType);
+  const isOwnList = listedOwnerType === owner.ownerType;
+  const documentList = useDocumentList({ ownerType: listedOwnerType });
+  const requirementsQuery = useGetDocumentRequirementsQuery(owner);
+  const uploadAction = {
+    label: t("documents.upload.title"),
+    onPress: (): void => navigation.navigate("DocumentUpload", owner),
+  };
+
+  return (
+    <ListScreen
+      title={t("documents.title")}
+      subtitle={membership.organizationName}
+      actions={<IconButton icon={Add} variant="primary" {...uploadAction} />}
+      list={{
+        ...documentList,
+        refetch: () => Promise.all([documentList.refetch(), requirementsQuery.refetch()]),
+      }}
+      skeleton={{ rowCount: 4 }}
+      listHeader={
+        <>
+          {isEmployee && <OwnPortraitCard employeeId={membership.id} />}
+          <UploadQueueList />
+          {requirementsQuery.currentData && <RequirementList {...owner} />}
+          <Section title={t("documents.list.onFile")}>
+            {!isEmployee && (
+              <FilterChips
+                label={t("documents.list.filter")}
+                options={OWNER_TYPES.map((value) => ({
+                  value,
+                  label: t(`documents.list.owners.${value}`),
+                }))}
+                value={listedOwnerType}
+                onChange={setListedOwnerType}
+              />
+            )}
+          </Section>
+        </>
+      }
+      renderItem={(document) => (
+        <RowGroup>
+          <DocumentRow
+            document={document}
+            hasOwnerName={!isOwnList}
+            onPress={() => navigation.navigate("DocumentDetail", { documentId: document.id })}
+          />
+        </RowGroup>
+      )}
+      emptyState={
+        isOwnList ? (
+          <EmptyState
+            icon={DocumentUpload}
+            title={t("documents.list.emptyTitle")}
+            message={t(`documents.list.emptyMessage.${owner.ownerType}`)}
+            action={uploadAction}
+          />
+        ) : (
+          <EmptyState
+            icon={Personalcard}
+            title={t("documents.list.emptyEmployeesTitle")}
+            message={t("documents.list.emptyEmployeesMessage")}
+            action={{
+              label: t("documents.list.openPeople"),
+              onPress: () => navigation.navigate("PeopleTab"),
+            }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import Import from "iconsax-react-nativejs/dist/esm/Import";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { createApiError } from "../../api/ApiError";
+import type { Document } from "../../api/generated";
+import { IconButton } from "../../components/IconButton";
+import { useServices } from "../../hooks/useServices";
+import { shareFile } from "../../services/fileSharing";
+
+export function SaveCopyButton({ document }: { document: Document }): ReactElement {
+  const { t } = useTranslation();
+  const { apiClient } = useServices();
+
+  async function saveCopy(): Promise<void> {
+    const response = await apiClient
+      .get<ArrayBuffer>(`/documents/${document.id}/file`, { responseType: "arraybuffer" })
+      .catch((error: unknown) => {
+        throw createApiError(error);
+      });
+    await shareFile(document.fileName, document.mimeType, new Uint8Array(response.data));
+  }
+
+  return <IconButton icon={Import} label={t("documents.detail.saveCopy")} onPress={saveCopy} />;
+}
