@@ -39,7 +39,7 @@ describe("one employee", () => {
 
     const response = await submitEmployee(fixture, await enrollWithoutPortrait(fixture));
 
-    expect(response).toMatchObject({ status: 409, body: { code: "portrait_required" } });
+    expect(response).toMatchObject({ status: 409, body: { code: "submission_portrait_required" } });
   });
 
   it("is refused while disabled", async () => {

@@ -8,7 +8,7 @@ import { SAMPLE_JPEG } from "../support/fixtures/images.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createVisit } from "../support/fixtures/visits.js";
 import { listRows } from "../support/rows.js";
-import { fileGateway } from "../support/testServer.js";
+import { fileGateway, runPendingJobs } from "../support/testServer.js";
 
 function uploadPortrait(employee, { content = SAMPLE_JPEG, ...fields } = {}) {
   return employee.api
@@ -133,6 +133,7 @@ describe("deleting", () => {
     const [{ filePath }] = await listRows(portraits);
 
     await employee.api.delete(`/employees/${employee.id}/portrait`);
+    await runPendingJobs();
 
     await expect(fileGateway.readFile(filePath)).rejects.toThrow();
   });

@@ -1,5 +1,5 @@
 import type { Employee, ListEmployeesApiArg, ListUnsubmittedEmployeesApiArg } from "../generated";
-import { type ListOptions, usePagedList } from "../listQueries";
+import { type ListOptions, useCompleteList, usePagedList } from "../listQueries";
 import type { ListResult } from "../QueryResult";
 
 export function useEmployeeList(
@@ -12,10 +12,11 @@ export function useEmployeeList(
   );
 }
 
+/** Complete, so that Select all covers every employee. */
 export function useUnsubmittedEmployeeList(
   params: ListUnsubmittedEmployeesApiArg,
 ): ListResult<Employee> {
-  return usePagedList({
+  return useCompleteList({
     url: "/employees/unsubmitted",
     params,
     entityTypes: ["employee", "group"],

@@ -49,7 +49,9 @@ function assertSubmittable({ id, fullName, portraitId, disabledAt }: EmployeeRow
     throw new ConflictError("submission_disabled", `Employee ${id} is disabled`, { fullName });
   }
   if (!portraitId) {
-    throw new ConflictError("portrait_required", `Employee ${id} has no portraitId`, { fullName });
+    throw new ConflictError("submission_portrait_required", `Employee ${id} has no portraitId`, {
+      fullName,
+    });
   }
 }
 

@@ -2,8 +2,9 @@ import type { EmployeeRow } from "../../db/schema/employees.js";
 import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import { ForbiddenError } from "../../errors.js";
-import { getMembershipRoom, getUserRoom } from "../../gateways/realtime/rooms.js";
+import { getMembershipRoom } from "../../gateways/realtime/rooms.js";
 import { listChangedFields } from "../../utils/listChangedFields.js";
+import { emitAccountChange } from "../account/emitAccountChange.js";
 import type { VendorActor, VendorAdminActor } from "../auth/actor.js";
 import { assertGroupActive } from "../groups/assertGroupActive.js";
 import { inviteEmployees, revokeEmployeeInvitations } from "../invitations/employeeInvitations.js";
@@ -69,12 +70,5 @@ async function replaceAccount(
   await revokeEmployeeInvitations(unitOfWork, employeeId);
   const employee = await updateEmployeeRow(unitOfWork.transaction, employeeId, { userId: null });
   await inviteEmployees(unitOfWork, actor, [employee]);
-
-  if (userId) {
-    unitOfWork.emitAfterCommit({
-      entityType: "account",
-      entityId: userId,
-      rooms: [getUserRoom(userId)],
-    });
-  }
+  if (userId) emitAccountChange(unitOfWork, userId);
 }

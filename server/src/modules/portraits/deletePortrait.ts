@@ -6,7 +6,7 @@ import { lockEmployee, updateEmployeeRow } from "../employees/queries.js";
 import { recordEmployeeChange } from "../employees/recordEmployeeChange.js";
 import { resetApprovals } from "../employees/resetApprovals.js";
 import type { Employee } from "../employees/schemas.js";
-import { deletePortraitFiles } from "./portraitFiles.js";
+import { enqueueFileDeletion } from "../files/enqueueFileDeletion.js";
 import { deleteUnusedPortraits } from "./queries.js";
 
 /** Leaves the employee without a portrait. A visit keeps the one that was shown at the desk. */
@@ -16,17 +16,18 @@ export async function deletePortrait(
 ): Promise<Employee> {
   const { actor } = context;
 
-  const deletedPortraits = await runInTransaction(context, async (unitOfWork) => {
+  await runInTransaction(context, async (unitOfWork) => {
     const { transaction } = unitOfWork;
     const employee = await lockEmployee(transaction, actor, employeeId);
-    if (!employee.portraitId) return [];
+    if (!employee.portraitId) return;
 
     await updateEmployeeRow(transaction, employeeId, { portraitId: null });
     await recordEmployeeChange(unitOfWork, actor, employee, { action: "employee.delete_portrait" });
     await resetApprovals(unitOfWork, actor, employeeId);
-    return deleteUnusedPortraits(transaction, employeeId);
-  });
 
-  for (const portrait of deletedPortraits) await deletePortraitFiles(context, portrait);
+    const portraits = await deleteUnusedPortraits(transaction, employeeId);
+    const filePaths = portraits.flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath]);
+    await enqueueFileDeletion(transaction, filePaths);
+  });
   return getEmployee(context, employeeId);
 }

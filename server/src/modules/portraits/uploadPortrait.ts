@@ -8,9 +8,10 @@ import { getEmployeeRow, lockEmployee, updateEmployeeRow } from "../employees/qu
 import { recordEmployeeChange } from "../employees/recordEmployeeChange.js";
 import { resetApprovals } from "../employees/resetApprovals.js";
 import type { Employee } from "../employees/schemas.js";
-import { deletePortraitFiles, storePortraitFiles } from "./portraitFiles.js";
+import { enqueueFileDeletion } from "../files/enqueueFileDeletion.js";
 import { getPortraitRow, insertPortrait } from "./queries.js";
 import type { NewPortrait } from "./schemas.js";
+import { storePortraitFiles } from "./storePortraitFiles.js";
 
 /** Adds a portrait and makes it the current one. A repeated `id` changes nothing. */
 export async function uploadPortrait(
@@ -39,7 +40,7 @@ export async function uploadPortrait(
   });
 
   if (!isInserted) {
-    await deletePortraitFiles(context, paths);
+    await enqueueFileDeletion(database, [paths.filePath, paths.thumbnailPath]);
     const existingPortrait = await getPortraitRow(database, actor, portraitId);
     if (existingPortrait.employeeId !== employeeId) throw new NotFoundError("Portrait", portraitId);
   }

@@ -6,7 +6,7 @@ import { normalizeImage } from "../files/normalizeImage.js";
 const PORTRAIT_SIDE_PX = 1200;
 const THUMBNAIL_SIDE_PX = 256;
 
-export type PortraitPaths = Pick<PortraitRow, "filePath" | "thumbnailPath">;
+type PortraitPaths = Pick<PortraitRow, "filePath" | "thumbnailPath">;
 
 export async function storePortraitFiles(
   { fileGateway }: Dependencies,
@@ -20,12 +20,4 @@ export async function storePortraitFiles(
   await fileGateway.writeFile(filePath, image);
   await fileGateway.writeFile(thumbnailPath, thumbnail);
   return { filePath, thumbnailPath };
-}
-
-export async function deletePortraitFiles(
-  { fileGateway }: Dependencies,
-  { filePath, thumbnailPath }: PortraitPaths,
-): Promise<void> {
-  await fileGateway.deleteFile(filePath);
-  await fileGateway.deleteFile(thumbnailPath);
 }

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import Clock from "iconsax-react-nativejs/dist/esm/Clock";
+import Edit2 from "iconsax-react-nativejs/dist/esm/Edit2";
+import More from "iconsax-react-nativejs/dist/esm/More";
+import UserRemove from "iconsax-react-nativejs/dist/esm/UserRemove";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type Employee, useDisableEmployeeMutation } from "../../../api/generated";
+import { IconButton } from "../../../components/IconButton";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { type MenuItem, MenuSheet } from "../../../components/sheets/MenuSheet";
+import { useDisclosure } from "../../../hooks/useDisclosure";
+
+export function EmployeeActions({ employee }: { employee: Employee }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const menu = useDisclosure();
+  const disableSheet = useDisclosure();
+  const [disableEmployee] = useDisableEmployeeMutation();
+  const { id: employeeId, fullName } = employee;
+
+  const items: MenuItem[] = [
+    {
+      icon: Clock,
+      label: t("people.pastVisits"),
+      onPress: () => navigate("VisitHistory", { employeeId }),
+    },
+  ];
+  if (employee.status !== "disabled") {
+    items.push({
+      icon: UserRemove,
+      label: t("people.detail.disableEmployee"),
+      description: t("people.detail.disableHint"),
+      isDestructive: true,
+      onPress: disableSheet.open,
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Edit2}
+        label={t("common.edit")}
+        onPress={() => navigate("EmployeeEditor", { employeeId })}
+      />
+      <IconButton icon={More} label={t("common.moreActions")} onPress={menu.open} />
+      <MenuSheet control={menu} title={fullName} items={items} />
+      <ConfirmSheet
+        control={disableSheet}
+        title={t("people.detail.disableTitle", { fullName })}
+        message={t("people.detail.disableMessage")}
+        confirmLabel={t("people.detail.disable")}
+        onConfirm={() => disableEmployee({ id: employeeId }).unwrap()}
+      />
+    </>
+  );
+}
