@@ -54,7 +54,7 @@ export async function seedDocument(
   await insertRow(context, documentReviews, {
     facilityId,
     documentId: document.id,
-    status,
+    status: daysLeft < 0 ? "expired" : status,
     reason: status === "rejected" ? "The scan is too blurry to read" : null,
     updatedAt: context.currentTime,
   });
