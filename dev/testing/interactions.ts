@@ -25,6 +25,7 @@ export async function pickDateTime(label, date) {
     const [{ onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
     await act(async () => onValueChange({}, date));
   } else {
+    await screen.findByRole("heading", { name: label });
     const picker = await waitFor(() => screen.UNSAFE_getAllByType("DateTimePicker").at(-1));
     await act(async () => picker.props.onValueChange({}, date));
     await pressButton("Done");

@@ -77,7 +77,12 @@ async function captureVariants(page, fileName) {
 
 async function captureQueryStates(page, fileName) {
   await page.context().setOffline(true);
-  await expect(page.getByText(/^Offline · /).first()).toBeVisible();
+  await expect(
+    page
+      .getByText(/^Offline · /)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
   await captureBothThemes(page, `${fileName}.offline`);
   await page.context().setOffline(false);
 
