@@ -1,4 +1,5 @@
 import { type FormikConfig, type FormikHelpers, type FormikProps, useFormik } from "formik";
+import { useEffectEvent, useLayoutEffect } from "react";
 import { isApiError } from "../api/ApiError";
 import { getErrorMessage } from "../api/getErrorMessage";
 import { i18n } from "../i18n/i18n";
@@ -19,8 +20,6 @@ export interface Form<Values> extends FormikProps<Values> {
 /** Formik, with a rejection of `onSubmit` shown in the form and the entered values kept. */
 export function useForm<Values extends object>(config: FormikConfig<Values>): Form<Values> {
   const formik = useFormik<Values>({
-    // Initial values may come from the cache and be refreshed just after the form opens.
-    enableReinitialize: true,
     ...config,
     onSubmit: async (values, helpers) => {
       helpers.setStatus(undefined);
@@ -31,6 +30,15 @@ export function useForm<Values extends object>(config: FormikConfig<Values>): Fo
       }
     },
   });
+
+  // Initial values may load or be refreshed after the form opens. Formik's enableReinitialize would
+  // apply them one frame late, and over what the user has typed.
+  const initialValuesJson = JSON.stringify(config.initialValues);
+  const applyInitialValues = useEffectEvent(() => {
+    const isSaved = JSON.stringify(formik.values) === initialValuesJson;
+    if (isSaved || !formik.dirty) formik.resetForm({ values: config.initialValues });
+  });
+  useLayoutEffect(() => applyInitialValues(), [initialValuesJson]);
 
   return {
     ...formik,
