@@ -1078,7 +1078,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ["visit"],
+        invalidatesTags: ["visit", "notification"],
       }),
       askAdmin: build.mutation<AskAdminApiResponse, AskAdminApiArg>({
         query: (queryArg) => ({

@@ -2,6 +2,7 @@ import type { AccessFailure } from "../api/generated";
 import { i18n } from "../i18n/i18n";
 import { formatAccessHours } from "./accessHours";
 import { formatDate } from "./calendarDates";
+import { shortenWholeHours } from "./shortenWholeHours";
 
 interface FailureDescription {
   title: string;
@@ -38,7 +39,7 @@ function getFailureDetail(failure: AccessFailure): string | null {
     case "outside_access_window": {
       const hours = [...new Set(allowedHours.map(formatAccessHours))].join("; ");
       return hours
-        ? i18n.t("access.failureDetails.allowedHours", { hours })
+        ? i18n.t("access.failureDetails.allowedHours", { hours: shortenWholeHours(hours) })
         : i18n.t("access.failureDetails.noHours");
     }
     default:

@@ -1,5 +1,6 @@
 import Timer1 from "iconsax-react-nativejs/dist/esm/Timer1";
 import Trash from "iconsax-react-nativejs/dist/esm/Trash";
+import UserTick from "iconsax-react-nativejs/dist/esm/UserTick";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type AccessOverride, useRevokeAccessOverrideMutation } from "../../api/generated";
@@ -53,7 +54,7 @@ function AccessOverrideRow({ override }: { override: AccessOverride }): ReactEle
     <>
       <Row
         title={name}
-        subtitle={joinDetails(locationName, reason, createdByName)}
+        subtitle={joinDetails(locationName, reason)}
         leading={<Portrait name={name} portraitId={portraitId} />}
         trailing={
           <IconButton
@@ -66,6 +67,7 @@ function AccessOverrideRow({ override }: { override: AccessOverride }): ReactEle
       >
         <WrapRow>
           <Badge tone="success" icon={Timer1} label={formatBookingTime(override, timezone)} />
+          <Badge icon={UserTick} label={createdByName} />
         </WrapRow>
       </Row>
       <ConfirmSheet

@@ -21,11 +21,17 @@ const EXITING_ANIMATION = FadeOutLeft.duration(180);
 export function CurrentVisit({ queue }: { queue: DeskQueue }): ReactElement {
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
-  const { list, currentVisit, removeVisit } = queue;
+  const { list, currentVisit, isCardChanging, removeVisit } = queue;
   const fillStyle = isWideLayout && styles.fill;
 
   function renderCard(visit: Visit): ReactElement {
-    const actions = <VisitActions visit={visit} onDecided={() => removeVisit(visit.id)} />;
+    const actions = (
+      <VisitActions
+        visit={visit}
+        isGrantDisabled={isCardChanging}
+        onDecided={() => removeVisit(visit.id)}
+      />
+    );
     if (isWideLayout) return <VisitPane visit={visit} actions={actions} />;
     if (visit.state === "alarm") return <AlarmCard visit={visit} actions={actions} />;
     return <RequestCard visit={visit} actions={actions} />;

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useIsFocused } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useBottomPadding } from "../../components/screen/navigationInsets";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenFrame } from "../../components/screen/ScreenFrame";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { spacing } from "../../theme/tokens";
@@ -17,7 +17,7 @@ type DeskScreenProps = StaticScreenProps<{ visitId?: string } | undefined>;
 export function DeskScreen({ route }: DeskScreenProps): ReactElement {
   const isFocused = useIsFocused();
   const isWideLayout = useIsWideLayout();
-  const paddingBottom = useBottomPadding();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.card;
   const queue = useDeskQueue(route.params?.visitId);
   useArrivalAlerts(queue.list.currentData);
 
@@ -52,6 +52,6 @@ function KeepAwake(): null {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
-  queuePane: { width: "36%", minWidth: 320, maxWidth: 420 },
-  visitPane: { flex: 1, paddingTop: spacing.gutter, paddingRight: spacing.gutter },
+  queuePane: { width: "36%", minWidth: 320, maxWidth: 420, paddingTop: spacing.small },
+  visitPane: { flex: 1, paddingTop: spacing.card, paddingRight: spacing.card },
 });

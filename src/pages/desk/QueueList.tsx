@@ -61,8 +61,9 @@ export function QueueList({ queue, header }: QueueListProps): ReactElement {
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={[styles.item, styles.spaced]}>
-          <DeskLinks />
+          {!isWideLayout && <DeskLinks />}
           <ExpectedBookings />
+          {isWideLayout && <DeskLinks />}
         </View>
       }
       // Otherwise an arrival would scroll the list, and move the card under the officer's finger.

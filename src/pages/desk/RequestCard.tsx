@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Visit } from "../../api/generated";
 import { AppText } from "../../components/AppText";
 import { AssignmentBadges } from "../../components/assignments/AssignmentBadges";
 import { Badge } from "../../components/Badge";
@@ -12,10 +13,11 @@ import { radius, spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
 import { OriginBadge } from "./OriginBadge";
 import type { VisitCardProps } from "./VisitCardProps";
+import { VisitIdentity } from "./VisitIdentity";
 import { describeLastVisit, describeMatchedHours } from "./visitText";
 import { WaitingTime } from "./WaitingTime";
 
-const MIN_PORTRAIT_HEIGHT = 130;
+const MIN_PORTRAIT_HEIGHT = 170;
 const MAX_PORTRAIT_HEIGHT = 292;
 
 /** The header, the rest of the card and the tab bar. Grant stays in view on a small phone. */
@@ -25,10 +27,48 @@ export function RequestCard({ visit, actions }: VisitCardProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  const portraitHeight = Math.min(MAX_PORTRAIT_HEIGHT, Math.max(MIN_PORTRAIT_HEIGHT, freeHeight));
+  const portraitHeight = Math.min(MAX_PORTRAIT_HEIGHT, freeHeight);
 
   return (
     <Card style={styles.card}>
+      {portraitHeight >= MIN_PORTRAIT_HEIGHT ? (
+        <LargeIdentity visit={visit} portraitHeight={portraitHeight} />
+      ) : (
+        <VisitIdentity visit={visit}>
+          <WaitingTime requestedAt={visit.requestedAt} />
+        </VisitIdentity>
+      )}
+      <WrapRow>
+        {visit.credentials.map(({ ownerType, documentType }) => (
+          <Badge
+            key={ownerType + documentType}
+            tone="success"
+            label={
+              documentType === "general_liability"
+                ? t("desk.request.insurance")
+                : t(`documentTypes.${documentType}`)
+            }
+          />
+        ))}
+        {visit.matchedHours && (
+          <Badge tone="success" label={describeMatchedHours(visit.matchedHours)} />
+        )}
+        <OriginBadge visit={visit} />
+        <AssignmentBadges assignments={visit.assignments} locationId={visit.locationId} />
+      </WrapRow>
+      {actions}
+    </Card>
+  );
+}
+
+interface LargeIdentityProps {
+  visit: Visit;
+  portraitHeight: number;
+}
+
+function LargeIdentity({ visit, portraitHeight }: LargeIdentityProps): ReactElement {
+  return (
+    <>
       <Portrait
         name={visit.employeeName}
         portraitId={visit.portraitId}
@@ -50,26 +90,7 @@ export function RequestCard({ visit, actions }: VisitCardProps): ReactElement {
         </View>
         <WaitingTime requestedAt={visit.requestedAt} />
       </View>
-      <WrapRow>
-        {visit.credentials.map(({ ownerType, documentType }) => (
-          <Badge
-            key={ownerType + documentType}
-            tone="success"
-            label={
-              documentType === "general_liability"
-                ? t("desk.request.insurance")
-                : t(`documentTypes.${documentType}`)
-            }
-          />
-        ))}
-        {visit.matchedHours && (
-          <Badge tone="success" label={describeMatchedHours(visit.matchedHours)} />
-        )}
-        <OriginBadge visit={visit} />
-        <AssignmentBadges assignments={visit.assignments} locationId={visit.locationId} />
-      </WrapRow>
-      {actions}
-    </Card>
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import TickCircle from "iconsax-react-nativejs/dist/esm/TickCircle";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDecideVisitMutation, type Visit } from "../../api/generated";
@@ -14,55 +14,23 @@ import { getFirstName } from "../../utils/text";
 import { DenyForm } from "./DenyForm";
 import { useAlarmAction } from "./useAlarmAction";
 
-/** Grant is disabled this long on a new card, so that a double tap cannot admit the next person. */
-const GRANT_DELAY_MS = 600;
-
 interface VisitActionsProps {
   visit: Visit;
+  isGrantDisabled: boolean;
   onDecided: () => void;
 }
 
-export function VisitActions({ visit, onDecided }: VisitActionsProps): ReactElement {
+export function VisitActions({
+  visit,
+  isGrantDisabled,
+  onDecided,
+}: VisitActionsProps): ReactElement {
   const { t } = useTranslation();
+  const [decideVisit] = useDecideVisitMutation();
   const denySheet = useDisclosure();
   const alarmAction = useAlarmAction(visit);
   const buttonStyle = useIsWideLayout() && styles.largeButton;
   const denyAction = { label: t("desk.deny.open"), onPress: denySheet.open };
-
-  return (
-    <>
-      {visit.state === "alarm" ? (
-        <Columns>
-          {alarmAction && <Button {...alarmAction} variant="secondary" style={buttonStyle} />}
-          <Button {...denyAction} variant="danger" style={buttonStyle} />
-        </Columns>
-      ) : (
-        <Columns weights={[2, 3]}>
-          <Button {...denyAction} variant="dangerTint" style={buttonStyle} />
-          <GrantButton visit={visit} onDecided={onDecided} />
-        </Columns>
-      )}
-      <Sheet
-        control={denySheet}
-        title={t("desk.deny.title")}
-        subtitle={t("desk.deny.subtitle", { name: getFirstName(visit.employeeName) })}
-      >
-        <DenyForm visit={visit} onDecided={onDecided} />
-      </Sheet>
-    </>
-  );
-}
-
-function GrantButton({ visit, onDecided }: VisitActionsProps): ReactElement {
-  const { t } = useTranslation();
-  const isWideLayout = useIsWideLayout();
-  const [decideVisit] = useDecideVisitMutation();
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), GRANT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   async function grantEntry(): Promise<void> {
     const name = visit.employeeName;
@@ -75,14 +43,33 @@ function GrantButton({ visit, onDecided }: VisitActionsProps): ReactElement {
   }
 
   return (
-    <Button
-      label={t("desk.request.grant")}
-      icon={TickCircle}
-      variant="success"
-      isDisabled={!isEnabled}
-      onPress={grantEntry}
-      style={isWideLayout && styles.largeButton}
-    />
+    <>
+      {visit.state === "alarm" ? (
+        <Columns weights={[11, 10]}>
+          {alarmAction && <Button {...alarmAction} variant="secondary" style={buttonStyle} />}
+          <Button {...denyAction} variant="danger" style={buttonStyle} />
+        </Columns>
+      ) : (
+        <Columns weights={[2, 3]}>
+          <Button {...denyAction} variant="dangerTint" style={buttonStyle} />
+          <Button
+            label={t("desk.request.grant")}
+            icon={TickCircle}
+            variant="success"
+            isDisabled={isGrantDisabled}
+            onPress={grantEntry}
+            style={buttonStyle}
+          />
+        </Columns>
+      )}
+      <Sheet
+        control={denySheet}
+        title={t("desk.deny.title")}
+        subtitle={t("desk.deny.subtitle", { name: getFirstName(visit.employeeName) })}
+      >
+        <DenyForm visit={visit} onDecided={onDecided} />
+      </Sheet>
+    </>
   );
 }
 

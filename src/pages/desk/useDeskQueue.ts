@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { Visit } from "../../api/generated";
 import { useCompleteVisitList } from "../../api/lists/visits";
 import { getVisibleData, type ListResult } from "../../api/QueryResult";
+import { useIsCardChanging } from "./useIsCardChanging";
 
 const POLLING_INTERVAL_MS = 4000;
 
@@ -14,6 +15,8 @@ export interface DeskQueue {
   hasSeveralLocations: boolean;
   /** The visit on the large card. It stays there until it is decided or another is selected. */
   currentVisit: Visit | undefined;
+  /** Grant is disabled meanwhile, so that a double tap cannot admit the next person. */
+  isCardChanging: boolean;
   selectVisit: (visit: Visit) => void;
   /** Removes a decided visit at once, without waiting for the list to be refetched. */
   removeVisit: (visitId: string) => void;
@@ -38,6 +41,7 @@ export function useDeskQueue(linkedVisitId: string | undefined): DeskQueue {
     linkedVisit ?? findVisitOrSuccessor(visits, selectedVisit) ?? requests[0] ?? alarms[0];
   if (linkedVisit) setHandledLinkId(linkedVisit.id);
   if (currentVisit?.id !== selectedVisit?.id) setSelectedVisit(currentVisit);
+  const isCardChanging = useIsCardChanging(currentVisit?.id);
 
   return {
     list,
@@ -45,6 +49,7 @@ export function useDeskQueue(linkedVisitId: string | undefined): DeskQueue {
     requests,
     hasSeveralLocations: new Set(visits.map(({ locationId }) => locationId)).size > 1,
     currentVisit,
+    isCardChanging,
     selectVisit: setSelectedVisit,
     removeVisit: (visitId) => setRemovedIds((ids) => [...ids, visitId]),
   };

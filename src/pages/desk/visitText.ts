@@ -2,6 +2,7 @@ import type { MatchedHours, Visit } from "../../api/generated";
 import { i18n } from "../../i18n/i18n";
 import { formatDailyHours, formatWallClockTime } from "../../utils/accessHours";
 import { formatDateTime } from "../../utils/instants";
+import { shortenWholeHours } from "../../utils/shortenWholeHours";
 
 export function describeLastVisit({ lastVisitAt, timezone }: Visit): string {
   return lastVisitAt
@@ -15,5 +16,5 @@ export function describeMatchedHours(hours: MatchedHours): string {
   }
   return hours.startTime === hours.endTime
     ? i18n.t("desk.request.scheduledAllDay")
-    : i18n.t("desk.request.scheduled", { hours: formatDailyHours(hours) });
+    : i18n.t("desk.request.scheduled", { hours: shortenWholeHours(formatDailyHours(hours)) });
 }

@@ -5,9 +5,10 @@ import { InvalidFieldError } from "../../errors.js";
 import { addMilliseconds, HOUR_MS } from "../../utils/durations.js";
 import { resolveLocalDateTime } from "../../utils/zonedTime.js";
 import { type AdminActor, getDisplayName } from "../auth/actor.js";
+import { getEmployeeRow } from "../employees/queries.js";
 import { getFacilityRow } from "../facilities/queries.js";
+import { assertNotOwnEntry } from "../visits/assertNotOwnEntry.js";
 import { checkArrival } from "../visits/checkArrival.js";
-import { assertEmployeeSubmitted, assertNotOwnEntry } from "../visits/employeeChecks.js";
 import { getActiveLocation } from "../visits/getActiveLocation.js";
 import { startVisit } from "../visits/startVisit.js";
 import { getOverride, insertOverride } from "./queries.js";
@@ -21,7 +22,7 @@ export async function createAccessOverride(
   const { actor, database } = context;
   const { employeeId, locationId, durationHours, reason } = input;
   const location = await getActiveLocation(database, actor, locationId);
-  await assertEmployeeSubmitted(database, actor, employeeId);
+  await getEmployeeRow(database, actor, employeeId);
   await assertNotOwnEntry(database, actor, employeeId);
   const { timezone } = await getFacilityRow(database, actor.facilityId);
 
@@ -69,7 +70,7 @@ async function supersedeResolvedAlarm(
   employeeId: string,
   location: LocationRow,
 ): Promise<void> {
-  const arrival = await checkArrival(unitOfWork, employeeId, location);
+  const arrival = await checkArrival(unitOfWork, actor, employeeId, location);
   if (arrival.alarm && arrival.evaluation.failures.length === 0) {
     await startVisit(unitOfWork, actor, arrival, arrival.alarm);
   }

@@ -2,7 +2,6 @@ import { and, eq, inArray, lt, or } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { documentReviews } from "../../db/schema/approvals.js";
 import { documents } from "../../db/schema/documents.js";
-import { employees } from "../../db/schema/employees.js";
 import { type LocationRow, locations } from "../../db/schema/locations.js";
 import { visits } from "../../db/schema/visits.js";
 import { NotFoundError } from "../../errors.js";
@@ -26,15 +25,6 @@ export async function getLocationByQrToken(
     .where(and(eq(locations.qrToken, qrToken), eq(locations.active, true)));
   if (!location) throw new NotFoundError("Location", "with this qrToken", "code_not_recognized");
   return location;
-}
-
-/** Serializes one employee's arrivals, so that concurrent scans create one visit or one alarm. */
-export async function lockArrivals(transaction: QueryExecutor, employeeId: string): Promise<void> {
-  await transaction
-    .select({ id: employees.id })
-    .from(employees)
-    .where(eq(employees.id, employeeId))
-    .for("no key update");
 }
 
 export async function lockCurrentVisits(

@@ -6,11 +6,12 @@ import type { AccessFacts } from "../access/AccessFacts.js";
 import { type AccessEvaluation, evaluateAccess } from "../access/evaluateAccess.js";
 import { evaluateCredentials } from "../access/evaluateCredentials.js";
 import { loadAccessFacts } from "../access/loadAccessFacts.js";
+import type { Actor } from "../auth/actor.js";
+import { lockEmployee } from "../employees/queries.js";
 import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
 import {
   countNewlyExpiredDocuments,
   type CurrentVisits,
-  lockArrivals,
   lockCurrentVisits,
 } from "./arrivalQueries.js";
 
@@ -23,13 +24,15 @@ export interface Arrival extends CurrentVisits {
 /** Runs the access check for an employee at `location`, and locks their current visits. */
 export async function checkArrival(
   unitOfWork: UnitOfWork,
+  actor: Actor,
   employeeId: string,
   location: LocationRow,
 ): Promise<Arrival> {
   const { transaction, currentTime } = unitOfWork;
   const { facilityId } = location;
   const factsFilter = { employeeIds: [employeeId], facilityIds: [facilityId], currentTime };
-  await lockArrivals(transaction, employeeId);
+  // Serializes one employee's arrivals, so that concurrent scans create one visit or one alarm.
+  await lockEmployee(transaction, actor, employeeId);
 
   let facts = getSingleRow(await loadAccessFacts(transaction, factsFilter));
   if (await needsLockRecomputation(unitOfWork, facts)) {
@@ -45,7 +48,7 @@ export async function checkArrival(
   };
 }
 
-/** Recomputation locks a row that all of the vendor's scans share, so a usual scan skips it. */
+/** Recomputation reads the documents of the vendor's whole staff, so a usual scan skips it. */
 async function needsLockRecomputation(
   { transaction, currentTime }: UnitOfWork,
   facts: AccessFacts,

@@ -4,7 +4,6 @@ import { ConflictError } from "../../errors.js";
 import type { FacilityActor } from "../auth/actor.js";
 import { hasLocationLimit } from "../auth/locationLimit.js";
 import { checkArrival } from "./checkArrival.js";
-import { assertEmployeeSubmitted } from "./employeeChecks.js";
 import { getActiveLocation } from "./getActiveLocation.js";
 import type { NewVisit, Visit } from "./schemas.js";
 import { serializeVisit } from "./serializeVisits.js";
@@ -16,10 +15,9 @@ export async function checkInByName(
 ): Promise<Visit> {
   const { actor, database } = context;
   const location = await getActiveLocation(database, actor, locationId);
-  await assertEmployeeSubmitted(database, actor, employeeId);
 
   const visit = await runInTransaction(context, async (unitOfWork) => {
-    const arrival = await checkArrival(unitOfWork, employeeId, location);
+    const arrival = await checkArrival(unitOfWork, actor, employeeId, location);
     return startVisit(unitOfWork, actor, arrival, { proximity: "unknown", isCheckInByName: true });
   });
 

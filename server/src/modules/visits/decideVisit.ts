@@ -3,8 +3,9 @@ import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import { ConflictError } from "../../errors.js";
 import { type FacilityActor, getDisplayName } from "../auth/actor.js";
+import { assertNotOwnEntry } from "./assertNotOwnEntry.js";
 import { changeVisit } from "./changeVisit.js";
-import { assertNotOwnEntry } from "./employeeChecks.js";
+import { markVisitNotificationsRead } from "./markVisitNotificationsRead.js";
 import { notifyDesk } from "./notifyStaff.js";
 import { lockVisit, type NamedVisitRow } from "./queries.js";
 import { reevaluateVisit } from "./reevaluateVisit.js";
@@ -29,6 +30,8 @@ export async function decideVisit(
       assertSameDecision(visit, input);
       return visit;
     }
+
+    await markVisitNotificationsRead(unitOfWork, actor, visitId);
     return input.decision === "grant"
       ? grantVisit(unitOfWork, actor, visit)
       : denyVisit(unitOfWork, actor, visit, input);

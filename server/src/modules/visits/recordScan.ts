@@ -18,7 +18,7 @@ export async function recordScan(
   const proximity = position ? classifyPosition(location, position) : "unknown";
 
   const { visit, noPassReason } = await runInTransaction(context, async (unitOfWork) => {
-    const arrival = await checkArrival(unitOfWork, actor.employeeId, location);
+    const arrival = await checkArrival(unitOfWork, actor, actor.employeeId, location);
     return {
       visit: await startVisit(unitOfWork, actor, arrival, { proximity, isCheckInByName: false }),
       noPassReason: getNoPassReason(arrival, unitOfWork.currentTime),

@@ -83,7 +83,7 @@ defineRoute(
     method: "post",
     path: "/visits/:id/decision",
     roles: ["admin", "security"],
-    entityTypes: ["visit"],
+    entityTypes: ["visit", "notification"],
     params: idParamsSchema,
     body: decisionSchema,
     response: visitSchema,

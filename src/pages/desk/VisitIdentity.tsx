@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { Visit } from "../../api/generated";
+import { AppText } from "../../components/AppText";
+import { Portrait } from "../../components/Portrait";
+import { WrapRow } from "../../components/WrapRow";
+import { radius, spacing } from "../../theme/tokens";
+import { joinDetails } from "../../utils/text";
+
+interface VisitIdentityProps {
+  visit: Visit;
+  /** Shown below the names. */
+  children: ReactNode;
+}
+
+/** The portrait beside the names, for a card without the height for a large portrait. */
+export function VisitIdentity({ visit, children }: VisitIdentityProps): ReactElement {
+  const portraitWidth = useWindowDimensions().width / 3;
+
+  return (
+    <View style={styles.identity}>
+      <Portrait
+        name={visit.employeeName}
+        portraitId={visit.portraitId}
+        size={portraitWidth}
+        style={styles.portrait}
+      />
+      <View style={styles.names}>
+        <AppText role="heading" variant="name">
+          {visit.employeeName}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {joinDetails(visit.vendorName, visit.groupName)}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {visit.locationName}
+        </AppText>
+        <WrapRow style={styles.children}>{children}</WrapRow>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: "row", alignItems: "center", gap: 14 },
+  portrait: { height: "auto", aspectRatio: 0.9, borderRadius: radius.control },
+  names: { flex: 1 },
+  children: { marginTop: spacing.small },
+});
