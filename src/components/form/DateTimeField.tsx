@@ -28,7 +28,7 @@ export function DateTimeField({
   isClearable,
 }: DateTimeFieldProps): ReactElement {
   const formatValue = mode === "date" ? formatDate : formatWallClockTime;
-  const hasClearButton = isClearable && value !== "";
+  const hasClearButton = isClearable === true && value !== "";
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
@@ -40,7 +40,7 @@ export function DateTimeField({
             placeholder={placeholder}
             hasError={Boolean(error)}
           >
-            {hasClearButton ? <View style={styles.clearButtonSpace} /> : undefined}
+            {hasClearButton && <View style={styles.clearButtonSpace} />}
           </PickerBox>
         </DateTimeTrigger>
         {hasClearButton && (

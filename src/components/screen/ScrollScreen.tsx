@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { spacing } from "../../theme/tokens";
 import { useBottomPadding } from "./navigationInsets";
@@ -30,6 +30,8 @@ export function ScrollScreen({
         contentContainerStyle={styles.container}
       >
         <View
+          // Lets a keyboard scroll a page that has no control of its own.
+          tabIndex={Platform.select({ web: 0 } as const)}
           style={[
             styles.content,
             { paddingBottom: frameProps.footer ? spacing.gap : bottomPadding },
