@@ -1,0 +1,21 @@
+import { createVendor } from "../support/tenant";
+import { expect, test } from "../support/test";
+import { uploadCertificate } from "../support/uploads";
+
+test("an upload queued offline arrives once after a reload", async ({ openApp }) => {
+  const { vendorAdmin } = await createVendor();
+  const page = await openApp(vendorAdmin, { path: "/documents" });
+  await expect(page.getByText("No documents yet")).toBeVisible();
+  await page.context().setOffline(true);
+  await uploadCertificate(page);
+  await expect(page.getByRole("heading", { name: "Uploads" })).toBeVisible();
+
+  await page.goto("about:blank");
+  await page.context().setOffline(false);
+  await page.goto("/documents");
+
+  await expect(page.getByText("Not shared")).toBeVisible();
+  expect((await vendorAdmin.api.get("/documents")).items).toMatchObject([
+    { fileName: "certificate.jpg" },
+  ]);
+});
