@@ -12,12 +12,12 @@ export const schedule = {
     title: "Access hours",
     add: "Add access hours",
     addForVendor: "Add hours for {{vendorName}}",
-    edit: "Edit access hours",
+    edit: "Edit hours",
     allVendors: "All vendors",
     findVendor: "Find a vendor",
     emptyTitle: "No access hours yet",
-    emptyMessage:
-      "Set the days and times when a vendor may enter. Arriving at any other time raises an alarm.",
+    emptyMessage: "Set when each vendor may enter. Arriving at any other time raises an alarm.",
+    groupOnly: "{{groupName}} only",
     overnight: "Overnight",
     overnightTitle: "These hours end the next day",
     overnightMessage:
@@ -28,6 +28,7 @@ export const schedule = {
     location: "Location",
     locations: "Locations",
     locationsPlaceholder: "Select one or more",
+    noLocations: "Add a location in Settings first.",
     days: "Days",
     dayPresets: { weekdays: "Weekdays", weekends: "Weekends", everyDay: "Every day" },
     daysRequired: "Pick at least one day.",
@@ -49,6 +50,7 @@ export const schedule = {
     previousWeek: "Previous week",
     nextWeek: "Next week",
     bookSlot: "Book {{label}} at {{time}}",
+    emptyDayHint: "Tap a free time to book it",
     held: "Held",
     emptyTitle: "Nothing to book here yet",
     emptyMessage: "Add a location’s loading docks and freight elevators, then book them here.",
@@ -65,8 +67,7 @@ export const schedule = {
     holdHint: "Keeps this time for your own use, such as maintenance.",
     saved: "Booking saved",
     deleteTitle: "Delete this booking?",
-    deleteMessage:
-      "Its time becomes free, and it leaves the assignments of anyone it was booked for.",
+    deleteMessage: "The time becomes free again, and anyone it was booked for no longer sees it.",
     deleted: "Booking deleted",
   },
 };

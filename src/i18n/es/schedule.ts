@@ -20,8 +20,9 @@ export const schedule: typeof english.schedule = {
     emptyTitle: "Aún no hay horarios de acceso",
     emptyMessage:
       "Define los días y las horas en que puede entrar un proveedor. Llegar a otra hora activa una alarma.",
+    groupOnly: "Solo {{groupName}}",
     overnight: "Nocturno",
-    overnightTitle: "Este horario termina al día siguiente",
+    overnightTitle: "Termina al día siguiente",
     overnightMessage:
       "Por ejemplo, de {{startDay}} {{startTime}} a {{endDay}} {{endTime}}. Elige los días en que empieza.",
     startsOn: "Empieza el {{date}}",
@@ -30,6 +31,7 @@ export const schedule: typeof english.schedule = {
     location: "Ubicación",
     locations: "Ubicaciones",
     locationsPlaceholder: "Elige una o varias",
+    noLocations: "Primero agrega una ubicación en Ajustes.",
     days: "Días",
     dayPresets: { weekdays: "Entre semana", weekends: "Fin de semana", everyDay: "Diario" },
     daysRequired: "Elige al menos un día.",
@@ -51,6 +53,7 @@ export const schedule: typeof english.schedule = {
     previousWeek: "Semana anterior",
     nextWeek: "Semana siguiente",
     bookSlot: "Reservar {{label}}, {{time}}",
+    emptyDayHint: "Toca una hora libre para reservarla",
     held: "Apartado",
     emptyTitle: "Aún no hay nada que reservar aquí",
     emptyMessage: "Agrega los andenes y elevadores de carga de una ubicación y resérvalos aquí.",

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Trash from "iconsax-react-nativejs/dist/esm/Trash";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/IconButton";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
@@ -23,18 +23,17 @@ export function DeleteButton<Values>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useDisclosure();
-  const [isDeleted, setIsDeleted] = useState(false);
-
-  // Leaving before the reset has rendered would ask whether to discard the unsaved changes.
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
 
   async function handleConfirm(): Promise<void> {
-    await onDelete();
-    showSuccessToast(t(`schedule.${catalogKey}.deleted`));
-    form.resetForm();
-    setIsDeleted(true);
+    // A submitting form closes without asking whether to discard its unsaved changes.
+    form.setSubmitting(true);
+    try {
+      await onDelete();
+      showSuccessToast(t(`schedule.${catalogKey}.deleted`));
+      navigation.goBack();
+    } finally {
+      form.setSubmitting(false);
+    }
   }
 
   return (

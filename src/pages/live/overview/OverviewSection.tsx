@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import type { Overview } from "../../../api/generated";
 import { DeskRow } from "./DeskRow";
+import { FacilitySetup } from "./FacilitySetup";
 import { LiveCountCard } from "./LiveCountCard";
-import { SetupChecklist } from "./SetupChecklist";
 import { StatTiles } from "./StatTiles";
 
 /** The cards above the board. During first-run setup, a card appears once it has something to show. */
@@ -14,7 +14,7 @@ export function OverviewSection({ overview }: { overview: Overview }): ReactElem
   const hasStats = pendingCount + expiringCount + alarmCount > 0;
   return (
     <>
-      {setup ? <SetupChecklist progress={setup} /> : <LiveCountCard overview={overview} />}
+      {setup ? <FacilitySetup progress={setup} /> : <LiveCountCard overview={overview} />}
       {(!setup || hasStats) && (
         <StatTiles
           pendingCount={pendingCount}

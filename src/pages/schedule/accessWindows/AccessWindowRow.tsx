@@ -3,9 +3,9 @@ import type { Icon } from "iconsax-react-nativejs";
 import Calendar from "iconsax-react-nativejs/dist/esm/Calendar";
 import Clock from "iconsax-react-nativejs/dist/esm/Clock";
 import Moon from "iconsax-react-nativejs/dist/esm/Moon";
+import Profile2User from "iconsax-react-nativejs/dist/esm/Profile2User";
 import Sun1 from "iconsax-react-nativejs/dist/esm/Sun1";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { AccessWindow } from "../../../api/generated";
 import { Badge, type BadgeProps } from "../../../components/Badge";
 import { IconTile } from "../../../components/IconTile";
@@ -19,19 +19,14 @@ import { joinDetails } from "../../../utils/text";
 import { isAllDay, isOvernight } from "./dailyHours";
 
 export function AccessWindowRow({ accessWindow }: { accessWindow: AccessWindow }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, days, locationName, groupName } = accessWindow;
+  const { id, days, locationName } = accessWindow;
   const badges = listBadges(accessWindow, getToday(useFacilityTimezone()));
 
   return (
     <Row
       title={formatDailyHours(accessWindow)}
-      subtitle={joinDetails(
-        formatWeekdays(days),
-        locationName,
-        groupName ?? t("schedule.everyone"),
-      )}
+      subtitle={joinDetails(formatWeekdays(days), locationName)}
       leading={<IconTile icon={getHoursIcon(accessWindow)} />}
       onPress={() => navigation.navigate("AccessWindowEditor", { accessWindowId: id })}
     >
@@ -52,15 +47,20 @@ function getHoursIcon(accessWindow: AccessWindow): Icon {
 }
 
 function listBadges(accessWindow: AccessWindow, today: string): BadgeProps[] {
-  const { fromDate, toDate } = accessWindow;
-  if (toDate && toDate < today) return [{ ...buildDateBadge("endedOn", toDate), tone: "danger" }];
-
+  const { groupName, fromDate, toDate } = accessWindow;
   const badges: BadgeProps[] = [];
+
+  if (groupName) {
+    const label = i18n.t("schedule.accessWindows.groupOnly", { groupName });
+    badges.push({ label, icon: Profile2User, tone: "accent" });
+  }
   if (isOvernight(accessWindow)) {
     badges.push({ label: i18n.t("schedule.accessWindows.overnight"), icon: Moon });
   }
   if (fromDate > today) badges.push({ ...buildDateBadge("startsOn", fromDate), tone: "warning" });
-  if (toDate) badges.push(buildDateBadge("endsOn", toDate));
+  if (toDate && toDate >= today) badges.push(buildDateBadge("endsOn", toDate));
+  if (toDate && toDate < today)
+    badges.push({ ...buildDateBadge("endedOn", toDate), tone: "danger" });
   return badges;
 }
 

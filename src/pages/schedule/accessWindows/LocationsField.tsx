@@ -22,6 +22,7 @@ export function LocationsField({
   const fieldProps = {
     icon: LocationIcon,
     options: locations.map(({ id, name }) => ({ value: id, label: name })),
+    hint: locations.length === 0 ? t("schedule.accessWindows.noLocations") : undefined,
     error,
   };
 

@@ -14,8 +14,8 @@ import { joinDetails } from "../../../utils/text";
 import { convertMinutesToPoints, MAX_FONT_SCALE, type MinuteRange } from "./timelineLayout";
 
 const MARGIN = 2;
-/** The heights at which one, two and three lines of text fit. */
-const MIN_HEIGHTS = { title: 26, times: 42, assignee: 60 };
+/** The block heights from which each further line of text fits. */
+const MIN_HEIGHTS = { title: 26, times: 42, wrappedTitle: 58, assignee: 74 };
 
 interface BookingBlockProps {
   booking: Booking;
@@ -48,7 +48,11 @@ export function BookingBlock({ booking, range, hasEnded }: BookingBlockProps): R
       onPress={() => navigation.navigate("BookingEditor", { bookingId: booking.id })}
       style={[styles.block, { top, height, backgroundColor: colors[background] }]}
     >
-      <AppText {...textProps} variant="badge">
+      <AppText
+        {...textProps}
+        variant="badge"
+        numberOfLines={height >= MIN_HEIGHTS.wrappedTitle ? 2 : 1}
+      >
         {title}
       </AppText>
       {height >= MIN_HEIGHTS.times && (

@@ -1,7 +1,9 @@
 import { type ReactElement, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 import type { Resource } from "../../../api/generated";
+import { Badge } from "../../../components/Badge";
 import { Card } from "../../../components/Card";
 import { spacing } from "../../../theme/tokens";
 import { AXIS_WIDTH, CurrentTimeLine, HourGrid } from "./HourGrid";
@@ -23,6 +25,7 @@ export function DayTimeline({
   resources,
   ...day
 }: TimelineDay & { resources: Resource[] }): ReactElement {
+  const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const [visibleWidth, setVisibleWidth] = useState(0);
   const scrollX = useSharedValue(0);
@@ -66,6 +69,11 @@ export function DayTimeline({
           </View>
         </ScrollView>
       </View>
+      {day.bookings.length === 0 && (
+        <View style={styles.hint}>
+          <Badge label={t("schedule.bookings.emptyDayHint")} />
+        </View>
+      )}
     </Card>
   );
 }
@@ -80,6 +88,7 @@ function getColumnWidth(visibleWidth: number, columnCount: number): number {
 
 const styles = StyleSheet.create({
   card: { flex: 1, minHeight: 300, overflow: "hidden" },
+  hint: { marginTop: "auto", alignItems: "center", pointerEvents: "none" },
   day: { margin: spacing.medium },
   columns: { marginLeft: AXIS_WIDTH },
 });
