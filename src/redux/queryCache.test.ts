@@ -10,7 +10,7 @@ const ANDROID_ENTRY_LIMIT_BYTES = 2_000_000;
 /** Loads `location-1` to `location-<resultCount>` in order, then closes the app. */
 async function cacheLocations({ resultCount, name }) {
   const { store } = await createTestStore({ account: buildAccount() });
-  server.setResponse("getLocation", buildLocation({ name }));
+  server.setResponse("getLocation", buildLocation({ id: "any-location", name }));
   for (let number = 1; number <= resultCount; number++) {
     await store.dispatch(api.endpoints.getLocation.initiate({ id: `location-${number}` }));
   }

@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useMarkNotificationReadMutation } from "../api/generated";
 import { useMembership } from "../hooks/useMembership";
@@ -13,7 +14,7 @@ export function PushTapHandler(): null {
   const { pushService } = useServices();
   const account = useAppSelector(selectAccount);
   const membership = useMembership();
-  const openSubject = useOpenSubject();
+  const openPush = useOpenPush();
   const [markRead] = useMarkNotificationReadMutation();
   const deferredTapRef = useRef<PushData>(null);
 
@@ -21,7 +22,7 @@ export function PushTapHandler(): null {
     deferredTapRef.current = null;
     if (data.membershipId === membership.id) {
       void markRead({ id: data.notificationId });
-      openSubject(data);
+      openPush(data);
     } else if (account?.memberships.some(({ id }) => id === data.membershipId)) {
       deferredTapRef.current = data;
       dispatch(setMembershipId(data.membershipId));
@@ -35,4 +36,19 @@ export function PushTapHandler(): null {
   useEffect(() => pushService.addTapListener((data) => handleTap(data)), [pushService]);
 
   return null;
+}
+
+/** An officer answers an arrival at the desk; every other push opens what its alert row opens. */
+function useOpenPush(): (data: PushData) => void {
+  const navigation = useNavigation();
+  const { role } = useMembership();
+  const openSubject = useOpenSubject();
+
+  return (data) => {
+    const isArrival = data.kind === "entry_request" || data.kind === "alarm";
+    if (!isArrival || role !== "security") return openSubject(data);
+
+    const deskRoute = { screen: "Desk", params: { visitId: data.subjectId }, pop: true };
+    navigation.dispatch(CommonActions.navigate("DeskTab", deskRoute));
+  };
 }

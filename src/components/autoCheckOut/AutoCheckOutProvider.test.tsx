@@ -1,9 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { addHours } from "date-fns/addHours";
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
 import { buildPage } from "../../../dev/records/page";
 import { buildVisit } from "../../../dev/records/visits";
-import { pressButton, waitForRequest } from "../../../dev/testing/interactions";
+import { pressButton, setCurrentTime, waitForRequest } from "../../../dev/testing/interactions";
 import { mockLocationModule } from "../../../dev/testing/mockLocationModule";
 import { closeApp, emitForeground } from "../../../dev/testing/renderApp";
 import { renderScreen } from "../../../dev/testing/renderScreen";
@@ -11,6 +12,7 @@ import { server } from "../../../dev/testing/server";
 import { api } from "../../api/generated";
 import { backgroundLocationTracker } from "../../services/tracking/backgroundLocationTracker";
 import { markDisclosureSeen } from "../../services/tracking/disclosureStorage";
+import { stopTracking } from "../../services/tracking/reconcileTracking";
 import { AutoCheckOutOffer } from "./AutoCheckOutOffer";
 import { AutoCheckOutProvider } from "./AutoCheckOutProvider";
 import { CheckOutModeLine } from "./CheckOutModeLine";
@@ -43,6 +45,13 @@ async function renderTrackingPass() {
   const { store } = await renderPass();
   await screen.findByText(AUTOMATIC_TEXT);
   return { locationState, store };
+}
+
+async function renderOfflineAfterOneHour() {
+  server.setReachable(false);
+  setCurrentTime(addHours(Date.now(), 1).toISOString());
+  const { store } = await renderScreen(PassScreen, { services });
+  await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
 }
 
 beforeEach(() => {
@@ -85,11 +94,20 @@ describe("with permission", () => {
     const { locationState } = await renderTrackingPass();
     await closeApp();
     locationState.isUpdating = false;
-    server.setReachable(false);
 
-    await renderScreen(PassScreen, { services });
+    await renderOfflineAfterOneHour();
 
     await waitFor(() => expect(locationState.isUpdating).toBe(true));
+  });
+
+  it("does not start updates for a visit known only from an old cache", async () => {
+    const { locationState } = await renderTrackingPass();
+    await closeApp();
+    await stopTracking(services);
+
+    await renderOfflineAfterOneHour();
+
+    expect(locationState.isUpdating).toBe(false);
   });
 
   it("repeats a refused start on the next foreground", async () => {

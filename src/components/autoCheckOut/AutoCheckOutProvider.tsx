@@ -11,6 +11,9 @@ import { syncTrackedVisit } from "../../services/tracking/syncTrackedVisit";
 import type { VisitReference } from "../../services/tracking/trackedVisitStorage";
 import { AutoCheckOutContext } from "./AutoCheckOutContext";
 
+/** A visit cached for longer may have closed since. The limit allows for a trip to Settings. */
+const MAX_CACHE_AGE_MS = 2 * 60_000;
+
 /** Keeps location tracking in step with the employee's open visit, whichever screen is shown. */
 export function AutoCheckOutProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
@@ -43,7 +46,7 @@ export function AutoCheckOutProvider({ children }: { children: ReactNode }): Rea
   return <AutoCheckOutContext value={{ status, requestAccess }}>{children}</AutoCheckOutContext>;
 }
 
-/** The employee's newest open visit. One loaded before `foregroundTime` may have closed since. */
+/** The employee's newest open visit, unless it was already stale at `foregroundTime`. */
 function useOpenVisit(foregroundTime: number): VisitReference | undefined {
   const token = useAppSelector(selectToken);
   const membership = useAppSelector(selectMembership);
@@ -52,7 +55,8 @@ function useOpenVisit(foregroundTime: number): VisitReference | undefined {
     { state: ["requested", "granted"], limit: 1 },
     { skip: !membershipId },
   );
-  const visitId = fulfilledTimeStamp >= foregroundTime ? currentData?.items[0]?.id : undefined;
+  const isStale = foregroundTime - fulfilledTimeStamp > MAX_CACHE_AGE_MS;
+  const visitId = isStale ? undefined : currentData?.items[0]?.id;
 
   return useMemo(
     () => (visitId && membershipId ? { visitId, membershipId } : undefined),

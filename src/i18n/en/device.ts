@@ -7,9 +7,9 @@ export const device = {
     message:
       "Gatewell collects your location to check you out when you leave the site, even when the app is closed or not in use.",
     visitTitle: "Only during a visit",
-    visitMessage: "About every 5 minutes, until you’re checked out.",
-    privacyTitle: "Nobody sees where you are",
-    privacyMessage: "The facility and your company see only the time you left.",
+    visitMessage: "About every 5 minutes, until you leave.",
+    privacyTitle: "Nobody sees where you go",
+    privacyMessage: "The facility and your company see when you left, never a map.",
     permissionTitle: "Your phone will ask twice",
     permissionIos: "Keep Precise on and allow it, then choose “Change to Always Allow”.",
     permissionAndroid: "Allow precise location, then choose “Allow all the time”.",
