@@ -21,8 +21,15 @@ export function EmployeeActions({ employee }: { employee: Employee }): ReactElem
 
   const items: MenuItem[] = [
     {
+      icon: Edit2,
+      label: t("people.editor.editTitle"),
+      description: t("people.detail.editHint"),
+      onPress: () => navigate("EmployeeEditor", { employeeId }),
+    },
+    {
       icon: Clock,
       label: t("people.pastVisits"),
+      description: t("people.detail.pastVisitsHint"),
       onPress: () => navigate("VisitHistory", { employeeId }),
     },
   ];
@@ -38,11 +45,6 @@ export function EmployeeActions({ employee }: { employee: Employee }): ReactElem
 
   return (
     <>
-      <IconButton
-        icon={Edit2}
-        label={t("common.edit")}
-        onPress={() => navigate("EmployeeEditor", { employeeId })}
-      />
       <IconButton icon={More} label={t("common.moreActions")} onPress={menu.open} />
       <MenuSheet control={menu} title={fullName} items={items} />
       <ConfirmSheet

@@ -15,10 +15,11 @@ import {
 import { getErrorMessage } from "../../../api/getErrorMessage";
 import { useGroupList } from "../../../api/lists/groups";
 import { Banner } from "../../../components/Banner";
-import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { SelectField } from "../../../components/form/SelectField";
 import { EmailField, TextField } from "../../../components/form/TextField";
+import { IconTile } from "../../../components/IconTile";
+import { RowCard } from "../../../components/RowGroup";
 import { FormScreen } from "../../../components/screen/FormScreen";
 import { toneIcons } from "../../../components/toneIcons";
 import { useForm } from "../../../hooks/useForm";
@@ -117,10 +118,10 @@ export function EmployeeEditorScreen({
           />
         )}
       </Card>
-      <Button
-        label={t("people.editor.manageGroups")}
-        variant="text"
-        isCompact
+      <RowCard
+        title={t("people.editor.manageGroups")}
+        subtitle={t("people.groups.subtitle")}
+        leading={<IconTile icon={People} />}
         onPress={() => navigation.navigate("Groups")}
       />
     </FormScreen>

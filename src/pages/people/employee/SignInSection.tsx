@@ -9,6 +9,7 @@ import { IconTile } from "../../../components/IconTile";
 import type { RowProps } from "../../../components/Row";
 import { RowCard } from "../../../components/RowGroup";
 import { Section } from "../../../components/Section";
+import { WrapRow } from "../../../components/WrapRow";
 import { showSuccessToast } from "../../../services/toast";
 
 /** Whether the employee uses the app, with a way to invite them. */
@@ -35,13 +36,15 @@ export function SignInSection({ employee }: { employee: Employee }): ReactElemen
       return {
         title: t("people.signIn.invited"),
         subtitle: email,
-        trailing: (
-          <Button
-            label={t("people.signIn.resend")}
-            variant="secondary"
-            isCompact
-            onPress={() => resendInvitation(email)}
-          />
+        children: (
+          <WrapRow>
+            <Button
+              label={t("people.signIn.resend")}
+              variant="secondary"
+              isCompact
+              onPress={() => resendInvitation(email)}
+            />
+          </WrapRow>
         ),
       };
     }
