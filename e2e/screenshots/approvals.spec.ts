@@ -1,7 +1,6 @@
+import { createPendingVendor, uploadCertificate } from "../support/certificates";
 import { defineScenes } from "../support/defineScenes";
-import { buildUploadForm, createFacility, createTenant, createVendor } from "../support/tenant";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { buildUploadForm, createFacility, createTenant } from "../support/tenant";
 
 function buildVendorPath(namePrefix, screenPath = "vendor-detail") {
   return async (admin) => {
@@ -38,37 +37,11 @@ async function createNewAdmin() {
   return (await createFacility()).admin;
 }
 
-/** A facility with lockout and a minimum of $1,000,000, and a pending vendor. */
-async function createApplication() {
-  const { admin, facility } = await createFacility();
-  const { vendorAdmin, vendor } = await createVendor();
-  await admin.api.patch(`/facilities/${facility.id}`, {
-    minimumLiabilityAmount: 1_000_000,
-    lockoutOnExpiry: true,
-  });
-  await vendorAdmin.api.post("/facilities/join", { inviteCode: facility.inviteCode });
-  return { admin, vendorAdmin, vendor };
-}
-
-async function uploadCertificate({ vendorAdmin, vendor }, daysLeft) {
-  const form = await buildUploadForm({
-    ownerType: "vendor",
-    ownerId: vendor.id,
-    type: "general_liability",
-    expiresOn: new Date(Date.now() + daysLeft * DAY_MS).toISOString().slice(0, 10),
-    eachOccurrenceAmount: 500_000,
-  });
-  return vendorAdmin.api.post("/documents", form);
-}
-
-async function createApplicationWithApprovedCertificate() {
-  const application = await createApplication();
-  const { id } = await uploadCertificate(application, 60);
-  await application.admin.api.patch(`/documents/${id}/review`, {
-    status: "approved",
-    reason: "Low-risk work",
-  });
-  return application;
+async function createInsuredVendor() {
+  const tenant = await createPendingVendor();
+  const { id } = await uploadCertificate(tenant);
+  await tenant.admin.api.patch(`/documents/${id}/review`, { status: "approved" });
+  return tenant;
 }
 
 defineScenes("approvals", [
@@ -92,18 +65,18 @@ defineScenes("approvals", [
   { name: "vendor-suspended", user: "admin", path: buildVendorPath("Evergreen") },
   {
     name: "vendor-new",
-    user: async () => (await createApplication()).admin,
+    user: async () => (await createPendingVendor()).admin,
     path: buildVendorPath("Brightline"),
   },
   {
     name: "vendor-ready",
-    user: async () => (await createApplicationWithApprovedCertificate()).admin,
+    user: async () => (await createInsuredVendor()).admin,
     path: buildVendorPath("Brightline"),
   },
   {
     name: "vendor-without-hours",
     user: async () => {
-      const { admin, vendor } = await createApplicationWithApprovedCertificate();
+      const { admin, vendor } = await createInsuredVendor();
       await admin.api.patch(`/vendors/${vendor.id}/access`, { status: "approved" });
       return admin;
     },
@@ -155,9 +128,9 @@ defineScenes("approvals", [
   {
     name: "document-below-minimum-sheet",
     user: async () => {
-      const application = await createApplication();
-      await uploadCertificate(application, 60);
-      return application.admin;
+      const tenant = await createPendingVendor();
+      await uploadCertificate(tenant, { eachOccurrenceAmount: 500_000 });
+      return tenant.admin;
     },
     path: buildDocumentPath("Brightline Cleaning", "submitted"),
     prepare: pressButtons("Approve"),
@@ -194,8 +167,8 @@ defineScenes("approvals", [
   {
     name: "home-locked",
     user: async () => {
-      const { admin, vendorAdmin, vendor } = await createApplication();
-      await uploadCertificate({ vendorAdmin, vendor }, -3);
+      const { admin, vendorAdmin, vendor } = await createPendingVendor();
+      await uploadCertificate({ vendorAdmin, vendor }, { daysLeft: -3 });
       await admin.api.patch(`/vendors/${vendor.id}/access`, { status: "approved" });
       return vendorAdmin;
     },

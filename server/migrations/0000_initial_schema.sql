@@ -404,19 +404,27 @@ CREATE INDEX "visits_location_id_requested_at_id_index" ON "visits" USING btree 
 CREATE INDEX "visits_vendor_id_requested_at_id_index" ON "visits" USING btree ("vendor_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_employee_id_requested_at_id_index" ON "visits" USING btree ("employee_id","requested_at","id");--> statement-breakpoint
 CREATE VIEW "public"."review_items" AS (
-  select id, kind, facility_id, vendor_id, employee_id, document_type, submitted_at,
+  select id, kind, facility_id, vendor_id, employee_id, user_id, document_type, submitted_at,
     (kind_rank * 1e14 + extract(epoch from submitted_at) * 1000)::bigint as sort_key
   from (
-    select 1 as kind_rank, 'document' as kind, id, facility_id, vendor_id,
-      case when owner_type = 'employee' then owner_id end as employee_id,
-      type as document_type, updated_at as submitted_at
-    from document_reviews join documents on id = document_id where status = 'submitted'
+    select 1 as kind_rank, 'document' as kind, documents.id, review.facility_id, documents.vendor_id,
+      employees.id as employee_id, user_id, type as document_type, review.updated_at as submitted_at
+    from document_reviews as review
+    join documents on documents.id = document_id
+    left join employees on employees.id = owner_id
+    left join facility_employees as submission
+      on submission.facility_id = review.facility_id and employee_id = owner_id
+    where review.status = 'submitted'
+      and (owner_type = 'vendor' or (employee_id is not null and disabled_at is null))
     union all
-    select 2, 'vendor', vendor_id, facility_id, vendor_id, null, null, updated_at
-    from facility_vendors where status = 'pending'
+    select 2, 'vendor', vendor_id, facility_id, vendor_id, null, null, null, updated_at
+    from facility_vendors
+    where status = 'pending'
     union all
-    select 3, 'employee', id, facility_id, vendor_id, id, null, updated_at
-    from facility_employees join employees on id = employee_id where status = 'pending'
+    select 3, 'employee', id, facility_id, vendor_id, id, user_id, null, updated_at
+    from facility_employees
+    join employees on id = employee_id
+    where status = 'pending' and disabled_at is null
   ) as pending_records
 );--> statement-breakpoint
 CREATE VIEW "public"."memberships" AS (

@@ -65,6 +65,7 @@ function ReasonForm({
         {...reasonField}
         label={t("approvals.reason.label")}
         hint={t("approvals.reason.hint")}
+        placeholder={t("approvals.reason.placeholder")}
         multiline
       />
       <FormError message={form.submitError} />

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import DocumentText from "iconsax-react-nativejs/dist/esm/DocumentText";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { AccessFailure, Document } from "../../api/generated";
 import { Badge } from "../Badge";
+import { documentIcons } from "../documents/documentIcons";
 import { DocumentRow } from "../documents/DocumentRow";
 import { IconTile } from "../IconTile";
 import { Row } from "../Row";
@@ -26,7 +26,8 @@ export function SharedDocumentSection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const missingDocuments = failures.filter(({ code }) => code === "document_missing");
-  const placeholderIcon = <IconTile icon={DocumentText} tone="neutral" />;
+  const submittedDocuments = documents.filter(({ status }) => status === "submitted");
+  const otherDocuments = documents.filter(({ status }) => status !== "submitted");
 
   return (
     <Section title={title}>
@@ -36,11 +37,11 @@ export function SharedDocumentSection({
             key={documentType}
             title={t(`documentTypes.${documentType}`)}
             subtitle={t("approvals.documents.missingHint")}
-            leading={placeholderIcon}
+            leading={<IconTile icon={documentIcons[documentType]} tone="neutral" />}
             trailing={<Badge label={t("approvals.documents.missing")} tone="danger" />}
           />
         ))}
-        {documents.map((document) => (
+        {[...submittedDocuments, ...otherDocuments].map((document) => (
           <DocumentRow
             key={document.id}
             document={document}
@@ -56,7 +57,7 @@ export function SharedDocumentSection({
           <Row
             title={t("approvals.documents.emptyTitle")}
             subtitle={t("approvals.documents.emptyMessage")}
-            leading={placeholderIcon}
+            leading={<IconTile icon={documentIcons.other} tone="neutral" />}
           />
         )}
       </RowGroup>

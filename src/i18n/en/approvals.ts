@@ -44,7 +44,7 @@ export const approvals = {
     deny: "Deny access",
     addHours: "Add access hours",
     pendingTitle: "Paperwork comes first",
-    pendingMessage: "Approve their required documents, then the vendor.",
+    pendingMessage: "Approve their documents, then the vendor.",
     readyTitle: "Ready for your approval",
     readyMessage: "Every required document is approved.",
     hoursTitle: "Approved. One step left",
@@ -67,7 +67,7 @@ export const approvals = {
   entry: {
     title: "What still blocks entry",
     noHours: "No access hours",
-    noHoursHint: "Every scan raises an alarm until you add some",
+    noHoursHint: "Set when they may enter",
     moreEmployees_one: "{{count}} more employee",
     moreEmployees_other: "{{count}} more employees",
   },
@@ -114,7 +114,7 @@ export const approvals = {
   document: {
     title: "Document",
     expiredTitle: "This document has expired",
-    expiredMessage: "It no longer meets a requirement. They need to upload a current one.",
+    expiredMessage: "Only a current one lets anyone in.",
     notYetValid: "It counts from its start date.",
     coverageGap_zero: "No gap in coverage",
     coverageGap_one: "{{count}} day without coverage",
@@ -138,6 +138,7 @@ export const approvals = {
   },
   employee: {
     identity: "Portrait and photo ID",
+    identityHint: "Check that they show the same person",
     noPhotoId: "No photo ID yet",
     documents: "Documents",
     allowOnce: "Allow one-time access",
@@ -158,6 +159,7 @@ export const approvals = {
   reason: {
     suggestions: "Common reasons",
     label: "Reason",
+    placeholder: "Pick one above or write your own",
     hint: "The vendor sees this.",
     contractReview: "Contract under review",
     safetyViolation: "Safety violation",

@@ -69,7 +69,7 @@ export const approvals: typeof english.approvals = {
   entry: {
     title: "Qué impide aún la entrada",
     noHours: "Sin horario de acceso",
-    noHoursHint: "Cada escaneo genera una alarma hasta que agregues uno",
+    noHoursHint: "Define cuándo pueden entrar",
     moreEmployees_one: "{{count}} empleado más",
     moreEmployees_other: "{{count}} empleados más",
   },
@@ -117,7 +117,7 @@ export const approvals: typeof english.approvals = {
   document: {
     title: "Documento",
     expiredTitle: "Este documento está vencido",
-    expiredMessage: "Ya no cumple ningún requisito. Deben subir uno vigente.",
+    expiredMessage: "Solo uno vigente permite la entrada.",
     notYetValid: "Cuenta a partir de su fecha de inicio.",
     coverageGap_zero: "Cobertura sin interrupción",
     coverageGap_one: "{{count}} día sin cobertura",
@@ -141,6 +141,7 @@ export const approvals: typeof english.approvals = {
   },
   employee: {
     identity: "Retrato e identificación",
+    identityHint: "Comprueba que sea la misma persona",
     noPhotoId: "Aún sin identificación",
     documents: "Documentos",
     allowOnce: "Permitir un acceso único",
@@ -161,6 +162,7 @@ export const approvals: typeof english.approvals = {
   reason: {
     suggestions: "Motivos frecuentes",
     label: "Motivo",
+    placeholder: "Elige uno de arriba o escribe el tuyo",
     hint: "El proveedor lo verá.",
     contractReview: "Contrato en revisión",
     safetyViolation: "Falta de seguridad",

@@ -15,8 +15,8 @@ import { DocumentFacts } from "./DocumentFacts";
 import { DocumentStatusBanner } from "./DocumentStatusBanner";
 import type { AfterDecision } from "./useReviewNavigation";
 
-/** The share of the window's height that the viewer takes in the two-pane layout. */
-const WIDE_VIEWER_HEIGHT_RATIO = 0.85;
+/** The share of the window's height that the viewer takes. */
+const VIEWER_HEIGHT_RATIOS = { phone: 0.4, wide: 0.85 };
 
 export function DocumentReviewScreen({
   route,
@@ -24,7 +24,8 @@ export function DocumentReviewScreen({
   const { documentId: id, afterDecision } = route.params;
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
-  const windowHeight = useWindowDimensions().height;
+  const viewerHeight =
+    useWindowDimensions().height * VIEWER_HEIGHT_RATIOS[isWideLayout ? "wide" : "phone"];
   const reviewQuery = combineQueries(
     useGetDocumentQuery({ id }),
     useGetDocumentReviewContextQuery({ id }),
@@ -56,10 +57,7 @@ export function DocumentReviewScreen({
           isWideLayout ? (
             <View style={styles.panes}>
               <View style={styles.viewerPane}>
-                <DocumentViewer
-                  document={document}
-                  height={windowHeight * WIDE_VIEWER_HEIGHT_RATIO}
-                />
+                <DocumentViewer document={document} height={viewerHeight} />
               </View>
               <View style={styles.decisionPane}>
                 <DocumentStatusBanner document={document} />
@@ -70,7 +68,7 @@ export function DocumentReviewScreen({
           ) : (
             <>
               <DocumentStatusBanner document={document} />
-              <DocumentViewer document={document} />
+              <DocumentViewer document={document} height={viewerHeight} />
               <DocumentFacts document={document} context={context} />
             </>
           )

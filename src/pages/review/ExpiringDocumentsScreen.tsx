@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import CalendarTick from "iconsax-react-nativejs/dist/esm/CalendarTick";
-import DocumentText from "iconsax-react-nativejs/dist/esm/DocumentText";
 import Clock from "iconsax-react-nativejs/dist/esm/Clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ExpiringDocument } from "../../api/generated";
 import { useExpiringDocumentList } from "../../api/lists/reviews";
 import { Badge } from "../../components/Badge";
+import { documentIcons } from "../../components/documents/documentIcons";
 import { IconTile } from "../../components/IconTile";
 import { RowCard } from "../../components/RowGroup";
 import { ListScreen } from "../../components/screen/ListScreen";
@@ -49,7 +49,7 @@ function ExpiringDocumentRow({ document }: { document: ExpiringDocument }): Reac
     <RowCard
       title={t(`documentTypes.${document.type}`)}
       subtitle={joinDetails(ownerType === "employee" && ownerName, vendorName)}
-      leading={<IconTile icon={DocumentText} size={sizes.touchTarget} />}
+      leading={<IconTile icon={documentIcons[document.type]} size={sizes.touchTarget} />}
       onPress={() =>
         navigation.navigate("DocumentReview", { documentId: document.id, afterDecision: "back" })
       }

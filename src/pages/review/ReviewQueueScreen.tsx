@@ -1,10 +1,10 @@
-import DocumentText from "iconsax-react-nativejs/dist/esm/DocumentText";
 import TickCircle from "iconsax-react-nativejs/dist/esm/TickCircle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ReviewItem } from "../../api/generated";
 import { useReviewItemList } from "../../api/lists/reviews";
 import { AppText } from "../../components/AppText";
+import { documentIcons } from "../../components/documents/documentIcons";
 import { IconTile } from "../../components/IconTile";
 import { Portrait } from "../../components/Portrait";
 import { RowCard } from "../../components/RowGroup";
@@ -64,6 +64,7 @@ function ReviewItemRow({ item }: { item: ReviewItem }): ReactElement {
           : formatDate(submittedOn, "monthDay")}
       </AppText>
     ),
+    hasChevron: false,
     onPress: (): void => openItem(item),
   };
 
@@ -73,7 +74,7 @@ function ReviewItemRow({ item }: { item: ReviewItem }): ReactElement {
         {...sharedProps}
         title={t(`documentTypes.${documentType}`)}
         subtitle={joinDetails(employeeName, vendorName)}
-        leading={<IconTile icon={DocumentText} size={sizes.touchTarget} />}
+        leading={<IconTile icon={documentIcons[documentType]} size={sizes.touchTarget} />}
       />
     );
   }

@@ -54,7 +54,6 @@ export function VendorsScreen(): ReactElement {
               value={searchText}
               onChange={setSearchText}
             />
-            {searchText === "" && <ReviewShortcuts />}
             <FilterChips
               label={t("approvals.vendors.filter")}
               options={STATUS_FILTERS.map((value) => ({
@@ -64,6 +63,7 @@ export function VendorsScreen(): ReactElement {
               value={statusFilter}
               onChange={setStatusFilter}
             />
+            {searchText === "" && statusFilter === "all" && <ReviewShortcuts />}
           </>
         )
       }
@@ -94,6 +94,7 @@ function VendorRow({ vendor }: { vendor: VendorSummary }): ReactElement {
       subtitle={t("approvals.vendor.employeeCount", { count: vendor.employeeCount })}
       leading={<VendorAvatar name={vendor.name} />}
       trailing={vendor.status && <VendorStatusBadge status={vendor.status} />}
+      hasChevron={false}
       onPress={() => navigation.navigate("VendorDetail", { vendorId: vendor.id })}
     />
   );

@@ -118,31 +118,44 @@ export const sentExpiryWarnings = pgTable(
 
 export const REVIEW_ITEM_KINDS = ["document", "vendor", "employee"] as const;
 
-/** Every record that awaits a facility's decision. `id` is the document, vendor or employee ID. */
+/**
+ * Every record that awaits a facility's decision, except those of disabled or withdrawn employees.
+ * `id` is the document, vendor or employee ID.
+ */
 export const reviewItems = pgView("review_items", {
   id: uuid("id").notNull(),
   kind: text("kind", { enum: REVIEW_ITEM_KINDS }).notNull(),
   facilityId: uuid("facility_id").notNull(),
   vendorId: uuid("vendor_id").notNull(),
   employeeId: uuid("employee_id"),
+  /** The employee's account. */
+  userId: uuid("user_id"),
   documentType: documentTypeEnum("document_type"),
   submittedAt: timestamp("submitted_at", INSTANT).notNull(),
   /** Orders documents before vendors before employees, and each kind from oldest to newest. */
   sortKey: bigint("sort_key", { mode: "number" }).notNull(),
 }).as(sql`
-  select id, kind, facility_id, vendor_id, employee_id, document_type, submitted_at,
+  select id, kind, facility_id, vendor_id, employee_id, user_id, document_type, submitted_at,
     (kind_rank * 1e14 + extract(epoch from submitted_at) * 1000)::bigint as sort_key
   from (
-    select 1 as kind_rank, 'document' as kind, id, facility_id, vendor_id,
-      case when owner_type = 'employee' then owner_id end as employee_id,
-      type as document_type, updated_at as submitted_at
-    from document_reviews join documents on id = document_id where status = 'submitted'
+    select 1 as kind_rank, 'document' as kind, documents.id, review.facility_id, documents.vendor_id,
+      employees.id as employee_id, user_id, type as document_type, review.updated_at as submitted_at
+    from document_reviews as review
+    join documents on documents.id = document_id
+    left join employees on employees.id = owner_id
+    left join facility_employees as submission
+      on submission.facility_id = review.facility_id and employee_id = owner_id
+    where review.status = 'submitted'
+      and (owner_type = 'vendor' or (employee_id is not null and disabled_at is null))
     union all
-    select 2, 'vendor', vendor_id, facility_id, vendor_id, null, null, updated_at
-    from facility_vendors where status = 'pending'
+    select 2, 'vendor', vendor_id, facility_id, vendor_id, null, null, null, updated_at
+    from facility_vendors
+    where status = 'pending'
     union all
-    select 3, 'employee', id, facility_id, vendor_id, id, null, updated_at
-    from facility_employees join employees on id = employee_id where status = 'pending'
+    select 3, 'employee', id, facility_id, vendor_id, id, user_id, null, updated_at
+    from facility_employees
+    join employees on id = employee_id
+    where status = 'pending' and disabled_at is null
   ) as pending_records
 `);
 

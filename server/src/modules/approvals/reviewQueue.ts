@@ -1,4 +1,4 @@
-import { and, eq, exists, isNull, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import {
   buildCursorCondition,
@@ -7,7 +7,7 @@ import {
   type Page,
   type PageOrder,
 } from "../../db/pagination.js";
-import { facilityEmployees, reviewItems } from "../../db/schema/approvals.js";
+import { reviewItems } from "../../db/schema/approvals.js";
 import { employees } from "../../db/schema/employees.js";
 import { vendors } from "../../db/schema/vendors.js";
 import type { PageQuery } from "../../schemas.js";
@@ -39,14 +39,14 @@ export async function selectReviewItemPage(
     .from(reviewItems)
     .innerJoin(vendors, eq(vendors.id, reviewItems.vendorId))
     .leftJoin(employees, eq(employees.id, reviewItems.employeeId))
-    .where(and(buildQueueScope(executor, actor), buildCursorCondition(QUEUE_ORDER, query.cursor)))
+    .where(and(buildQueueScope(actor), buildCursorCondition(QUEUE_ORDER, query.cursor)))
     .orderBy(...buildOrderBy(QUEUE_ORDER))
     .limit(query.limit + 1);
   return buildPage(rows, query, (row) => row.sortKey);
 }
 
 export function countReviewItems(executor: QueryExecutor, actor: FacilityActor): Promise<number> {
-  return executor.$count(reviewItems, buildQueueScope(executor, actor));
+  return executor.$count(reviewItems, buildQueueScope(actor));
 }
 
 /** The last item is followed by the first, so that a reviewer who starts midway reaches them all. */
@@ -58,7 +58,7 @@ export async function findQueuePosition(
   const items = await executor
     .select({ id: reviewItems.id, kind: reviewItems.kind })
     .from(reviewItems)
-    .where(buildQueueScope(executor, actor))
+    .where(buildQueueScope(actor))
     .orderBy(...buildOrderBy(QUEUE_ORDER));
 
   const index = items.findIndex(({ id }) => id === itemId);
@@ -67,25 +67,10 @@ export async function findQueuePosition(
   return { position: index + 1, itemCount: items.length, nextItem };
 }
 
-/** Leaves out the records of employees who are disabled, withdrawn or the actor themselves. */
-function buildQueueScope(
-  executor: QueryExecutor,
-  { facilityId, userId }: FacilityActor,
-): SQL | undefined {
-  const reviewableEmployees = executor
-    .select({ id: employees.id })
-    .from(employees)
-    .innerJoin(facilityEmployees, eq(facilityEmployees.employeeId, employees.id))
-    .where(
-      and(
-        eq(employees.id, reviewItems.employeeId),
-        eq(facilityEmployees.facilityId, facilityId),
-        isNull(employees.disabledAt),
-        sql`${employees.userId} is distinct from ${userId}`,
-      ),
-    );
+/** Leaves out the actor's own employee record and personal documents. */
+function buildQueueScope({ facilityId, userId }: FacilityActor): SQL | undefined {
   return and(
     eq(reviewItems.facilityId, facilityId),
-    or(isNull(reviewItems.employeeId), exists(reviewableEmployees)),
+    sql`${reviewItems.userId} is distinct from ${userId}`,
   );
 }
