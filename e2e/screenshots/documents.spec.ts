@@ -4,6 +4,7 @@ import { buildUploadForm, createEmployee, createFacility, createVendor } from ".
 import { chooseFile, uploadCertificate } from "../support/uploads";
 
 const TOAST_DURATION_MS = 5500;
+const ZOOM_DURATION_MS = 400;
 
 function pressButton(page, name: string) {
   return page.getByRole("button", { name, exact: true }).last().click();
@@ -153,6 +154,11 @@ defineScenes("documents", [
       await page.getByText("Page 2 of 2").waitFor();
       await pressButton(page, "View full screen");
       await pressButton(page, "Zoom in");
+      await page.waitForTimeout(ZOOM_DURATION_MS);
+      await page.mouse.move(100, 400);
+      await page.mouse.down();
+      await page.mouse.move(300, 500, { steps: 10 });
+      await page.mouse.up();
     },
   },
   { ...uploadScene, name: "upload", hasQuery: true, isMain: true },

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import type { Document } from "../../api/generated";
 import { useMembership } from "../../hooks/useMembership";
 import { i18n } from "../../i18n/i18n";
@@ -8,10 +9,13 @@ import { joinDetails } from "../../utils/text";
 import { Badge, type BadgeProps } from "../Badge";
 import { IconTile } from "../IconTile";
 import { Row } from "../Row";
+import { WrapRow } from "../WrapRow";
 import { documentIcons } from "./documentIcons";
 import { statusTones } from "./statusTones";
 
 const EXPIRY_WARNING_DAYS = 30;
+/** At the default text size. In a narrower window the badge moves below the text. */
+const MIN_TRAILING_BADGE_WIDTH = 360;
 
 interface DocumentRowProps {
   document: Document;
@@ -27,6 +31,11 @@ export function DocumentRow({ document, onPress, hasOwnerName }: DocumentRowProp
   const validity = document.reviews[0]?.validity;
   const typeName = t(`documentTypes.${document.type}`);
   const dateText = describeDates(document, timezone ?? undefined);
+  const badge = (
+    <Badge {...getBadge(document, getToday(timezone ?? undefined), role === "admin")} />
+  );
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeTrailing = !hasOwnerName && width / fontScale >= MIN_TRAILING_BADGE_WIDTH;
 
   return (
     <Row
@@ -38,11 +47,11 @@ export function DocumentRow({ document, onPress, hasOwnerName }: DocumentRowProp
           tone={validity === "expired" ? "neutral" : "accent"}
         />
       }
-      trailing={
-        <Badge {...getBadge(document, getToday(timezone ?? undefined), role === "admin")} />
-      }
+      trailing={isBadgeTrailing && badge}
       onPress={onPress}
-    />
+    >
+      {!isBadgeTrailing && <WrapRow>{badge}</WrapRow>}
+    </Row>
   );
 }
 

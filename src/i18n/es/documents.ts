@@ -63,8 +63,8 @@ export const documents: typeof english.documents = {
   requirements: {
     title: "Documentos obligatorios",
     complete: "Todo lo obligatorio está aprobado",
-    unmet_one: "Falta {{count}} documento",
-    unmet_other: "Faltan {{count}} documentos",
+    unmet_one: "Falta {{count}} por aprobar",
+    unmet_other: "Faltan {{count}} por aprobar",
     missing: "Aún no se ha subido",
     shareable: "Ya lo tienes, falta compartirlo aquí",
     notYetValid: "No es válido hasta el {{date}}",

@@ -117,7 +117,7 @@ it("says that a document with a past expiry date has expired", async () => {
 
   await fillCertificate(new Date("2020-01-31T12:00"));
 
-  expect(screen.getByText("This document has already expired")).toBeOnTheScreen();
+  expect(screen.getByText("Already expired")).toBeOnTheScreen();
 });
 
 it("preselects only the facilities that require the type", async () => {

@@ -49,22 +49,24 @@ export function DocumentsScreen(): ReactElement {
       skeleton={{ rowCount: 4 }}
       listHeader={
         <>
-          {isEmployee && <OwnPortraitCard employeeId={membership.id} />}
+          {isEmployee ? (
+            <OwnPortraitCard employeeId={membership.id} />
+          ) : (
+            <FilterChips
+              label={t("documents.list.filter")}
+              options={OWNER_TYPES.map((value) => ({
+                value,
+                label: t(`documents.list.owners.${value}`),
+              }))}
+              value={listedOwnerType}
+              onChange={setListedOwnerType}
+            />
+          )}
           <UploadQueueList />
-          {requirementsQuery.currentData && <RequirementList {...owner} />}
-          <Section title={t("documents.list.onFile")}>
-            {!isEmployee && (
-              <FilterChips
-                label={t("documents.list.filter")}
-                options={OWNER_TYPES.map((value) => ({
-                  value,
-                  label: t(`documents.list.owners.${value}`),
-                }))}
-                value={listedOwnerType}
-                onChange={setListedOwnerType}
-              />
-            )}
-          </Section>
+          {isOwnList && requirementsQuery.currentData && <RequirementList {...owner} />}
+          {Boolean(documentList.currentData?.length) && (
+            <Section title={t("documents.list.onFile")} />
+          )}
         </>
       }
       renderItem={(document) => (

@@ -45,5 +45,5 @@ export function FilePreview({ file, onRemove }: FilePreviewProps): ReactElement 
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.medium, borderRadius: radius.control },
-  image: { height: 170, marginTop: spacing.medium },
+  image: { height: 140, marginTop: spacing.medium },
 });
