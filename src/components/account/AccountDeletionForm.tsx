@@ -5,7 +5,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type Account, useDeleteAccountMutation } from "../../api/generated";
 import { getErrorMessage } from "../../api/getErrorMessage";
-import { useAppDispatch } from "../../redux/hooks";
+import { useAppDispatch, useAppSelector } from "../../redux/hooks";
+import { selectUserRequests } from "../../redux/queue/queueSelectors";
+import { dequeueRequests } from "../../redux/queue/queueThunks";
 import { endSession } from "../../redux/sessionThunks";
 import { showSuccessToast } from "../../services/toast";
 import { Button } from "../Button";
@@ -22,6 +24,7 @@ interface AccountDeletionFormProps {
 export function AccountDeletionForm({ account, onCancel }: AccountDeletionFormProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const queuedRequests = useAppSelector(selectUserRequests);
   const [deleteAccount, { error }] = useDeleteAccountMutation();
   const isAdmin = account.memberships.some(
     ({ role }) => role === "admin" || role === "vendor_admin",
@@ -30,7 +33,8 @@ export function AccountDeletionForm({ account, onCancel }: AccountDeletionFormPr
   async function handleDelete(): Promise<void> {
     const result = await deleteAccount();
     if (result.error) return;
-    await dispatch(endSession());
+    // Signing out keeps the upload queue, which can hold the user's portrait or ID.
+    await Promise.all([dispatch(dequeueRequests(queuedRequests)), dispatch(endSession())]);
     showSuccessToast(t("account.deletion.deleted"));
   }
 

@@ -19,14 +19,8 @@ import { Section } from "../../components/Section";
 import { useForm } from "../../hooks/useForm";
 import { useMembership } from "../../hooks/useMembership";
 import { showSuccessToast } from "../../services/toast";
+import { OWNER_DOCUMENT_TYPES } from "../../utils/documentTypes";
 import { buildFacilityChanges, buildInitialValues, documentRulesSchema } from "./documentRulesForm";
-
-const VENDOR_TYPES: DocumentType[] = [
-  "general_liability",
-  "workers_compensation",
-  "auto_liability",
-];
-const EMPLOYEE_TYPES: DocumentType[] = ["photo_id", "criminal_record"];
 
 export function DocumentRulesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -62,13 +56,13 @@ export function DocumentRulesScreen(): ReactElement {
           <MultiChipField
             {...form.bindField("requiredVendorDocumentTypes")}
             label={t("settings.rules.vendorDocuments")}
-            options={VENDOR_TYPES.map(buildOption)}
+            options={OWNER_DOCUMENT_TYPES.vendor.map(buildOption)}
           />
           <MultiChipField
             {...form.bindField("requiredEmployeeDocumentTypes")}
             label={t("settings.rules.employeeDocuments")}
             hint={t("settings.rules.requiredHint")}
-            options={EMPLOYEE_TYPES.map(buildOption)}
+            options={OWNER_DOCUMENT_TYPES.employee.map(buildOption)}
           />
           <TextField
             {...form.bindField("minimumLiabilityAmount")}
