@@ -394,6 +394,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "vendor_users_vendor_id_user_id_index" ON "vendor_users" USING btree ("vendor_id","user_id");--> statement-breakpoint
 CREATE INDEX "vendor_users_user_id_index" ON "vendor_users" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "vendors_name_id_index" ON "vendors" USING btree ("name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_one_open_per_employee" ON "visits" USING btree ("employee_id","facility_id") WHERE "visits"."state" in ('requested', 'granted');--> statement-breakpoint
 CREATE INDEX "visits_facility_id_state_requested_at_id_index" ON "visits" USING btree ("facility_id","state","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_facility_id_requested_at_id_index" ON "visits" USING btree ("facility_id","requested_at","id");--> statement-breakpoint

@@ -2,13 +2,17 @@ import { index, pgTable, text, timestamp, uniqueIndex, uuid } from "drizzle-orm/
 import { INSTANT } from "./columns.js";
 import { users } from "./users.js";
 
-export const vendors = pgTable("vendors", {
-  id: uuid().primaryKey().defaultRandom(),
-  name: text().notNull(),
-  contactEmail: text().notNull(),
-  inviteCode: text().notNull().unique("vendors_invite_code_unique"),
-  createdAt: timestamp(INSTANT).notNull(),
-});
+export const vendors = pgTable(
+  "vendors",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    contactEmail: text().notNull(),
+    inviteCode: text().notNull().unique("vendors_invite_code_unique"),
+    createdAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [index().on(table.name, table.id)],
+);
 
 /** A vendor's admins. */
 export const vendorUsers = pgTable(
