@@ -84,7 +84,7 @@ defineScenes("staff", [
     path: "/settings/staff",
     prepare: buildButtonSteps("night.desk", "Revoke invitation"),
   },
-  { name: "invite", user: "admin", path: "/settings/invite-staff" },
+  { name: "invite", user: "admin", path: "/settings/invite-staff", hasQuery: true },
   {
     name: "editor",
     user: "admin",

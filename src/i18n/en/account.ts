@@ -42,7 +42,7 @@ export const account = {
     erased: "What is erased",
     erasedHint: "Your sign-in, email address, portraits and personal documents.",
     kept: "What facilities keep",
-    keptHint: "Your name and times in their visit log and audit trail.",
+    keptHint: "Your name and visit times stay in their visit log and audit trail.",
     handover: "If you’re the only admin",
     handoverHint: "Make someone else an admin first, so your team can carry on.",
     confirm: "Delete my account",
@@ -58,7 +58,7 @@ export const account = {
     facility: {
       audience: "I manage a building",
       title: "Facility",
-      description: "Approve vendors and see who is on site.",
+      description: "Approve vendors and see who is on site right now.",
     },
     vendor: {
       audience: "I run a company",

@@ -5,6 +5,8 @@ export const settings = {
     locationsHint: "QR codes, docks and elevators",
     auditTrail: "Audit trail",
     auditTrailHint: "Who did what, and when",
+    invitationCount_one: "{{count}} invitation",
+    invitationCount_other: "{{count}} invitations",
     accountHint: "Language, appearance and sign-out",
   },
   limitedAdmin:
@@ -49,7 +51,7 @@ export const settings = {
   },
   inviteCode: {
     label: "Invite code",
-    hint: "8 letters and digits. Capitals and hyphens don’t matter.",
+    hint: "8 letters and digits, with or without the hyphen.",
     replace: "Replace this code",
     replaceTitle: "Replace this invite code?",
     replaceMessage: "The old code stops working at once. Everyone who already joined stays.",
@@ -62,6 +64,7 @@ export const settings = {
     codeHint: "Your invite code",
     shareMessage:
       "{{facilityName}} uses Gatewell for vendor access. Sign up as a vendor in the Gatewell app, tap Join a facility and enter the code {{inviteCode}}.",
+    send: "Send the invitation",
     howItWorks: "How it works",
     share: "Send them the code",
     shareHint: "They sign up as a vendor and enter it under Join a facility.",
@@ -97,7 +100,7 @@ export const settings = {
     locationsRequired: "Choose at least one location.",
     role: "Role",
     roleHints: {
-      admin: "Approves paperwork, sets schedules and runs reports",
+      admin: "Handles approvals, schedules and reports",
       security: "Works the desk and sees who is on site",
       vendor_admin: "Can do all that you can: upload paperwork, enroll people and manage admins.",
     },
@@ -133,10 +136,6 @@ export const settings = {
     contactEmail: "Contact email",
     contactEmailHint: "Where facilities can reach your office.",
     facilities: "Facilities",
-    inviteCode: "Employee invite code",
-    inviteCodeHint: "Your crew joins with it",
-    shareMessage:
-      "Join {{vendorName}} on Gatewell: sign in to the app, tap Join with a code and enter {{inviteCode}}.",
     manage: "Manage",
   },
   joinFacility: {
@@ -145,11 +144,11 @@ export const settings = {
     submit: "Join facility",
     joined: "You joined {{name}}. It will review your paperwork.",
     alreadyJoined: "You had already joined {{name}}",
-    share: "It sees your company",
-    shareHint: "Your name, contact email and any company documents you haven’t shared yet.",
+    share: "The facility sees your company",
+    shareHint: "Your name, contact email and company documents not yet shared elsewhere.",
     submitEmployees: "You choose who goes",
-    submitEmployeesHint: "It sees an employee only once you submit them.",
-    review: "It reviews and approves",
+    submitEmployeesHint: "Employees stay private until you submit them to the facility.",
+    review: "The facility reviews",
     reviewHint: "You get an alert with each decision.",
   },
 };

@@ -27,7 +27,7 @@ export const account: typeof english.account = {
   },
   invitations: {
     title: "Invitaciones para ti",
-    validUntil: "Válida hasta el {{date}}",
+    validUntil: "Vence el {{date}}",
     accept: "Aceptar",
     decline: "Rechazar",
     declineTitle: "¿Rechazar esta invitación?",

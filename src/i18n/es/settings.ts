@@ -7,6 +7,8 @@ export const settings: typeof english.settings = {
     locationsHint: "Códigos QR, andenes y elevadores",
     auditTrail: "Registro de auditoría",
     auditTrailHint: "Quién hizo qué y cuándo",
+    invitationCount_one: "{{count}} invitación",
+    invitationCount_other: "{{count}} invitaciones",
     accountHint: "Idioma, apariencia y sesión",
   },
   limitedAdmin:
@@ -51,7 +53,7 @@ export const settings: typeof english.settings = {
   },
   inviteCode: {
     label: "Código de invitación",
-    hint: "8 letras y números. No importan las mayúsculas ni los guiones.",
+    hint: "8 letras y números, con o sin guion.",
     replace: "Reemplazar este código",
     replaceTitle: "¿Reemplazar este código de invitación?",
     replaceMessage:
@@ -65,6 +67,7 @@ export const settings: typeof english.settings = {
     codeHint: "Tu código de invitación",
     shareMessage:
       "{{facilityName}} usa Gatewell para el acceso de proveedores. Regístrate como proveedor en la app de Gatewell, toca Unirse a una instalación y escribe el código {{inviteCode}}.",
+    send: "Enviar la invitación",
     howItWorks: "Cómo funciona",
     share: "Envíale el código",
     shareHint: "Se registra como proveedor y lo escribe en Unirse a una instalación.",
@@ -139,10 +142,6 @@ export const settings: typeof english.settings = {
     contactEmail: "Correo de contacto",
     contactEmailHint: "Donde las instalaciones pueden contactar a tu oficina.",
     facilities: "Instalaciones",
-    inviteCode: "Código de invitación para empleados",
-    inviteCodeHint: "Tu equipo se une con él",
-    shareMessage:
-      "Únete a {{vendorName}} en Gatewell: inicia sesión en la app, toca Unirme con código y escribe {{inviteCode}}.",
     manage: "Gestionar",
   },
   joinFacility: {
@@ -151,12 +150,12 @@ export const settings: typeof english.settings = {
     submit: "Unirse",
     joined: "Te uniste a {{name}}. Revisará tus documentos.",
     alreadyJoined: "Ya te habías unido a {{name}}",
-    share: "Verá tu empresa",
+    share: "La instalación ve tu empresa",
     shareHint:
       "El nombre, el correo de contacto y los documentos de la empresa que aún no compartiste.",
     submitEmployees: "Tú eliges quién va",
     submitEmployeesHint: "Solo ve a un empleado cuando tú lo presentas.",
-    review: "Revisa y aprueba",
+    review: "La instalación revisa",
     reviewHint: "Recibes una alerta con cada decisión.",
   },
 };

@@ -40,7 +40,7 @@ export function CompanyProfileScreen(): ReactElement {
       }
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={{ cardHeights: [88], rowCount: 4 }}>
+      <QueryContent query={query} skeleton={{ rowCount: 5 }}>
         {([vendor, admins]) => (
           <>
             <Card>

@@ -12,15 +12,12 @@ export function InviteCodeSection({ inviteCode }: { inviteCode: string }): React
   const [regenerateInviteCode] = useRegenerateVendorInviteCodeMutation();
 
   return (
-    <Section title={t("settings.company.inviteCode")}>
+    <Section title={t("vendorHome.inviteCode")}>
       <InviteCodeCard
         inviteCode={inviteCode}
-        hint={t("settings.company.inviteCodeHint")}
-        buildShareMessage={(formattedCode) =>
-          t("settings.company.shareMessage", {
-            vendorName: organizationName,
-            inviteCode: formattedCode,
-          })
+        hint={t("vendorHome.inviteCodeHint")}
+        buildShareMessage={(code) =>
+          t("vendorHome.inviteMessage", { code, vendorName: organizationName })
         }
       />
       <RegenerateInviteCodeButton

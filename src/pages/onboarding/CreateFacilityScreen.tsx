@@ -9,6 +9,7 @@ import { FormScreen } from "../../components/screen/FormScreen";
 import { useForm } from "../../hooks/useForm";
 import { useOpenMembership } from "../../hooks/useOpenMembership";
 import { getDateFormatter } from "../../utils/dateFormatter";
+import { ChoicesButton } from "./ChoicesButton";
 
 export function CreateFacilityScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function CreateFacilityScreen(): ReactElement {
     <FormScreen
       title={t("account.createFacility.title")}
       subtitle={t("account.createFacility.subtitle")}
+      leading={<ChoicesButton />}
       form={form}
       submitLabel={t("account.createFacility.submit")}
     >

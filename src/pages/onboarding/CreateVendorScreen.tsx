@@ -11,6 +11,7 @@ import { useForm } from "../../hooks/useForm";
 import { useOpenMembership } from "../../hooks/useOpenMembership";
 import { useAppSelector } from "../../redux/hooks";
 import { selectAccount } from "../../redux/sessionSlice";
+import { ChoicesButton } from "./ChoicesButton";
 
 export function CreateVendorScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function CreateVendorScreen(): ReactElement {
     <FormScreen
       title={t("account.createVendor.title")}
       subtitle={t("account.createVendor.subtitle")}
+      leading={<ChoicesButton />}
       form={form}
       submitLabel={t("account.createVendor.submit")}
     >

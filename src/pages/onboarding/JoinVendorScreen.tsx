@@ -18,6 +18,7 @@ import { useOpenMembership } from "../../hooks/useOpenMembership";
 import { useAppSelector } from "../../redux/hooks";
 import { selectAccount } from "../../redux/sessionSlice";
 import { nameSchema, requiredTextSchema } from "../../utils/validation";
+import { ChoicesButton } from "./ChoicesButton";
 
 const joinSchema = object({ inviteCode: requiredTextSchema, fullName: nameSchema });
 
@@ -44,6 +45,7 @@ export function JoinVendorScreen(): ReactElement {
     <FormScreen
       title={t("account.joinVendor.title")}
       subtitle={t("account.joinVendor.subtitle")}
+      leading={<ChoicesButton />}
       form={form}
       submitLabel={t("account.joinVendor.submit")}
     >

@@ -9,7 +9,6 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Logo } from "../../components/Logo";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
-import { Section } from "../../components/Section";
 import { OfflineBanner } from "../../components/states/OfflineBanner";
 import { useAppSelector } from "../../redux/hooks";
 import { selectAccount } from "../../redux/sessionSlice";
@@ -47,9 +46,9 @@ export function OnboardingScreen(): ReactElement | null {
         <NamePrompt />
       )}
       {isNewUser && (
-        <Section title={t("account.title")}>
+        <View style={styles.accountActions}>
           <AccountActions account={account} />
-        </Section>
+        </View>
       )}
     </ScrollScreen>
   );
@@ -71,5 +70,6 @@ function NamePrompt(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  accountActions: { marginTop: "auto", paddingTop: spacing.card },
   prompt: { gap: spacing.tight },
 });

@@ -13,7 +13,7 @@ it("shares the code with the facility's name", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await renderScreen(InviteVendorScreen, { role: "admin" });
 
-  await pressButton("Share");
+  await pressButton("Send the invitation");
 
   expect(share).toHaveBeenCalledWith({
     message: expect.stringMatching(/^Harbor Tower.*H4RB-7TWR/),

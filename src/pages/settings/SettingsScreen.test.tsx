@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { buildMembership } from "../../../dev/records/account";
+import { buildAccount, buildMembership } from "../../../dev/records/account";
 import { buildFacility } from "../../../dev/records/facilities";
+import { buildPendingInvitation } from "../../../dev/records/staff";
 import { pressButton } from "../../../dev/testing/interactions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { server } from "../../../dev/testing/server";
@@ -45,4 +46,15 @@ it("hides staff and editing from an admin with a location limit", async () => {
 
   await screen.findByText("Lockout is off");
   expect(screen.queryAllByRole("button", { name: /Edit|Staff and roles/ })).toHaveLength(0);
+});
+
+it("counts the user's pending invitations on the Account row", async () => {
+  const account = buildAccount({
+    memberships: [buildMembership("admin")],
+    invitations: [buildPendingInvitation()],
+  });
+
+  await renderScreen(SettingsScreen, { account });
+
+  expect(await screen.findByText("1 invitation")).toBeOnTheScreen();
 });

@@ -1,8 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { buildLocation } from "../../../dev/records/locations";
+import { buildPage } from "../../../dev/records/page";
 import { fillField, pressButton, waitForRequest } from "../../../dev/testing/interactions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { server } from "../../../dev/testing/server";
 import { InviteStaffScreen } from "./InviteStaffScreen";
+
+beforeEach(() => server.setResponse("listLocations", buildPage([buildLocation()])));
 
 it("invites a security officer for all locations by default", async () => {
   await renderScreen(InviteStaffScreen, { role: "admin" });

@@ -2,18 +2,25 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useCreateInvitationMutation } from "../../api/generated";
+import { useLocationList } from "../../api/lists/locations";
 import { roleIcons } from "../../components/account/roleIcons";
 import { Card } from "../../components/Card";
 import { EmailField } from "../../components/form/TextField";
 import { IconTile } from "../../components/IconTile";
 import { RowCard } from "../../components/RowGroup";
 import { FormScreen } from "../../components/screen/FormScreen";
-import { useForm } from "../../hooks/useForm";
+import { QueryContent } from "../../components/states/QueryContent";
+import { type Form, useForm } from "../../hooks/useForm";
 import { useMembership } from "../../hooks/useMembership";
 import { showSuccessToast } from "../../services/toast";
 import { emailSchema } from "../../utils/validation";
 import { StaffAccessFields } from "./StaffAccessFields";
-import { buildAccessBody, buildAccessValues, staffAccessSchema } from "./staffAccessForm";
+import {
+  buildAccessBody,
+  buildAccessValues,
+  staffAccessSchema,
+  type StaffAccessValues,
+} from "./staffAccessForm";
 
 const invitationSchema = staffAccessSchema.shape({ email: emailSchema });
 
@@ -52,7 +59,7 @@ export function InviteStaffScreen(): ReactElement {
         />
       </Card>
       {isFacility ? (
-        <StaffAccessFields form={form} />
+        <FacilityAccessFields form={form} />
       ) : (
         <RowCard
           title={t("roles.vendor_admin")}
@@ -61,5 +68,18 @@ export function InviteStaffScreen(): ReactElement {
         />
       )}
     </FormScreen>
+  );
+}
+
+function FacilityAccessFields({
+  form,
+}: {
+  form: Form<StaffAccessValues & { email: string }>;
+}): ReactElement {
+  const locationList = useLocationList();
+  return (
+    <QueryContent query={locationList} skeleton={{ cardHeights: [200], rowCount: 1 }}>
+      {(locations) => <StaffAccessFields form={form} locations={locations} />}
+    </QueryContent>
   );
 }

@@ -1,27 +1,25 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { FacilityRole } from "../../api/generated";
-import { useLocationList } from "../../api/lists/locations";
+import type { FacilityRole, Location } from "../../api/generated";
 import { Card } from "../../components/Card";
 import { MultiChipField } from "../../components/form/ChipField";
 import { FieldFrame } from "../../components/form/FieldFrame";
 import { OptionList } from "../../components/form/OptionList";
 import { SwitchRow } from "../../components/form/SwitchRow";
-import { QueryContent } from "../../components/states/QueryContent";
 import type { Form } from "../../hooks/useForm";
 import { spacing } from "../../theme/tokens";
 import type { StaffAccessValues } from "./staffAccessForm";
 
 const FACILITY_ROLES: FacilityRole[] = ["security", "admin"];
 
-export function StaffAccessFields({
-  form,
-}: {
+interface StaffAccessFieldsProps {
   form: Pick<Form<StaffAccessValues>, "bindField" | "values">;
-}): ReactElement {
+  locations: Location[];
+}
+
+export function StaffAccessFields({ form, locations }: StaffAccessFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const locationList = useLocationList();
   const roleField = form.bindField("role");
 
   return (
@@ -47,20 +45,14 @@ export function StaffAccessFields({
         />
         {!form.values.hasAllLocations && (
           <View style={styles.locationField}>
-            <QueryContent query={locationList} skeleton={{ rowCount: 1 }}>
-              {(locations) => (
-                <MultiChipField
-                  {...form.bindField("locationIds")}
-                  label={t("settings.staff.locations")}
-                  hint={
-                    locations.length > 0
-                      ? t("settings.staff.locationsHint")
-                      : t("locations.emptyTitle")
-                  }
-                  options={locations.map(({ id, name }) => ({ value: id, label: name }))}
-                />
-              )}
-            </QueryContent>
+            <MultiChipField
+              {...form.bindField("locationIds")}
+              label={t("settings.staff.locations")}
+              hint={
+                locations.length > 0 ? t("settings.staff.locationsHint") : t("locations.emptyTitle")
+              }
+              options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+            />
           </View>
         )}
       </Card>
@@ -70,5 +62,5 @@ export function StaffAccessFields({
 
 const styles = StyleSheet.create({
   locationCard: { gap: spacing.tight, paddingVertical: spacing.tight },
-  locationField: { gap: spacing.gap, paddingBottom: spacing.medium },
+  locationField: { paddingBottom: spacing.medium },
 });

@@ -6,6 +6,8 @@ import {
   useGetStaffMemberQuery,
   useUpdateStaffMemberMutation,
 } from "../../api/generated";
+import { useLocationList } from "../../api/lists/locations";
+import { combineQueries } from "../../api/QueryResult";
 import { IdentityHeader } from "../../components/account/IdentityHeader";
 import { Card } from "../../components/Card";
 import { Portrait } from "../../components/Portrait";
@@ -22,9 +24,9 @@ export function StaffEditorScreen({
   const { membershipId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const memberQuery = useGetStaffMemberQuery({ id: membershipId });
+  const query = combineQueries(useGetStaffMemberQuery({ id: membershipId }), useLocationList());
   const [updateStaffMember] = useUpdateStaffMemberMutation();
-  const member = memberQuery.currentData;
+  const [member, locations = []] = query.currentData ?? [];
 
   const form = useForm({
     initialValues: buildAccessValues(member),
@@ -40,12 +42,12 @@ export function StaffEditorScreen({
     <FormScreen
       title={t("settings.staff.editTitle")}
       subtitle={t("settings.staff.editSubtitle")}
-      query={memberQuery}
+      query={query}
       form={form}
       submitLabel={t("common.save")}
     >
       {member && <MemberCard member={member} />}
-      <StaffAccessFields form={form} />
+      <StaffAccessFields form={form} locations={locations} />
     </FormScreen>
   );
 }

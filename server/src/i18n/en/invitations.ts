@@ -29,7 +29,7 @@ export const invitations = {
     subject: `Join ${organizationName} on Gatewell`,
     text: [
       `${inviterName} invited you to join ${organizationName} on Gatewell as ${ROLE_NAMES[role]}.`,
-      `Open the Gatewell app, sign in with ${email} and tap Accept. The invitation is valid for ${lifetimeDays} days.`,
+      `Open the Gatewell app, sign in with ${email} and tap Accept. If you already use Gatewell, look under Account. The invitation is valid for ${lifetimeDays} days.`,
       "If you were not expecting it, you can ignore this email.",
     ].join("\n\n"),
   }),

@@ -14,7 +14,7 @@ export const invitations: typeof english.invitations = {
     subject: `Únete a ${organizationName} en Gatewell`,
     text: [
       `${inviterName} te invitó a unirte a ${organizationName} en Gatewell como ${ROLE_NAMES[role]}.`,
-      `Abre la app de Gatewell, inicia sesión con ${email} y toca Aceptar. La invitación es válida durante ${lifetimeDays} días.`,
+      `Abre la app de Gatewell, inicia sesión con ${email} y toca Aceptar. Si ya usas Gatewell, búscala en Cuenta. La invitación es válida durante ${lifetimeDays} días.`,
       "Si no la esperabas, puedes ignorar este correo.",
     ].join("\n\n"),
   }),
