@@ -7,6 +7,8 @@ import { expect } from "./test";
 const SETTLE_DELAY_MS = 350;
 
 export async function saveScreenshot(page, fileName: string) {
+  // Media and resize events are delivered with a frame, which a busy machine may delay.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", `${fileName}.png`) });
 }

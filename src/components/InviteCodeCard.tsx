@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { shareText } from "../services/textSharing";
 import { showSuccessToast } from "../services/toast";
 import { spacing } from "../theme/tokens";
+import { formatInviteCode } from "../utils/formatInviteCode";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
@@ -23,7 +24,7 @@ export function InviteCodeCard({
   buildShareMessage,
 }: InviteCodeCardProps): ReactElement {
   const { t } = useTranslation();
-  const formattedCode = `${inviteCode.slice(0, 4)}-${inviteCode.slice(4)}`;
+  const formattedCode = formatInviteCode(inviteCode);
 
   async function copyCode(): Promise<void> {
     await setStringAsync(formattedCode);
