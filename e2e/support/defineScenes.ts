@@ -1,4 +1,5 @@
-import { execSync } from "node:child_process";
+import { exec } from "node:child_process";
+import { promisify } from "node:util";
 import { signInUser } from "./apiUsers";
 import { captureBothThemes, saveScreenshot, setBrowserLanguage } from "./captureScreen";
 import { API_URL, ROOT_DIRECTORY } from "./environment";
@@ -21,7 +22,7 @@ interface Scene {
 const test = baseTest.extend({
   logins: [
     async ({ system }, runTests) => {
-      execSync("npm run dev:seed", {
+      await promisify(exec)("npm run dev:seed", {
         cwd: ROOT_DIRECTORY,
         env: { ...process.env, ...system.serverEnvironment },
       });
