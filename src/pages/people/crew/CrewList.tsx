@@ -63,7 +63,9 @@ export function CrewList({ facility, children }: CrewListProps): ReactElement {
       listHeader={
         <>
           {children}
-          <GroupFilter value={groupId} onChange={setGroupId} />
+          {(employees.length > 0 || groupId !== undefined) && (
+            <GroupFilter value={groupId} onChange={setGroupId} />
+          )}
           {employees.length > 0 && (
             <Section
               title={t("people.crew.unsubmitted")}

@@ -4,11 +4,11 @@ import type { ImportRow, ImportRowStatus } from "../../../api/generated";
 import { AppText } from "../../../components/AppText";
 import { Badge, type BadgeProps } from "../../../components/Badge";
 import { Button } from "../../../components/Button";
+import { Portrait } from "../../../components/Portrait";
 import { RowCard } from "../../../components/RowGroup";
 import { ListScreen } from "../../../components/screen/ListScreen";
 import { Section } from "../../../components/Section";
 import { NoResultsState } from "../../../components/states/NoResultsState";
-import { joinDetails } from "../../../utils/text";
 import { ImportSummary } from "./ImportSummary";
 import type { FilePreview } from "./useEmployeeImport";
 
@@ -76,7 +76,8 @@ function ImportRowCard({ row }: { row: ImportRow }): ReactElement {
   return (
     <RowCard
       title={fullName || t("people.import.noName")}
-      subtitle={joinDetails(email, groupName)}
+      subtitle={[email, groupName].filter(Boolean).join("\n")}
+      leading={status !== "invalid" && <Portrait name={fullName} />}
       trailing={<Badge {...badges[status]} />}
     >
       {errors.length > 0 && (

@@ -4,6 +4,7 @@ import TickCircle from "iconsax-react-nativejs/dist/esm/TickCircle";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useListReadinessTotalsQuery } from "../../../api/generated";
+import { combineQueries } from "../../../api/QueryResult";
 import { FilterChips } from "../../../components/FilterChips";
 import { FailureList } from "../../../components/readiness/FailureList";
 import { ListScreen } from "../../../components/screen/ListScreen";
@@ -32,9 +33,10 @@ export function ReadinessScreen({
   const facility = useOwnVendorQuery().currentData?.facilities?.find(
     (candidate) => candidate.facilityId === facilityId,
   );
-  const totals = useListReadinessTotalsQuery({ date }).currentData?.items;
+  const totalsQuery = useListReadinessTotalsQuery({ date });
   const { list, companySubject } = useFacilityReadiness({ facilityId, date }, filter === "blocked");
 
+  const totals = totalsQuery.currentData?.items;
   const counts = totals && getReadinessCounts(totals, facilityId);
   const submitAction = {
     label: t("vendorHome.readiness.submit"),
@@ -45,7 +47,7 @@ export function ReadinessScreen({
     <ListScreen
       title={t("vendorHome.readiness.title")}
       subtitle={facility?.name}
-      list={list}
+      list={{ ...list, refetch: combineQueries(list, totalsQuery).refetch }}
       skeleton={{ rowCount: 4 }}
       listHeader={
         facility && (
