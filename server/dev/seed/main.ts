@@ -7,6 +7,7 @@ import { locations } from "../../src/db/schema/locations.js";
 import { users } from "../../src/db/schema/users.js";
 import { DiskFileGateway } from "../../src/gateways/files/DiskFileGateway.js";
 import { createLogger } from "../../src/logger.js";
+import { recomputeVendorLocks } from "../../src/modules/lockout/recomputeVendorLocks.js";
 import { toZonedDateTime } from "../../src/utils/zonedTime.js";
 import { devConfig } from "../devConfig.js";
 import { openDevDatabase } from "../openDevDatabase.js";
@@ -26,6 +27,10 @@ async function seedSampleData(context: SeedContext): Promise<void> {
   }
   await seedBookings(context, seededFacility, employees);
   await seedVisits(context, seededFacility, employees);
+  await recomputeVendorLocks(
+    { ...context, emitAfterCommit: () => undefined },
+    { facilityId: seededFacility.facility.id },
+  );
 }
 
 async function printQrTokens(database: Database): Promise<void> {

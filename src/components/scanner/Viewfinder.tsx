@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useTheme } from "../../theme/theme";
+import { spacing } from "../../theme/tokens";
+import { AppText } from "../AppText";
 
 const MAX_SIZE = 340;
 /** The top left corner in a 100 × 100 view box, with a radius of 12. */
@@ -10,6 +13,7 @@ const CORNER_ROTATIONS = [0, 90, 180, 270];
 
 /** Marks where to hold the code, and dims the rest of the screen. */
 export function Viewfinder(): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const size = Math.min(width * 0.7, height * 0.34, MAX_SIZE);
@@ -21,24 +25,41 @@ export function Viewfinder(): ReactElement {
   };
 
   return (
-    <View aria-hidden style={[styles.frame, frameStyle]}>
-      <Svg width={size} height={size} viewBox="0 0 100 100">
-        {CORNER_ROTATIONS.map((rotation) => (
-          <Path
-            key={rotation}
-            d={CORNER_PATH}
-            transform={`rotate(${rotation} 50 50)`}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={2}
-            strokeLinecap="round"
-          />
-        ))}
-      </Svg>
+    <View style={styles.container}>
+      <View aria-hidden style={frameStyle}>
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          {CORNER_ROTATIONS.map((rotation) => (
+            <Path
+              key={rotation}
+              d={CORNER_PATH}
+              transform={`rotate(${rotation} 50 50)`}
+              fill="none"
+              stroke={colors.accent}
+              strokeWidth={2}
+              strokeLinecap="round"
+            />
+          ))}
+        </Svg>
+      </View>
+      <View style={styles.hint}>
+        <AppText variant="name" isCentered maxFontSizeMultiplier={1.4}>
+          {t("checkIn.scanner.hintTitle")}
+        </AppText>
+        <AppText isCentered maxFontSizeMultiplier={1.4}>
+          {t("checkIn.scanner.hintMessage")}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: "center" },
+  container: { alignItems: "center" },
+  hint: {
+    position: "absolute",
+    bottom: "100%",
+    width: "100%",
+    gap: spacing.tight,
+    paddingBottom: spacing.large,
+  },
 });

@@ -48,7 +48,7 @@ export const checkIn = {
     blocked: "Not cleared yet",
     outdated: "Last checked {{date}}",
     noHours: "Not scheduled",
-    otherFailures: "{{otherCount}} more",
+    otherFailures: "{{otherCount}}\u00A0more",
   },
   fixes: { upload: "Upload", renew: "Renew", open: "Open", seeReason: "See why" },
   scanner: {
@@ -97,7 +97,7 @@ export const checkIn = {
     },
     timeout: {
       title: "Nobody answered",
-      message: "Your request ended after 15 minutes. Scan again when someone is at the desk.",
+      message: "Your request ended after 15 minutes. Scan again when an officer is there.",
     },
     cancelled: {
       title: "Request cancelled",

@@ -50,7 +50,7 @@ export const checkIn: typeof english.checkIn = {
     blocked: "Aún no puedes entrar",
     outdated: "Última consulta: {{date}}",
     noHours: "Sin horario",
-    otherFailures: "{{otherCount}} más",
+    otherFailures: "{{otherCount}}\u00A0más",
   },
   fixes: { upload: "Subir", renew: "Renovar", open: "Abrir", seeReason: "Ver motivo" },
   scanner: {

@@ -1,12 +1,10 @@
 import CloudCross from "iconsax-react-nativejs/dist/esm/CloudCross";
-import ScanBarcode from "iconsax-react-nativejs/dist/esm/ScanBarcode";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { hasErrorCode, isConnectionError } from "../../api/ApiError";
 import { getErrorMessage } from "../../api/getErrorMessage";
 import { Banner } from "../../components/Banner";
-import { IconTile } from "../../components/IconTile";
 import { RowCard } from "../../components/RowGroup";
 import { useTheme } from "../../theme/theme";
 import type { ScanState } from "./useScanSession";
@@ -16,7 +14,7 @@ interface ScanStatusProps {
   onRetry: () => void;
 }
 
-export function ScanStatus({ scanState, onRetry }: ScanStatusProps): ReactElement {
+export function ScanStatus({ scanState, onRetry }: ScanStatusProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -32,13 +30,7 @@ export function ScanStatus({ scanState, onRetry }: ScanStatusProps): ReactElemen
         />
       );
     default:
-      return (
-        <RowCard
-          leading={<IconTile icon={ScanBarcode} />}
-          title={t("checkIn.scanner.hintTitle")}
-          subtitle={t("checkIn.scanner.hintMessage")}
-        />
-      );
+      return null;
   }
 }
 

@@ -15,6 +15,8 @@ import { OpenVisitView } from "./OpenVisitView";
 import { ScanStatus } from "./ScanStatus";
 import { useScanSession } from "./useScanSession";
 
+const FOOTER_HEIGHT = 150;
+
 export function ScannerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -68,13 +70,20 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: darkTheme.colors.background,
   },
-  header: { zIndex: 1, flexDirection: "row", alignItems: "center", gap: spacing.medium },
+  header: {
+    zIndex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.medium,
+    // Balances the footer, so that the viewfinder is at the center of the camera's picture.
+    marginBottom: FOOTER_HEIGHT - sizes.touchTarget,
+  },
   title: { flex: 1 },
   footer: {
     alignSelf: "center",
     justifyContent: "center",
     width: "100%",
     maxWidth: sizes.contentMaxWidth,
-    minHeight: 150,
+    minHeight: FOOTER_HEIGHT,
   },
 });

@@ -39,7 +39,6 @@ export function CredentialsSection({ employee }: { employee: Employee }): ReactE
               <Badge tone="danger" label={t("checkIn.credentials.portraitMissing")} />
             )
           }
-          hasChevron={false}
           onPress={() => navigate("PortraitCapture", { employeeId: employee.id })}
         />
         {documents.slice(0, MAX_DOCUMENT_COUNT).map((document) => (

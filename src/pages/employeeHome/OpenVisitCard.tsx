@@ -1,20 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import Clock from "iconsax-react-nativejs/dist/esm/Clock";
 import LocationTick from "iconsax-react-nativejs/dist/esm/LocationTick";
+import LogoutCurve from "iconsax-react-nativejs/dist/esm/LogoutCurve";
+import Personalcard from "iconsax-react-nativejs/dist/esm/Personalcard";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { Visit } from "../../api/generated";
 import { AssignmentTiles } from "../../components/assignments/AssignmentTiles";
 import { CheckOutModeLine } from "../../components/autoCheckOut/CheckOutModeLine";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { Columns } from "../../components/Columns";
 import { IconTile } from "../../components/IconTile";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useCloseVisit } from "../../hooks/useCloseVisit";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { showSuccessToast } from "../../services/toast";
+import { spacing } from "../../theme/tokens";
 import { formatRecentTime } from "../../utils/instants";
 import { joinDetails } from "../../utils/text";
 import { CardHeading, HEADING_TILE_SIZE } from "./CardHeading";
@@ -71,16 +74,22 @@ function OnSiteCard({ visit }: { visit: Visit }): ReactElement {
         timezone={timezone}
         locationId={visit.locationId}
       />
-      <Columns>
+      <View style={styles.buttons}>
         {!noPassReason && (
           <Button
             label={t("checkIn.home.showPass")}
             variant="success"
+            trailingIcon={Personalcard}
             onPress={() => navigation.navigate("CheckIn", { visitId: visit.id })}
           />
         )}
-        <Button label={t("checkIn.checkOut")} onPress={checkOutSheet.open} />
-      </Columns>
+        <Button
+          label={t("checkIn.checkOut")}
+          variant="secondary"
+          trailingIcon={LogoutCurve}
+          onPress={checkOutSheet.open}
+        />
+      </View>
       <CheckOutModeLine />
       <ConfirmSheet
         control={checkOutSheet}
@@ -93,3 +102,7 @@ function OnSiteCard({ visit }: { visit: Visit }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.gap },
+});

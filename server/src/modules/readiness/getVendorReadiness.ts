@@ -75,8 +75,8 @@ function listCompanyFailures(
       ...facts,
       employeeStatus: "approved",
       isEmployeeDisabled: false,
-      requiredEmployeeDocumentTypes: [] as AccessFacts["requiredEmployeeDocumentTypes"],
-    } as AccessFacts,
+      requiredEmployeeDocumentTypes: [],
+    },
     today,
   ).failures;
 }
