@@ -100,10 +100,17 @@ defineScenes("schedule", [
   { ...schedule, name: "timeline-empty", user: createAdminWithLocation, prepare: openBookings },
   {
     ...schedule,
-    name: "timeline-location-sheet",
+    name: "timeline-free-day",
     prepare: async (page) => {
       await openBookings(page);
       await clickButton(page, "Next week");
+    },
+  },
+  {
+    ...schedule,
+    name: "timeline-location-sheet",
+    prepare: async (page) => {
+      await openBookings(page);
       await clickButton(page, "Choose a location");
     },
   },

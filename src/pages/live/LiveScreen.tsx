@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Logo } from "../../components/Logo";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useFacilityTimezone, useMembership } from "../../hooks/useMembership";
 import { sizes } from "../../theme/tokens";
 import { formatDate, getLocalDate } from "../../utils/calendarDates";
@@ -21,13 +22,14 @@ export function LiveScreen(): ReactElement {
   const dateText = formatDate(getLocalDate(currentTime, useFacilityTimezone()), "long");
   const [locationId, setLocationId] = useState<string>();
   const { overview, visitList } = useLiveBoard(locationId);
+  const isLogoInRail = useIsWideLayout();
   const isAdmin = role === "admin";
 
   return (
     <ListScreen
       title={isAdmin ? organizationName : t("live.title")}
       subtitle={isAdmin ? dateText : joinDetails(organizationName, dateText)}
-      leading={isAdmin && <Logo size={sizes.touchTarget} />}
+      leading={isAdmin && !isLogoInRail && <Logo size={sizes.touchTarget} />}
       actions={isAdmin && <AlertsButton />}
       listHeader={
         overview && (

@@ -141,6 +141,18 @@ describe("docks and elevators", () => {
     expect(await screen.findByTestId("current-time-line")).toBeOnTheScreen();
   });
 
+  it("shows a cached day under a banner when the server is unreachable", async () => {
+    await renderTimeline({ bookings: [buildBooking()] });
+    await screen.findByText("Brightline Cleaning");
+    server.setReachable(false);
+
+    await pressButton("Next week");
+    await pressButton("Today");
+
+    expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+    expect(screen.getByText("Brightline Cleaning")).toBeOnTheScreen();
+  });
+
   it("leads to the location when it has nothing to book", async () => {
     const { onNavigate } = await renderTimeline({ locations: [buildLocation({ resources: [] })] });
 
