@@ -26,6 +26,7 @@ async function uploadInsurance(page, expiresOn) {
     buffer: await createSampleJpeg(),
   };
   await (await fileChooser).setFiles(file);
+  await expect(page.getByText("Ready to upload")).toBeVisible();
   await page.getByLabel("Expires", { exact: true }).fill(expiresOn);
   await findButton(page, "Upload").click();
   await expect(page.getByText("Document uploaded")).toBeVisible();
