@@ -1,4 +1,6 @@
-import { prepareZXingModule } from "barcode-detector/ponyfill";
+// This entry also installs the global BarcodeDetector, so expo-camera skips its lazy import, which
+// the development server cannot serve from outside dev/.
+import { prepareZXingModule } from "barcode-detector";
 import { Asset } from "expo-asset";
 import decoderAsset from "zxing-wasm/reader/zxing_reader.wasm";
 
