@@ -1,4 +1,14 @@
-import { bigint, index, jsonb, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { type SQL, sql } from "drizzle-orm";
+import {
+  bigint,
+  index,
+  jsonb,
+  type PgColumn,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { INSTANT } from "./columns.js";
 import type { DocumentType } from "./documentTypes.js";
 import type { Role } from "./memberships.js";
@@ -114,8 +124,21 @@ export const auditEvents = pgTable(
     details: jsonb().$type<AuditDetails>().notNull().default({}),
     createdAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [index().on(table.facilityId, table.sequenceNumber), index().on(table.subjectId)],
+  (table) => [
+    index().on(table.facilityId, table.createdAt, table.sequenceNumber),
+    index().on(table.facilityId, table.action, table.createdAt),
+    index().on(table.subjectId),
+    index("audit_events_names_index").using("gin", buildNameVector(table)),
+  ],
 );
+
+/** The words of an event's names. A search must use this expression to use its index. */
+export function buildNameVector({
+  actorName,
+  subjectName,
+}: Record<"actorName" | "subjectName", PgColumn>): SQL {
+  return sql`to_tsvector('simple', coalesce(${actorName}, '') || ' ' || ${subjectName})`;
+}
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 export type AuditEventRow = typeof auditEvents.$inferSelect;

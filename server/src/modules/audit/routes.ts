@@ -1,3 +1,36 @@
 import { Router } from "express";
+import { defineRoute } from "../../http/defineRoute.js";
+import { createPageSchema, idParamsSchema, pageQuerySchema } from "../../schemas.js";
+import { listAuditEvents } from "./listAuditEvents.js";
+import { listVisitEvents } from "./listVisitEvents.js";
+import { auditEventSchema, auditQuerySchema } from "./schemas.js";
 
 export const auditRouter = Router();
+
+defineRoute(
+  auditRouter,
+  {
+    operationId: "listAuditEvents",
+    method: "get",
+    path: "/audit-events",
+    roles: ["admin"],
+    query: auditQuerySchema,
+    response: createPageSchema(auditEventSchema),
+  },
+  ({ context, query }) => listAuditEvents(context, query),
+);
+
+defineRoute(
+  auditRouter,
+  {
+    operationId: "listVisitEvents",
+    method: "get",
+    path: "/visits/:id/audit-events",
+    roles: ["admin", "security", "vendor_admin"],
+    entityTypes: ["visit"],
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(auditEventSchema),
+  },
+  ({ context, params, query }) => listVisitEvents(context, params.id, query),
+);

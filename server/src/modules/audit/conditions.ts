@@ -1,0 +1,41 @@
+import { and, eq, gte, inArray, isNull, lt, notInArray, or, type SQL, sql } from "drizzle-orm";
+import { auditEvents, buildNameVector } from "../../db/schema/auditEvents.js";
+import { InvalidFieldError } from "../../errors.js";
+import { getDayRange } from "../../utils/zonedTime.js";
+import type { AdminActor } from "../auth/actor.js";
+import { buildLocationLimit, hasLocationLimit } from "../auth/locationLimit.js";
+import { listCategoryActions } from "./categories.js";
+import type { AuditFilter } from "./schemas.js";
+
+/** The events that `actor` may read and that match the filter. */
+export function buildAuditCondition(
+  actor: AdminActor,
+  { category, search, fromDate, toDate }: AuditFilter,
+  timezone: string,
+): SQL | undefined {
+  if (fromDate && toDate && toDate < fromDate) {
+    throw new InvalidFieldError("toDate", `must not be before fromDate ${fromDate}`);
+  }
+  return and(
+    eq(auditEvents.facilityId, actor.facilityId),
+    hasLocationLimit(actor) ? buildLimitedAdminScope(actor) : undefined,
+    category ? inArray(auditEvents.action, listCategoryActions(category)) : undefined,
+    search ? buildNameCondition(search) : undefined,
+    fromDate ? gte(auditEvents.createdAt, getDayRange(fromDate, timezone).start) : undefined,
+    toDate ? lt(auditEvents.createdAt, getDayRange(toDate, timezone).end) : undefined,
+  );
+}
+
+/** Staff events are left out because a limited admin may not list the staff either. */
+function buildLimitedAdminScope(actor: AdminActor): SQL | undefined {
+  return and(
+    or(isNull(auditEvents.locationId), buildLocationLimit(actor, auditEvents.locationId)),
+    notInArray(auditEvents.action, listCategoryActions("staff")),
+  );
+}
+
+function buildNameCondition(search: string): SQL {
+  // Quoting makes each word a tsquery literal, in which quotes and backslashes are doubled.
+  const prefixes = search.split(/\s+/).map((word) => `'${word.replace(/['\\]/g, "$&$&")}':*`);
+  return sql`${buildNameVector(auditEvents)} @@ to_tsquery('simple', ${prefixes.join(" & ")})`;
+}
