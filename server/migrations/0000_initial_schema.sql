@@ -209,6 +209,30 @@ CREATE TABLE "push_tokens" (
 	"os_version" text
 );
 --> statement-breakpoint
+CREATE TABLE "roll_call_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"roll_call_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"employee_name" text NOT NULL,
+	"portrait_id" uuid,
+	"vendor_id" uuid NOT NULL,
+	"vendor_name" text NOT NULL,
+	"location_id" uuid NOT NULL,
+	"location_name" text NOT NULL,
+	"is_safe" boolean DEFAULT false NOT NULL,
+	"marked_at" timestamp (3) with time zone,
+	"marked_by_name" text
+);
+--> statement-breakpoint
+CREATE TABLE "roll_calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"started_by_name" text NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	"ended_by_name" text
+);
+--> statement-breakpoint
 CREATE TABLE "access_windows" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"facility_id" uuid NOT NULL,
@@ -337,6 +361,11 @@ ALTER TABLE "resources" ADD CONSTRAINT "resources_location_id_locations_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_roll_call_id_roll_calls_id_fk" FOREIGN KEY ("roll_call_id") REFERENCES "public"."roll_calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_windows" ADD CONSTRAINT "access_windows_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_windows" ADD CONSTRAINT "access_windows_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_windows" ADD CONSTRAINT "access_windows_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -358,8 +387,10 @@ CREATE INDEX "document_reviews_facility_id_status_updated_at_index" ON "document
 CREATE INDEX "facility_employees_employee_id_index" ON "facility_employees" USING btree ("employee_id");--> statement-breakpoint
 CREATE INDEX "facility_employees_facility_id_status_updated_at_index" ON "facility_employees" USING btree ("facility_id","status","updated_at");--> statement-breakpoint
 CREATE INDEX "facility_vendors_vendor_id_index" ON "facility_vendors" USING btree ("vendor_id");--> statement-breakpoint
-CREATE INDEX "audit_events_facility_id_sequence_number_index" ON "audit_events" USING btree ("facility_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "audit_events_facility_id_created_at_sequence_number_index" ON "audit_events" USING btree ("facility_id","created_at","sequence_number");--> statement-breakpoint
+CREATE INDEX "audit_events_facility_id_action_created_at_index" ON "audit_events" USING btree ("facility_id","action","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "audit_events_names_index" ON "audit_events" USING gin (to_tsvector('simple', coalesce("actor_name", '') || ' ' || "subject_name"));--> statement-breakpoint
 CREATE INDEX "documents_owner_id_type_index" ON "documents" USING btree ("owner_id","type");--> statement-breakpoint
 CREATE INDEX "documents_vendor_id_created_at_id_index" ON "documents" USING btree ("vendor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_created_at_id_index" ON "documents" USING btree ("created_at","id");--> statement-breakpoint
@@ -385,6 +416,10 @@ CREATE INDEX "notifications_user_id_membership_id_created_at_id_index" ON "notif
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","membership_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "roll_call_entries_roll_call_id_employee_id_index" ON "roll_call_entries" USING btree ("roll_call_id","employee_id");--> statement-breakpoint
+CREATE INDEX "roll_call_entries_employee_id_index" ON "roll_call_entries" USING btree ("employee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "roll_calls_one_active_per_facility" ON "roll_calls" USING btree ("facility_id") WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "roll_calls_facility_id_started_at_id_index" ON "roll_calls" USING btree ("facility_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "access_windows_facility_id_vendor_id_index" ON "access_windows" USING btree ("facility_id","vendor_id");--> statement-breakpoint
 CREATE INDEX "access_windows_vendor_id_index" ON "access_windows" USING btree ("vendor_id");--> statement-breakpoint
 CREATE INDEX "bookings_resource_id_end_index" ON "bookings" USING btree ("resource_id","end");--> statement-breakpoint

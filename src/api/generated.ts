@@ -13,6 +13,7 @@ export const addTagTypes = [
   "staff",
   "document",
   "booking",
+  "roll_call",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -256,6 +257,36 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["employee", "vendor", "visit"],
+      }),
+      listAuditEvents: build.query<
+        ListAuditEventsApiResponse,
+        ListAuditEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/audit-events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+            search: queryArg.search,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+          },
+        }),
+        providesTags: [],
+      }),
+      listVisitEvents: build.query<
+        ListVisitEventsApiResponse,
+        ListVisitEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/audit-events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["visit"],
       }),
       requestSignInCode: build.mutation<
         RequestSignInCodeApiResponse,
@@ -975,6 +1006,62 @@ const injectedRtkApi = api
           "access_override",
         ],
       }),
+      listRollCalls: build.query<ListRollCallsApiResponse, ListRollCallsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/roll-calls`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["roll_call"],
+        },
+      ),
+      startRollCall: build.mutation<
+        StartRollCallApiResponse,
+        StartRollCallApiArg
+      >({
+        query: () => ({ url: `/roll-calls`, method: "POST" }),
+        invalidatesTags: ["roll_call"],
+      }),
+      getRollCall: build.query<GetRollCallApiResponse, GetRollCallApiArg>({
+        query: (queryArg) => ({
+          url: `/roll-calls/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["roll_call"],
+      }),
+      endRollCall: build.mutation<EndRollCallApiResponse, EndRollCallApiArg>({
+        query: (queryArg) => ({
+          url: `/roll-calls/${encodeURIComponent(String(queryArg.id))}/end`,
+          method: "POST",
+        }),
+        invalidatesTags: ["roll_call"],
+      }),
+      listOwnRollCallEntries: build.query<
+        ListOwnRollCallEntriesApiResponse,
+        ListOwnRollCallEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/roll-call-entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["roll_call"],
+      }),
+      markRollCallEntry: build.mutation<
+        MarkRollCallEntryApiResponse,
+        MarkRollCallEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/roll-call-entries/${encodeURIComponent(String(queryArg.id))}/mark`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["roll_call"],
+      }),
       listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
         query: (queryArg) => ({
           url: `/staff`,
@@ -1281,6 +1368,30 @@ export type ReviewEmployeeApiArg = {
     portraitId?: string | null;
     reason?: string;
   };
+};
+export type ListAuditEventsApiResponse = /** status 200 Success */ {
+  items: AuditEvent[];
+  nextCursor: string | null;
+};
+export type ListAuditEventsApiArg = {
+  cursor?: string;
+  limit?: number;
+  category?: AuditCategory;
+  /** Word prefixes of the actor's or subject's name */
+  search?: string;
+  /** Inclusive, in facility time */
+  fromDate?: string;
+  /** Inclusive, in facility time */
+  toDate?: string;
+};
+export type ListVisitEventsApiResponse = /** status 200 Success */ {
+  items: AuditEvent[];
+  nextCursor: string | null;
+};
+export type ListVisitEventsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
 };
 export type RequestSignInCodeApiResponse = unknown;
 export type RequestSignInCodeApiArg = {
@@ -1738,6 +1849,42 @@ export type GetVendorReadinessApiResponse =
 export type GetVendorReadinessApiArg = {
   id: string;
 };
+export type ListRollCallsApiResponse = /** status 200 Success */ {
+  items: RollCallSummary[];
+  nextCursor: string | null;
+};
+export type ListRollCallsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type StartRollCallApiResponse = /** status 201 Success */ RollCall;
+export type StartRollCallApiArg = void;
+export type GetRollCallApiResponse = /** status 200 Success */ RollCall;
+export type GetRollCallApiArg = {
+  id: string;
+};
+export type EndRollCallApiResponse = /** status 200 Success */ RollCall;
+export type EndRollCallApiArg = {
+  id: string;
+};
+export type ListOwnRollCallEntriesApiResponse = /** status 200 Success */ {
+  items: OwnRollCallEntry[];
+  nextCursor: string | null;
+};
+export type ListOwnRollCallEntriesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type MarkRollCallEntryApiResponse =
+  /** status 200 Success */ RollCallEntry;
+export type MarkRollCallEntryApiArg = {
+  id: string;
+  body: {
+    isSafe: boolean;
+    /** When the mark was made. Default: now */
+    markedAt?: string;
+  };
+};
 export type ListStaffApiResponse = /** status 200 Success */ {
   items: StaffMember[];
   nextCursor: string | null;
@@ -2108,6 +2255,110 @@ export type Employee = {
   /** Sent to vendor roles only */
   facilities?: EmployeeFacility[];
 };
+export type AuditAction =
+  | "account.update"
+  | "account.delete"
+  | "facility.create"
+  | "facility.update"
+  | "facility.regenerate_invite_code"
+  | "location.create"
+  | "location.update"
+  | "location.regenerate_qr_token"
+  | "resource.create"
+  | "resource.update"
+  | "invitation.create"
+  | "invitation.accept"
+  | "invitation.decline"
+  | "invitation.revoke"
+  | "staff.update"
+  | "staff.remove"
+  | "vendor.create"
+  | "vendor.update"
+  | "vendor.regenerate_invite_code"
+  | "vendor.join"
+  | "vendor.approve"
+  | "vendor.deny"
+  | "vendor.suspend"
+  | "vendor.reinstate"
+  | "vendor.lock"
+  | "vendor.unlock"
+  | "group.create"
+  | "group.update"
+  | "employee.create"
+  | "employee.import"
+  | "employee.join"
+  | "employee.update"
+  | "employee.disable"
+  | "employee.enable"
+  | "employee.submit"
+  | "employee.withdraw"
+  | "employee.approve"
+  | "employee.reject"
+  | "employee.update_portrait"
+  | "employee.delete_portrait"
+  | "employee.delete_files"
+  | "document.upload"
+  | "document.share"
+  | "document.open"
+  | "document.approve"
+  | "document.reject"
+  | "document.expire"
+  | "access_window.create"
+  | "access_window.update"
+  | "access_window.delete"
+  | "access_override.create"
+  | "access_override.revoke"
+  | "booking.create"
+  | "booking.update"
+  | "booking.delete"
+  | "visit.request"
+  | "visit.request_by_name"
+  | "visit.alarm"
+  | "visit.ask_admin"
+  | "visit.escalate"
+  | "visit.grant"
+  | "visit.deny"
+  | "visit.cancel"
+  | "visit.time_out"
+  | "visit.supersede"
+  | "visit.flag"
+  | "visit.enable_auto_check_out"
+  | "visit.disable_auto_check_out"
+  | "visit.check_out"
+  | "visit.auto_check_out"
+  | "roll_call.start"
+  | "roll_call.mark_safe"
+  | "roll_call.unmark_safe"
+  | "roll_call.end"
+  | "report.create"
+  | "report.update"
+  | "report.delete"
+  | "report.email";
+export type AuditCategory =
+  | "approvals"
+  | "visits"
+  | "documents"
+  | "vendors"
+  | "schedule"
+  | "settings"
+  | "staff"
+  | "roll_calls"
+  | "reports";
+export type AuditEvent = {
+  id: string;
+  action: AuditAction;
+  category: AuditCategory;
+  /** Null for a change that no user made */
+  actorName: string | null;
+  subjectId: string;
+  subjectName: string;
+  locationName: string | null;
+  /** What happened, in the reader's locale */
+  sentence: string;
+  /** The reason or the changed fields, in the reader's locale */
+  note: string | null;
+  createdAt: string;
+};
 export type VisitState =
   | "requested"
   | "granted"
@@ -2366,8 +2617,10 @@ export type NotificationKind =
   | "employee_rejected"
   | "employee_submitted"
   | "entry_request"
+  | "evacuation"
   | "request_timed_out"
   | "request_unanswered"
+  | "roll_call_started"
   | "vendor_approved"
   | "vendor_denied"
   | "vendor_joined"
@@ -2475,6 +2728,67 @@ export type VendorReadiness = {
   /** The first 20 others, by name */
   blockedEmployees: BlockedEmployee[];
 };
+export type RollCallSummary = {
+  id: string;
+  facilityId: string;
+  startedAt: string;
+  startedByName: string;
+  endedAt: string | null;
+  endedByName: string | null;
+  /** Null until the roll call has ended */
+  durationSeconds: number | null;
+  /** In the whole facility, whatever the reader's location limit */
+  entryCount: number;
+  /** In the whole facility, whatever the reader's location limit */
+  safeCount: number;
+};
+export type RollCallEntry = {
+  id: string;
+  rollCallId: string;
+  employeeId: string;
+  employeeName: string;
+  portraitId: string | null;
+  vendorId: string;
+  vendorName: string;
+  locationId: string;
+  locationName: string;
+  isSafe: boolean;
+  markedAt: string | null;
+  markedByName: string | null;
+};
+export type RollCall = {
+  id: string;
+  facilityId: string;
+  startedAt: string;
+  startedByName: string;
+  endedAt: string | null;
+  endedByName: string | null;
+  /** Null until the roll call has ended */
+  durationSeconds: number | null;
+  /** In the whole facility, whatever the reader's location limit */
+  entryCount: number;
+  /** In the whole facility, whatever the reader's location limit */
+  safeCount: number;
+  /** At the reader's locations, by vendor and name */
+  entries: RollCallEntry[];
+};
+export type OwnRollCallEntry = {
+  id: string;
+  rollCallId: string;
+  employeeId: string;
+  employeeName: string;
+  portraitId: string | null;
+  vendorId: string;
+  vendorName: string;
+  locationId: string;
+  locationName: string;
+  isSafe: boolean;
+  markedAt: string | null;
+  markedByName: string | null;
+  facilityName: string;
+  timezone: string;
+  startedAt: string;
+};
 export type StaffMember = {
   /** The membership ID */
   id: string;
@@ -2519,6 +2833,10 @@ export const {
   useGetEmployeeReviewContextQuery,
   useLazyGetEmployeeReviewContextQuery,
   useReviewEmployeeMutation,
+  useListAuditEventsQuery,
+  useLazyListAuditEventsQuery,
+  useListVisitEventsQuery,
+  useLazyListVisitEventsQuery,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useRevokeSessionMutation,
@@ -2613,6 +2931,15 @@ export const {
   useLazyListReadinessTotalsQuery,
   useGetVendorReadinessQuery,
   useLazyGetVendorReadinessQuery,
+  useListRollCallsQuery,
+  useLazyListRollCallsQuery,
+  useStartRollCallMutation,
+  useGetRollCallQuery,
+  useLazyGetRollCallQuery,
+  useEndRollCallMutation,
+  useListOwnRollCallEntriesQuery,
+  useLazyListOwnRollCallEntriesQuery,
+  useMarkRollCallEntryMutation,
   useListStaffQuery,
   useLazyListStaffQuery,
   useGetStaffMemberQuery,
