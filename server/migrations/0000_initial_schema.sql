@@ -7,6 +7,7 @@ CREATE TYPE "public"."facility_role" AS ENUM('admin', 'security');--> statement-
 CREATE TYPE "public"."invitation_role" AS ENUM('admin', 'security', 'vendor_admin', 'employee');--> statement-breakpoint
 CREATE TYPE "public"."resource_kind" AS ENUM('dock', 'elevator');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."report_period" AS ENUM('realtime', 'weekly', 'monthly', 'custom');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('en', 'es');--> statement-breakpoint
 CREATE TYPE "public"."cancel_reason" AS ENUM('employee', 'timeout', 'superseded');--> statement-breakpoint
 CREATE TYPE "public"."deny_reason_code" AS ENUM('photo_mismatch', 'not_at_desk', 'not_expected');--> statement-breakpoint
@@ -209,6 +210,24 @@ CREATE TABLE "push_tokens" (
 	"os_version" text
 );
 --> statement-breakpoint
+CREATE TABLE "saved_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"last_owner_location_ids" uuid[] NOT NULL,
+	"name" text NOT NULL,
+	"period" "report_period" NOT NULL,
+	"from_date" date,
+	"to_date" date,
+	"filters" jsonb NOT NULL,
+	"columns" text[] NOT NULL,
+	"recipients" text[] NOT NULL,
+	"next_run_date" date,
+	"last_delivered_at" timestamp (3) with time zone,
+	"last_failed_at" timestamp (3) with time zone,
+	"failed_recipients" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "roll_call_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"roll_call_id" uuid NOT NULL,
@@ -328,7 +347,8 @@ CREATE TABLE "visits" (
 	"check_out_at" timestamp (3) with time zone,
 	"is_auto_check_out_enabled" boolean DEFAULT false NOT NULL,
 	"outside_fix_count" integer DEFAULT 0 NOT NULL,
-	"last_fix_at" timestamp (3) with time zone
+	"last_fix_at" timestamp (3) with time zone,
+	"occurred_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(case when state in ('granted', 'checked_out', 'auto_checked_out') then decided_at end, requested_at)) STORED NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "access_overrides" ADD CONSTRAINT "access_overrides_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -361,6 +381,8 @@ ALTER TABLE "resources" ADD CONSTRAINT "resources_location_id_locations_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_reports" ADD CONSTRAINT "saved_reports_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_reports" ADD CONSTRAINT "saved_reports_owner_id_facility_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."facility_users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_roll_call_id_roll_calls_id_fk" FOREIGN KEY ("roll_call_id") REFERENCES "public"."roll_calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -416,6 +438,8 @@ CREATE INDEX "notifications_user_id_membership_id_created_at_id_index" ON "notif
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","membership_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "saved_reports_facility_id_name_id_index" ON "saved_reports" USING btree ("facility_id","name","id");--> statement-breakpoint
+CREATE INDEX "saved_reports_owner_id_index" ON "saved_reports" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_call_entries_roll_call_id_employee_id_index" ON "roll_call_entries" USING btree ("roll_call_id","employee_id");--> statement-breakpoint
 CREATE INDEX "roll_call_entries_employee_id_index" ON "roll_call_entries" USING btree ("employee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_calls_one_active_per_facility" ON "roll_calls" USING btree ("facility_id") WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
@@ -434,6 +458,7 @@ CREATE UNIQUE INDEX "visits_one_open_per_employee" ON "visits" USING btree ("emp
 CREATE INDEX "visits_facility_id_state_requested_at_id_index" ON "visits" USING btree ("facility_id","state","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_facility_id_requested_at_id_index" ON "visits" USING btree ("facility_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_facility_id_check_out_at_index" ON "visits" USING btree ("facility_id","check_out_at");--> statement-breakpoint
+CREATE INDEX "visits_facility_id_occurred_at_id_index" ON "visits" USING btree ("facility_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "visits_with_failures_index" ON "visits" USING btree ("facility_id","requested_at","id") WHERE "visits"."failures" <> '[]';--> statement-breakpoint
 CREATE INDEX "visits_requested_index" ON "visits" USING btree ("requested_at") WHERE "visits"."state" = 'requested';--> statement-breakpoint
 CREATE INDEX "visits_location_id_requested_at_id_index" ON "visits" USING btree ("location_id","requested_at","id");--> statement-breakpoint

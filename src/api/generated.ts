@@ -13,6 +13,7 @@ export const addTagTypes = [
   "staff",
   "document",
   "booking",
+  "report",
   "roll_call",
 ] as const;
 const injectedRtkApi = api
@@ -1006,6 +1007,196 @@ const injectedRtkApi = api
           "access_override",
         ],
       }),
+      runReport: build.query<RunReportApiResponse, RunReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.id))}/run`,
+          params: {
+            periodOffset: queryArg.periodOffset,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: [
+          "report",
+          "visit",
+          "booking",
+          "employee",
+          "facility",
+          "group",
+          "location",
+          "vendor",
+        ],
+      }),
+      exportReportCsv: build.query<
+        ExportReportCsvApiResponse,
+        ExportReportCsvApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.id))}/csv`,
+          params: {
+            periodOffset: queryArg.periodOffset,
+          },
+        }),
+        providesTags: [],
+      }),
+      printReport: build.query<PrintReportApiResponse, PrintReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.id))}/print`,
+          params: {
+            periodOffset: queryArg.periodOffset,
+          },
+        }),
+        providesTags: [],
+      }),
+      emailReport: build.mutation<EmailReportApiResponse, EmailReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.id))}/email`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            periodOffset: queryArg.periodOffset,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      runReportPreview: build.query<
+        RunReportPreviewApiResponse,
+        RunReportPreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/report-preview/run`,
+          params: {
+            periodOffset: queryArg.periodOffset,
+            name: queryArg.name,
+            period: queryArg.period,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+            vendorIds: queryArg.vendorIds,
+            locationIds: queryArg.locationIds,
+            outcomes: queryArg.outcomes,
+            columns: queryArg.columns,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: [
+          "report",
+          "visit",
+          "booking",
+          "employee",
+          "facility",
+          "group",
+          "location",
+          "vendor",
+        ],
+      }),
+      exportReportPreviewCsv: build.query<
+        ExportReportPreviewCsvApiResponse,
+        ExportReportPreviewCsvApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/report-preview/csv`,
+          params: {
+            periodOffset: queryArg.periodOffset,
+            name: queryArg.name,
+            period: queryArg.period,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+            vendorIds: queryArg.vendorIds,
+            locationIds: queryArg.locationIds,
+            outcomes: queryArg.outcomes,
+            columns: queryArg.columns,
+          },
+        }),
+        providesTags: [],
+      }),
+      printReportPreview: build.query<
+        PrintReportPreviewApiResponse,
+        PrintReportPreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/report-preview/print`,
+          params: {
+            periodOffset: queryArg.periodOffset,
+            name: queryArg.name,
+            period: queryArg.period,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+            vendorIds: queryArg.vendorIds,
+            locationIds: queryArg.locationIds,
+            outcomes: queryArg.outcomes,
+            columns: queryArg.columns,
+          },
+        }),
+        providesTags: [],
+      }),
+      emailReportPreview: build.mutation<
+        EmailReportPreviewApiResponse,
+        EmailReportPreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/report-preview/email`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            periodOffset: queryArg.periodOffset,
+            name: queryArg.name,
+            period: queryArg.period,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+            vendorIds: queryArg.vendorIds,
+            locationIds: queryArg.locationIds,
+            outcomes: queryArg.outcomes,
+            columns: queryArg.columns,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["report", "facility", "location", "staff", "vendor"],
+      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.newReport,
+          }),
+          invalidatesTags: ["report"],
+        },
+      ),
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["report", "facility", "location", "staff", "vendor"],
+      }),
+      updateReport: build.mutation<UpdateReportApiResponse, UpdateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PATCH",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["report"],
+        },
+      ),
+      deleteReport: build.mutation<DeleteReportApiResponse, DeleteReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports/${encodeURIComponent(String(queryArg.id))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["report"],
+        },
+      ),
       listRollCalls: build.query<ListRollCallsApiResponse, ListRollCallsApiArg>(
         {
           query: (queryArg) => ({
@@ -1847,6 +2038,123 @@ export type ListReadinessTotalsApiArg = {
 export type GetVendorReadinessApiResponse =
   /** status 200 Success */ VendorReadiness;
 export type GetVendorReadinessApiArg = {
+  id: string;
+};
+export type RunReportApiResponse = /** status 200 Success */ ReportResult;
+export type RunReportApiArg = {
+  id: string;
+  periodOffset?: number;
+  cursor?: string;
+  limit?: number;
+};
+export type ExportReportCsvApiResponse = /** status 200 File */ Blob;
+export type ExportReportCsvApiArg = {
+  id: string;
+  periodOffset?: number;
+};
+export type PrintReportApiResponse = /** status 200 File */ Blob;
+export type PrintReportApiArg = {
+  id: string;
+  periodOffset?: number;
+};
+export type EmailReportApiResponse = unknown;
+export type EmailReportApiArg = {
+  id: string;
+  periodOffset?: number;
+  body: {
+    recipients: string[];
+  };
+};
+export type RunReportPreviewApiResponse =
+  /** status 200 Success */ ReportResult;
+export type RunReportPreviewApiArg = {
+  periodOffset?: number;
+  name?: string;
+  period: ReportPeriod;
+  fromDate?: string;
+  toDate?: string;
+  vendorIds?: string[];
+  locationIds?: string[];
+  outcomes?: ReportOutcome[];
+  columns?: ReportColumnKey[];
+  cursor?: string;
+  limit?: number;
+};
+export type ExportReportPreviewCsvApiResponse = /** status 200 File */ Blob;
+export type ExportReportPreviewCsvApiArg = {
+  periodOffset?: number;
+  name?: string;
+  period: ReportPeriod;
+  fromDate?: string;
+  toDate?: string;
+  vendorIds?: string[];
+  locationIds?: string[];
+  outcomes?: ReportOutcome[];
+  columns?: ReportColumnKey[];
+};
+export type PrintReportPreviewApiResponse = /** status 200 File */ Blob;
+export type PrintReportPreviewApiArg = {
+  periodOffset?: number;
+  name?: string;
+  period: ReportPeriod;
+  fromDate?: string;
+  toDate?: string;
+  vendorIds?: string[];
+  locationIds?: string[];
+  outcomes?: ReportOutcome[];
+  columns?: ReportColumnKey[];
+};
+export type EmailReportPreviewApiResponse = unknown;
+export type EmailReportPreviewApiArg = {
+  periodOffset?: number;
+  name?: string;
+  period: ReportPeriod;
+  fromDate?: string;
+  toDate?: string;
+  vendorIds?: string[];
+  locationIds?: string[];
+  outcomes?: ReportOutcome[];
+  columns?: ReportColumnKey[];
+  body: {
+    recipients: string[];
+  };
+};
+export type ListReportsApiResponse = /** status 200 Success */ {
+  items: SavedReport[];
+  nextCursor: string | null;
+};
+export type ListReportsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateReportApiResponse = /** status 201 Success */ SavedReport;
+export type CreateReportApiArg = {
+  newReport: NewReport;
+};
+export type GetReportApiResponse = /** status 200 Success */ SavedReport;
+export type GetReportApiArg = {
+  id: string;
+};
+export type UpdateReportApiResponse = /** status 200 Success */ SavedReport;
+export type UpdateReportApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    period?: ReportPeriod;
+    fromDate?: string | null;
+    toDate?: string | null;
+    filters?: {
+      vendorIds?: string[];
+      locationIds?: string[];
+      outcomes?: ReportOutcome[];
+    };
+    /** Default: every column */
+    columns?: ReportColumnKey[];
+    recipients?: string[];
+  };
+};
+export type DeleteReportApiResponse = unknown;
+export type DeleteReportApiArg = {
   id: string;
 };
 export type ListRollCallsApiResponse = /** status 200 Success */ {
@@ -2728,6 +3036,106 @@ export type VendorReadiness = {
   /** The first 20 others, by name */
   blockedEmployees: BlockedEmployee[];
 };
+export type ReportPeriod = "realtime" | "weekly" | "monthly" | "custom";
+export type ReportOutcome =
+  "granted" | "auto_checked_out" | "denied" | "alarm" | "cancelled";
+export type ReportFilterSummary = {
+  /** Empty for every vendor */
+  vendorNames: string[];
+  /** Within the location limit; null for every location */
+  locationNames: string[] | null;
+  /** Empty for every outcome */
+  outcomes: ReportOutcome[];
+};
+export type VendorTotal = {
+  vendorId: string;
+  vendorName: string;
+  hours: number;
+  visitCount: number;
+};
+export type DayTotal = {
+  date: string;
+  hours: number;
+};
+export type ReportColumnKey =
+  | "employee"
+  | "vendor"
+  | "group"
+  | "location"
+  | "outcome"
+  | "checkedIn"
+  | "checkedOut"
+  | "hours"
+  | "decidedBy"
+  | "reason"
+  | "dock"
+  | "elevator";
+export type ReportColumn = {
+  key: ReportColumnKey;
+  header: string;
+};
+export type ReportRow = {
+  /** The visit ID */
+  id: string;
+  /** In the order of columns */
+  cells: (string | null)[];
+};
+export type ReportResult = {
+  name: string;
+  period: ReportPeriod;
+  /** Null, like toDate, for period realtime */
+  fromDate: string | null;
+  toDate: string | null;
+  timezone: string;
+  generatedAt: string;
+  filterSummary: ReportFilterSummary;
+  totals: {
+    hours: number;
+    visitCount: number;
+    vendorCount: number;
+  };
+  /** Most hours first */
+  hoursByVendor: VendorTotal[];
+  /** Every date of the period */
+  hoursByDay: DayTotal[];
+  columns: ReportColumn[];
+  items: ReportRow[];
+  nextCursor: string | null;
+};
+export type SavedReport = {
+  id: string;
+  name: string;
+  period: ReportPeriod;
+  fromDate: string | null;
+  toDate: string | null;
+  filters: {
+    vendorIds: string[];
+    locationIds: string[];
+    outcomes: ReportOutcome[];
+  };
+  filterSummary: ReportFilterSummary;
+  columns: ReportColumnKey[];
+  recipients: string[];
+  nextRunAt: string | null;
+  lastDeliveredAt: string | null;
+  /** Null unless there are failedRecipients */
+  lastFailedAt: string | null;
+  failedRecipients: string[];
+};
+export type NewReport = {
+  name: string;
+  period: ReportPeriod;
+  fromDate?: string | null;
+  toDate?: string | null;
+  filters?: {
+    vendorIds?: string[];
+    locationIds?: string[];
+    outcomes?: ReportOutcome[];
+  };
+  /** Default: every column */
+  columns?: ReportColumnKey[];
+  recipients?: string[];
+};
 export type RollCallSummary = {
   id: string;
   facilityId: string;
@@ -2931,6 +3339,27 @@ export const {
   useLazyListReadinessTotalsQuery,
   useGetVendorReadinessQuery,
   useLazyGetVendorReadinessQuery,
+  useRunReportQuery,
+  useLazyRunReportQuery,
+  useExportReportCsvQuery,
+  useLazyExportReportCsvQuery,
+  usePrintReportQuery,
+  useLazyPrintReportQuery,
+  useEmailReportMutation,
+  useRunReportPreviewQuery,
+  useLazyRunReportPreviewQuery,
+  useExportReportPreviewCsvQuery,
+  useLazyExportReportPreviewCsvQuery,
+  usePrintReportPreviewQuery,
+  useLazyPrintReportPreviewQuery,
+  useEmailReportPreviewMutation,
+  useListReportsQuery,
+  useLazyListReportsQuery,
+  useCreateReportMutation,
+  useGetReportQuery,
+  useLazyGetReportQuery,
+  useUpdateReportMutation,
+  useDeleteReportMutation,
   useListRollCallsQuery,
   useLazyListRollCallsQuery,
   useStartRollCallMutation,

@@ -1,5 +1,5 @@
 import { addAbortSignal, pipeline, type Readable } from "node:stream";
-import { stringify } from "csv-stringify";
+import { type Stringifier, stringify } from "csv-stringify";
 import type { Query } from "drizzle-orm";
 import QueryStream from "pg-query-stream";
 import { MINUTE_MS } from "../utils/durations.js";
@@ -25,6 +25,15 @@ export async function streamCsv(
   const rows = client.query(
     new QueryStream(query.sql, query.params, { rowMode: "array", batchSize: BATCH_ROW_COUNT }),
   );
+  const csv = createCsvWriter(headers);
+
+  // An interrupted connection may still have an open cursor, so it is closed instead of reused.
+  pipeline(rows, csv, (error) => client.release(Boolean(error)));
+  return addAbortSignal(AbortSignal.timeout(STREAM_TIMEOUT_MS), csv);
+}
+
+/** Takes rows as arrays. Text that a spreadsheet would run as a formula is escaped. */
+export function createCsvWriter(headers: string[]): Stringifier {
   const csv = stringify({
     bom: true,
     escape_formulas: true,
@@ -32,9 +41,6 @@ export async function streamCsv(
     // Spreadsheets also end a record at a lone CR or LF, and in some locales a cell at a semicolon.
     quoted_match: /[\r\n;]/,
   });
-
   csv.write(headers);
-  // An interrupted connection may still have an open cursor, so it is closed instead of reused.
-  pipeline(rows, csv, (error) => client.release(Boolean(error)));
-  return addAbortSignal(AbortSignal.timeout(STREAM_TIMEOUT_MS), csv);
+  return csv;
 }

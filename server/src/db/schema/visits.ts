@@ -135,6 +135,12 @@ export const visits = pgTable(
     isAutoCheckOutEnabled: boolean().notNull().default(false),
     outsideFixCount: integer().notNull().default(0),
     lastFixAt: timestamp(INSTANT),
+    /** The instant that assigns the visit to a report period. */
+    occurredAt: timestamp(INSTANT)
+      .notNull()
+      .generatedAlwaysAs(
+        sql`coalesce(case when state in ('granted', 'checked_out', 'auto_checked_out') then decided_at end, requested_at)`,
+      ),
   },
   (table) => [
     uniqueIndex("visits_one_open_per_employee")
@@ -143,6 +149,7 @@ export const visits = pgTable(
     index().on(table.facilityId, table.state, table.requestedAt, table.id),
     index().on(table.facilityId, table.requestedAt, table.id),
     index().on(table.facilityId, table.checkOutAt),
+    index().on(table.facilityId, table.occurredAt, table.id),
     index("visits_with_failures_index")
       .on(table.facilityId, table.requestedAt, table.id)
       .where(sql`${table.failures} <> '[]'`),

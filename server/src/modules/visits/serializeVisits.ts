@@ -8,7 +8,7 @@ import type { Visit } from "./schemas.js";
 import { isOpen, isOverdue } from "./visitStates.js";
 
 /** The failures that follow from the facility's own decisions, and so disclose nothing to it. */
-const APPROVAL_FAILURE_CODES: AccessFailure["code"][] = [
+export const APPROVAL_FAILURE_CODES: AccessFailure["code"][] = [
   "vendor_not_approved",
   "vendor_suspended",
   "vendor_locked",

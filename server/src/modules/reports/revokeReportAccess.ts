@@ -1,0 +1,34 @@
+import type { UnitOfWork } from "../../db/unitOfWork.js";
+import { updateReportRow } from "./queries.js";
+import { clearOwner, deleteRecipient } from "./recipientQueries.js";
+import { emitReportChange } from "./recordReportChange.js";
+
+interface StaffIdentity {
+  facilityId: string;
+  membershipId: string;
+  email: string;
+}
+
+/** For a staff member who leaves or is demoted. Call it while the membership still exists. */
+export async function revokeReportAccess(
+  unitOfWork: UnitOfWork,
+  { facilityId, membershipId, email }: StaffIdentity,
+): Promise<void> {
+  await clearOwner(unitOfWork.transaction, membershipId);
+  await removeReportRecipient(unitOfWork, email, facilityId);
+}
+
+/** Without `facilityId` it covers every facility. */
+export async function removeReportRecipient(
+  unitOfWork: UnitOfWork,
+  email: string,
+  facilityId?: string,
+): Promise<void> {
+  const { transaction } = unitOfWork;
+  for (const report of await deleteRecipient(transaction, email, facilityId)) {
+    if (report.recipients.length === 0) {
+      await updateReportRow(transaction, report.id, { nextRunDate: null });
+    }
+    emitReportChange(unitOfWork, report.facilityId, report.id);
+  }
+}
