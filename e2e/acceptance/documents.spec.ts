@@ -1,6 +1,6 @@
-import { createVendor } from "../support/tenant";
+import { createEmployee, createSampleJpeg, createVendor } from "../support/tenant";
 import { expect, test } from "../support/test";
-import { uploadCertificate } from "../support/uploads";
+import { chooseFile, uploadCertificate } from "../support/uploads";
 
 test("an upload queued offline arrives once after a reload", async ({ openApp }) => {
   const { vendorAdmin } = await createVendor();
@@ -18,4 +18,16 @@ test("an upload queued offline arrives once after a reload", async ({ openApp })
   expect((await vendorAdmin.api.get("/documents")).items).toMatchObject([
     { fileName: "certificate.jpg" },
   ]);
+});
+
+test("an employee adds a portrait", async ({ openApp }) => {
+  const { vendor } = await createVendor();
+  const page = await openApp(await createEmployee(vendor), { path: "/documents" });
+  const photo = { name: "me.jpg", mimeType: "image/jpeg", buffer: await createSampleJpeg() };
+
+  await page.getByRole("button", { name: "Add your portrait" }).click();
+  await chooseFile(page, "Choose photo", photo);
+  await page.getByRole("button", { name: "Use this portrait" }).click();
+
+  await expect(page.getByText("Your portrait", { exact: true })).toBeVisible();
 });
