@@ -1,18 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGetVendorQuery, useUpdateVendorMutation } from "../../api/generated";
+import { useUpdateVendorMutation } from "../../api/generated";
 import { VendorFields, vendorFormSchema } from "../../components/organization/VendorFields";
 import { FormScreen } from "../../components/screen/FormScreen";
 import { useForm } from "../../hooks/useForm";
 import { useMembership } from "../../hooks/useMembership";
+import { useOwnVendorQuery } from "../../hooks/useOwnVendorQuery";
 import { showSuccessToast } from "../../services/toast";
 
 export function CompanyEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { organizationId } = useMembership();
-  const vendorQuery = useGetVendorQuery({ id: organizationId });
+  const vendorQuery = useOwnVendorQuery();
   const [updateVendor] = useUpdateVendorMutation();
   const { name = "", contactEmail = "" } = vendorQuery.currentData ?? {};
 

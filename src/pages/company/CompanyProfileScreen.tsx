@@ -3,7 +3,7 @@ import Briefcase from "iconsax-react-nativejs/dist/esm/Briefcase";
 import Edit2 from "iconsax-react-nativejs/dist/esm/Edit2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type StaffMember, useGetVendorQuery } from "../../api/generated";
+import type { StaffMember } from "../../api/generated";
 import { useStaffList } from "../../api/lists/staff";
 import { combineQueries } from "../../api/QueryResult";
 import { IdentityHeader } from "../../components/account/IdentityHeader";
@@ -16,7 +16,7 @@ import { RowGroup } from "../../components/RowGroup";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
 import { Section } from "../../components/Section";
 import { QueryContent } from "../../components/states/QueryContent";
-import { useMembership } from "../../hooks/useMembership";
+import { useOwnVendorQuery } from "../../hooks/useOwnVendorQuery";
 import { sizes } from "../../theme/tokens";
 import { FacilitySection } from "./FacilitySection";
 import { InviteCodeSection } from "./InviteCodeSection";
@@ -24,8 +24,7 @@ import { InviteCodeSection } from "./InviteCodeSection";
 export function CompanyProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { organizationId } = useMembership();
-  const query = combineQueries(useGetVendorQuery({ id: organizationId }), useStaffList());
+  const query = combineQueries(useOwnVendorQuery(), useStaffList());
 
   return (
     <ScrollScreen
