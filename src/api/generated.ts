@@ -276,6 +276,21 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      exportAuditCsv: build.query<
+        ExportAuditCsvApiResponse,
+        ExportAuditCsvApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/audit-events/csv`,
+          params: {
+            category: queryArg.category,
+            search: queryArg.search,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+          },
+        }),
+        providesTags: [],
+      }),
       listVisitEvents: build.query<
         ListVisitEventsApiResponse,
         ListVisitEventsApiArg
@@ -887,7 +902,12 @@ const injectedRtkApi = api
         invalidatesTags: ["notification"],
       }),
       getOverview: build.query<GetOverviewApiResponse, GetOverviewApiArg>({
-        query: () => ({ url: `/overview` }),
+        query: (queryArg) => ({
+          url: `/overview`,
+          params: {
+            locationId: queryArg.locationId,
+          },
+        }),
         providesTags: [
           "visit",
           "facility",
@@ -1575,6 +1595,16 @@ export type ListAuditEventsApiArg = {
   /** Inclusive, in facility time */
   toDate?: string;
 };
+export type ExportAuditCsvApiResponse = /** status 200 File */ Blob;
+export type ExportAuditCsvApiArg = {
+  category?: AuditCategory;
+  /** Word prefixes of the actor's or subject's name */
+  search?: string;
+  /** Inclusive, in facility time */
+  fromDate?: string;
+  /** Inclusive, in facility time */
+  toDate?: string;
+};
 export type ListVisitEventsApiResponse = /** status 200 Success */ {
   items: AuditEvent[];
   nextCursor: string | null;
@@ -1992,7 +2022,10 @@ export type MarkNotificationReadApiArg = {
   id: string;
 };
 export type GetOverviewApiResponse = /** status 200 Success */ Overview;
-export type GetOverviewApiArg = void;
+export type GetOverviewApiArg = {
+  /** Narrows the on-site figures and alarmCount */
+  locationId?: string;
+};
 export type GetPortraitFileApiResponse = /** status 200 File */ Blob;
 export type GetPortraitFileApiArg = {
   id: string;
@@ -3243,6 +3276,8 @@ export const {
   useReviewEmployeeMutation,
   useListAuditEventsQuery,
   useLazyListAuditEventsQuery,
+  useExportAuditCsvQuery,
+  useLazyExportAuditCsvQuery,
   useListVisitEventsQuery,
   useLazyListVisitEventsQuery,
   useRequestSignInCodeMutation,

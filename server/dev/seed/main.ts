@@ -12,9 +12,11 @@ import { toZonedDateTime } from "../../src/utils/zonedTime.js";
 import { devConfig } from "../devConfig.js";
 import { openDevDatabase } from "../openDevDatabase.js";
 import { SAMPLE_VENDORS } from "./sampleVendors.js";
+import { seedAuditEvents } from "./seedAuditEvents.js";
 import { seedBookings } from "./seedBookings.js";
 import type { SeedContext } from "./SeedContext.js";
 import { SAMPLE_TIMEZONE, seedFacility } from "./seedFacility.js";
+import { seedRollCall } from "./seedRollCall.js";
 import { seedVendor } from "./seedVendor.js";
 import { seedVisits } from "./seedVisits.js";
 import { TEST_LOGINS } from "./testLogins.js";
@@ -27,6 +29,8 @@ async function seedSampleData(context: SeedContext): Promise<void> {
   }
   await seedBookings(context, seededFacility, employees);
   await seedVisits(context, seededFacility, employees);
+  await seedRollCall(context, seededFacility);
+  await seedAuditEvents(context, seededFacility);
   await recomputeVendorLocks(
     { ...context, emitAfterCommit: () => undefined },
     { facilityId: seededFacility.facility.id },

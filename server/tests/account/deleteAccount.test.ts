@@ -7,6 +7,7 @@ import { vendors } from "../../src/db/schema/vendors.js";
 import { visits } from "../../src/db/schema/visits.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { endRollCall, markEntry, startRollCall } from "../support/fixtures/rollCalls.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createUser } from "../support/fixtures/users.js";
 import { createVendor, createVendorAdmin } from "../support/fixtures/vendors.js";
@@ -116,6 +117,9 @@ it("leaves the address of a nameless user with every kind of record in no table"
     .post("/access-overrides")
     .send({ employeeId: employee.id, locationId: location.id, durationHours: 1, reason: "Leak" })
     .expect(201);
+  const rollCall = await startRollCall(user);
+  await markEntry(user, rollCall.entries[0]).expect(200);
+  await endRollCall(user, rollCall).expect(200);
   await user.api.post("/vendors").send({ name: "Apex Elevator", contactEmail: email }).expect(201);
   await user.api.post("/auth/request-code").send({ email }).expect(204);
   await vendorAdmin.api.post("/invitations").send({ email, role: "vendor_admin" }).expect(201);

@@ -1,4 +1,4 @@
-export async function fetchOverview(member) {
-  const response = await member.api.get("/overview").expect(200);
+export async function fetchOverview(member, query = {}) {
+  const response = await member.api.get("/overview").query(query).expect(200);
   return response.body;
 }

@@ -99,3 +99,26 @@ it("sends security only the visit figures", async () => {
 
   expect(await fetchOverview(security)).not.toHaveProperty("admin");
 });
+
+it("narrows the on-site figures and the alarm count to locationId", async () => {
+  const { admin, facility, location, vendor, employee } = await createTenant();
+  const lobby = await createLocation(facility, { name: "Lobby" });
+  await createGrantedVisit(await createEmployee(vendor), lobby);
+  await createGrantedVisit(await createEmployee(vendor), location);
+  await createVisit(employee, location, ALARM);
+
+  const overview = await fetchOverview(admin, { locationId: lobby.id });
+
+  expect(overview).toMatchObject({ onSiteCount: 1, alarmCount: 0, waitingCount: 1 });
+  expect(overview.onSiteByHour.at(-1).count).toBe(1);
+});
+
+it("returns 404 for a locationId outside the reader's location limit", async () => {
+  const { facility, location } = await createTenant();
+  const lobby = await createLocation(facility, { name: "Lobby" });
+  const officer = await createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
+
+  const response = await officer.api.get("/overview").query({ locationId: location.id });
+
+  expect(response.status).toBe(404);
+});

@@ -18,7 +18,7 @@ export function DeskHeader({ queue }: { queue: DeskQueue }): ReactElement {
   const { organizationName } = useMembership();
   const { list, alarms, requests, currentVisit, hasSeveralLocations } = queue;
   const isWideLayout = useIsWideLayout();
-  const { currentData: overview } = useGetOverviewQuery(undefined, { skip: !isWideLayout });
+  const { currentData: overview } = useGetOverviewQuery({}, { skip: !isWideLayout });
 
   const scopeName =
     currentVisit && !hasSeveralLocations ? currentVisit.locationName : organizationName;

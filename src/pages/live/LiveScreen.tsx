@@ -24,6 +24,7 @@ export function LiveScreen(): ReactElement {
   const { overview, visitList } = useLiveBoard(locationId);
   const isLogoInRail = useIsWideLayout();
   const isAdmin = role === "admin";
+  const isSetUp = overview !== undefined && !overview.admin?.setup;
 
   return (
     <ListScreen
@@ -32,14 +33,12 @@ export function LiveScreen(): ReactElement {
       leading={isAdmin && !isLogoInRail && <Logo size={sizes.touchTarget} />}
       actions={isAdmin && <AlertsButton />}
       listHeader={
-        overview && (
-          <>
-            <OverviewSection overview={overview} />
-            {!overview.admin?.setup && (
-              <BoardHeading locationId={locationId} onLocationChange={setLocationId} />
-            )}
-          </>
-        )
+        <>
+          {overview && <OverviewSection overview={overview} />}
+          {(isSetUp || locationId !== undefined) && (
+            <BoardHeading locationId={locationId} onLocationChange={setLocationId} />
+          )}
+        </>
       }
       list={visitList}
       skeleton={{ cardHeights: overview ? [] : [128], rowCount: 6 }}

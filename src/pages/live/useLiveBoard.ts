@@ -13,12 +13,13 @@ interface LiveBoard {
 
 export function useLiveBoard(locationId: string | undefined): LiveBoard {
   const options = { pollingInterval: REFRESH_INTERVAL_MS };
-  const overviewQuery = useGetOverviewQuery(undefined, options);
+  const overviewQuery = useGetOverviewQuery({ locationId }, options);
   const visitList = useVisitList({ state: "granted", locationId }, options);
   const combinedQuery = combineQueries(visitList, overviewQuery);
 
   return {
-    overview: getVisibleData(overviewQuery),
+    // The previous location's figures hold the layout in position while the next one's load.
+    overview: overviewQuery.isFetching ? overviewQuery.data : getVisibleData(overviewQuery),
     visitList: {
       ...combinedQuery,
       currentData: combinedQuery.currentData?.[0],

@@ -8,6 +8,7 @@ import { users } from "../../db/schema/users.js";
 import { vendors, vendorUsers } from "../../db/schema/vendors.js";
 import { visits } from "../../db/schema/visits.js";
 import type { UserActor } from "../auth/actor.js";
+import { replaceRollCallNames } from "../rollCalls/replaceRollCallNames.js";
 
 /** Employees count only while they are enabled and have an account. */
 export async function hasOtherMembers(
@@ -79,4 +80,5 @@ export async function replaceDisplayNames(
     .update(accessOverrides)
     .set({ createdByName: name })
     .where(eq(accessOverrides.createdByName, email));
+  await replaceRollCallNames(executor, email, name);
 }

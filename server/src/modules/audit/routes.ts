@@ -1,9 +1,11 @@
 import { Router } from "express";
 import { defineRoute } from "../../http/defineRoute.js";
+import { fileResponseSchema } from "../../http/fileResponse.js";
 import { createPageSchema, idParamsSchema, pageQuerySchema } from "../../schemas.js";
+import { exportAuditCsv } from "./exportAuditCsv.js";
 import { listAuditEvents } from "./listAuditEvents.js";
 import { listVisitEvents } from "./listVisitEvents.js";
-import { auditEventSchema, auditQuerySchema } from "./schemas.js";
+import { auditEventSchema, auditFilterSchema, auditQuerySchema } from "./schemas.js";
 
 export const auditRouter = Router();
 
@@ -18,6 +20,19 @@ defineRoute(
     response: createPageSchema(auditEventSchema),
   },
   ({ context, query }) => listAuditEvents(context, query),
+);
+
+defineRoute(
+  auditRouter,
+  {
+    operationId: "exportAuditCsv",
+    method: "get",
+    path: "/audit-events/csv",
+    roles: ["admin"],
+    query: auditFilterSchema,
+    response: fileResponseSchema,
+  },
+  ({ context, query }) => exportAuditCsv(context, query),
 );
 
 defineRoute(

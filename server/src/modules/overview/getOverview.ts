@@ -3,14 +3,21 @@ import { toDate, toZonedDateTime } from "../../utils/zonedTime.js";
 import { getReviewCounts } from "../approvals/getReviewCounts.js";
 import type { AdminActor, FacilityActor } from "../auth/actor.js";
 import { getFacilityRow } from "../facilities/queries.js";
+import { assertLocationsVisible } from "../locations/assertLocationsVisible.js";
 import { getSetupProgress } from "./getSetupProgress.js";
 import { countAlarms, countOnSite, countUndecidedVisits, sampleOnSiteCounts } from "./queries.js";
 import type { AdminOverview, Overview } from "./schemas.js";
 
 const SAMPLE_COUNT = 8;
 
-export async function getOverview(context: RequestContext<FacilityActor>): Promise<Overview> {
+export async function getOverview(
+  context: RequestContext<FacilityActor>,
+  locationId: string | undefined,
+): Promise<Overview> {
   const { actor, clock, database } = context;
+  if (locationId) await assertLocationsVisible(database, actor, [locationId]);
+  const filteredActor = locationId ? { ...actor, locationIds: [locationId] } : actor;
+
   const { timezone } = await getFacilityRow(database, actor.facilityId);
   const localTime = toZonedDateTime(clock.getCurrentTime(), timezone);
   const firstHour = localTime
@@ -21,10 +28,10 @@ export async function getOverview(context: RequestContext<FacilityActor>): Promi
   );
 
   const [onSite, onSiteByHour, waitingCount, alarmCount, admin] = await Promise.all([
-    countOnSite(database, actor),
-    sampleOnSiteCounts(database, actor, sampleTimes),
+    countOnSite(database, filteredActor),
+    sampleOnSiteCounts(database, filteredActor, sampleTimes),
     countUndecidedVisits(database, actor),
-    countAlarms(database, actor, toDate(localTime.startOfDay())),
+    countAlarms(database, filteredActor, toDate(localTime.startOfDay())),
     actor.role === "admin" ? getAdminOverview({ ...context, actor }) : undefined,
   ]);
   return { ...onSite, onSiteByHour, waitingCount, alarmCount, admin };

@@ -1,7 +1,7 @@
 import { Router } from "express";
 import { defineRoute } from "../../http/defineRoute.js";
 import { getOverview } from "./getOverview.js";
-import { overviewSchema } from "./schemas.js";
+import { overviewQuerySchema, overviewSchema } from "./schemas.js";
 
 export const overviewRouter = Router();
 
@@ -22,7 +22,8 @@ defineRoute(
       "document",
       "access_window",
     ],
+    query: overviewQuerySchema,
     response: overviewSchema,
   },
-  ({ context }) => getOverview(context),
+  ({ context, query }) => getOverview(context, query.locationId),
 );

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instantSchema } from "../../schemas.js";
+import { idSchema, instantSchema } from "../../schemas.js";
 
 const setupProgressSchema = z
   .object({
@@ -32,6 +32,10 @@ export const overviewSchema = z
     admin: adminOverviewSchema.optional().describe("Sent to facility admins only"),
   })
   .meta({ id: "Overview" });
+
+export const overviewQuerySchema = z.object({
+  locationId: idSchema.optional().describe("Narrows the on-site figures and alarmCount"),
+});
 
 export type SetupProgress = z.infer<typeof setupProgressSchema>;
 export type AdminOverview = z.infer<typeof adminOverviewSchema>;

@@ -2,6 +2,7 @@ import { createVisit } from "../../support/fixtures/visits.js";
 
 export const cases = {
   "GET /audit-events": { roles: ["admin"] },
+  "GET /audit-events/csv": { roles: ["admin"] },
   "GET /visits/{id}/audit-events": {
     roles: ["admin", "security", "vendor_admin"],
     foreignRequests: {
