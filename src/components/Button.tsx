@@ -32,6 +32,8 @@ export interface ButtonAction {
 }
 
 interface ButtonProps extends ButtonAction {
+  /** For a `label` that several buttons on the screen share. Default: `label`. */
+  accessibilityLabel?: string;
   variant?: ButtonVariant;
   icon?: Icon;
   /** Drawn in a tile at the end of the button, with the label at the start. */
@@ -44,6 +46,7 @@ interface ButtonProps extends ButtonAction {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = "primary",
   icon,
@@ -60,7 +63,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={runAction}

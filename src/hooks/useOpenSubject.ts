@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import type { Notification } from "../api/generated";
 import { useMembership } from "./useMembership";
 
@@ -6,7 +6,7 @@ export type NotificationSubject = Pick<Notification, "subjectType" | "subjectId"
 
 /** Returns a function that opens the screen on which the current role sees a notification's subject. */
 export function useOpenSubject(): (subject: NotificationSubject) => void {
-  const { navigate } = useNavigation();
+  const { dispatch, navigate } = useNavigation();
   const { role } = useMembership();
   const homeTab = role === "employee" ? "EmployeeHomeTab" : "VendorHomeTab";
 
@@ -28,9 +28,9 @@ export function useOpenSubject(): (subject: NotificationSubject) => void {
           ? navigate("VendorDetail", { vendorId: subjectId })
           : navigate(homeTab);
       case "roll_call":
-        return role === "employee"
-          ? navigate(homeTab)
-          : navigate("RollCall", { rollCallId: subjectId });
+        if (role !== "employee") return navigate("RollCall", { rollCallId: subjectId });
+        // `pop` closes any screen that covers the home's evacuation card, such as the pass.
+        return dispatch(CommonActions.navigate(homeTab, { screen: "EmployeeHome", pop: true }));
       case "report":
         return navigate("ReportsTab");
     }

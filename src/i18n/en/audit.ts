@@ -1,3 +1,31 @@
-export const audit = {};
-
-export const auditErrors = {};
+export const audit = {
+  title: "Audit trail",
+  subtitle: "Who did what, and when",
+  exportCsv: "Export CSV",
+  search: "Search by name",
+  category: "Category",
+  allCategories: "All",
+  categories: {
+    approvals: "Approvals",
+    visits: "Visits",
+    documents: "Documents",
+    vendors: "Vendors",
+    schedule: "Schedule",
+    settings: "Settings",
+    staff: "Staff",
+    roll_calls: "Roll calls",
+    reports: "Reports",
+  },
+  dates: {
+    title: "Choose dates",
+    any: "Any date",
+    since: "From {{date}}",
+    until: "Until {{date}}",
+    fromDate: "First day",
+    toDate: "Last day",
+    order: "The last day can’t be before the first day.",
+    apply: "Apply",
+  },
+  emptyTitle: "Nothing recorded yet",
+  emptyMessage: "Approvals, entries, changed settings and opened documents are recorded here.",
+};

@@ -1,3 +1,73 @@
-export const rollCall = {};
+export const rollCall = {
+  title: "Roll call",
+  safe: "Safe",
+  unaccounted: "Unaccounted for",
+  progress: "{{safeCount}} of {{entryCount}} safe",
+  unaccountedCount_zero: "Everyone is safe",
+  unaccountedCount_one: "{{count}} unaccounted for",
+  unaccountedCount_other: "{{count}} unaccounted for",
+  startedBy: "Started by {{name}}",
+  endedBy: "Ended by {{name}}",
+  minutesAndSeconds: "{{minutes}} min {{seconds}} s",
+  otherLocations_one: "{{count}} person at another location is counted but not listed for you.",
+  otherLocations_other: "{{count}} people at other locations are counted but not listed for you.",
+  unsentMarks_one: "{{count}} mark on this device hasn’t been sent yet.",
+  unsentMarks_other: "{{count}} marks on this device haven’t been sent yet.",
+  nobodyOnSite: "Nobody was on site",
+  emptyTitle: "Nobody on the list",
+  emptyMessage: "Nobody was checked in at your locations when this roll call started.",
+  start: {
+    button: "Start roll call",
+    title: "Start an evacuation roll call?",
+    message: "Everyone on site, at every location, is told to leave the building now.",
+  },
+  active: {
+    title: "Roll call in progress",
+    search: "Search by name or vendor",
+    filter: "Show",
+    everyone: "Everyone",
+    markSafe: "Mark safe",
+    notSent: "Not sent yet",
+    undoTitle: "Is {{name}} unaccounted for?",
+    undoMessage: "This removes their safe mark on every device.",
+    undoConfirm: "Mark unaccounted for",
+  },
+  end: {
+    button: "End roll call",
+    title_zero: "End the roll call?",
+    title_one: "End with {{count}} person unaccounted for?",
+    title_other: "End with {{count}} people unaccounted for?",
+    message: "This ends it on every device and saves the record. It can’t be reopened.",
+  },
+  record: {
+    title: "Roll call record",
+    duration: "Duration",
+    safeFraction: "{{safeCount}} of {{entryCount}}",
+    name: "Name",
+    vendor: "Vendor",
+    location: "Location",
+    lastMark: "Last mark",
+  },
+  history: {
+    button: "History",
+    title: "Roll calls",
+    subtitle: "Evacuations and drills, newest first",
+    emptyTitle: "No roll calls yet",
+    emptyMessage: "Start one in an evacuation or a drill. Its record is kept here.",
+  },
+  employee: {
+    title: "Evacuate now",
+    message: "Leave the building. Once you’re outside, tap the button.",
+    button: "I’m safe",
+    safeTitle: "You’re marked safe",
+    safeMessage: "Stay outside {{facilityName}} until security lets you back in.",
+    unsentTitle: "Telling security you’re safe…",
+    unsentMessage: "Not sent yet. We’ll keep trying. If you have no signal, tell an officer too.",
+  },
+};
 
-export const rollCallErrors = {};
+export const rollCallErrors = {
+  roll_call_ended: "This roll call had already ended, so the mark wasn’t saved.",
+  unaccounted_at_other_locations:
+    "Someone at another location is unaccounted for. Ask a colleague with all locations to end it.",
+};

@@ -3,8 +3,6 @@ export const settings = {
   subtitle: "Your facility, its people and its rules",
   links: {
     locationsHint: "QR codes, docks and elevators",
-    auditTrail: "Audit trail",
-    auditTrailHint: "Who did what, and when",
     invitationCount_one: "{{count}} invitation",
     invitationCount_other: "{{count}} invitations",
     accountHint: "Language, appearance and sign-out",

@@ -3,7 +3,7 @@ import { access, accessErrors } from "./access";
 import { account, accountErrors } from "./account";
 import { alerts } from "./alerts";
 import { approvals, approvalsErrors } from "./approvals";
-import { audit, auditErrors } from "./audit";
+import { audit } from "./audit";
 import { checkIn, checkInErrors } from "./checkIn";
 import {
   common,
@@ -56,7 +56,6 @@ export const spanishCatalog: Catalog = {
     ...accessErrors,
     ...accountErrors,
     ...approvalsErrors,
-    ...auditErrors,
     ...checkInErrors,
     ...commonErrors,
     ...deskErrors,

@@ -5,8 +5,6 @@ export const settings: typeof english.settings = {
   subtitle: "Tu instalación, su personal y sus reglas",
   links: {
     locationsHint: "Códigos QR, andenes y elevadores",
-    auditTrail: "Registro de auditoría",
-    auditTrailHint: "Quién hizo qué y cuándo",
     invitationCount_one: "{{count}} invitación",
     invitationCount_other: "{{count}} invitaciones",
     accountHint: "Idioma, apariencia y sesión",

@@ -1,10 +1,10 @@
 import type { Icon } from "iconsax-react-nativejs";
+import Alarm from "iconsax-react-nativejs/dist/esm/Alarm";
 import Briefcase from "iconsax-react-nativejs/dist/esm/Briefcase";
 import ChartSquare from "iconsax-react-nativejs/dist/esm/ChartSquare";
 import Danger from "iconsax-react-nativejs/dist/esm/Danger";
 import DocumentText from "iconsax-react-nativejs/dist/esm/DocumentText";
 import Login from "iconsax-react-nativejs/dist/esm/Login";
-import People from "iconsax-react-nativejs/dist/esm/People";
 import UserSquare from "iconsax-react-nativejs/dist/esm/UserSquare";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,11 +24,15 @@ const SUBJECT_ICONS: Record<SubjectType, Icon> = {
   document: DocumentText,
   vendor: Briefcase,
   employee: UserSquare,
-  roll_call: People,
+  roll_call: Alarm,
   report: ChartSquare,
 };
 
-const KIND_TONES: Partial<Record<NotificationKind, Tone>> = { alarm: "danger" };
+const KIND_TONES: Partial<Record<NotificationKind, Tone>> = {
+  alarm: "danger",
+  evacuation: "danger",
+  roll_call_started: "danger",
+};
 
 interface AlertRowProps {
   notification: Notification;

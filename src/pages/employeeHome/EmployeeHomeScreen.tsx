@@ -6,6 +6,7 @@ import { useReadinessList } from "../../api/lists/readiness";
 import { useVisitList, type VisitFilter } from "../../api/lists/visits";
 import { combineQueries, getVisibleData } from "../../api/QueryResult";
 import { Portrait } from "../../components/Portrait";
+import { EvacuationNotices } from "../../components/rollCall/EvacuationNotices";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
 import { ErrorState } from "../../components/states/ErrorState";
 import { OfflineBanner } from "../../components/states/OfflineBanner";
@@ -62,6 +63,7 @@ export function EmployeeHomeScreen(): ReactElement {
       }
     >
       <OfflineBanner query={homeQuery} />
+      <EvacuationNotices />
       {openVisits.map((visit) => (
         <OpenVisitCard key={visit.id} visit={visit} />
       ))}

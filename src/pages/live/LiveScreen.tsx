@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Logo } from "../../components/Logo";
+import { LiveBoardExportButton } from "../../components/reports/LiveBoardExportButton";
+import { RollCallBanner } from "../../components/rollCall/RollCallBanner";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
@@ -13,6 +15,7 @@ import { BoardHeading } from "./BoardHeading";
 import { EmptyBoard } from "./EmptyBoard";
 import { OnSiteCard } from "./OnSiteCard";
 import { OverviewSection } from "./overview/OverviewSection";
+import { RollCallButtons } from "./RollCallButtons";
 import { REFRESH_INTERVAL_MS, useLiveBoard } from "./useLiveBoard";
 
 export function LiveScreen(): ReactElement {
@@ -31,10 +34,19 @@ export function LiveScreen(): ReactElement {
       title={isAdmin ? organizationName : t("live.title")}
       subtitle={isAdmin ? dateText : joinDetails(organizationName, dateText)}
       leading={isAdmin && !isLogoInRail && <Logo size={sizes.touchTarget} />}
-      actions={isAdmin && <AlertsButton />}
+      actions={
+        isAdmin && (
+          <>
+            {isSetUp && <LiveBoardExportButton locationId={locationId} />}
+            <AlertsButton />
+          </>
+        )
+      }
       listHeader={
         <>
+          <RollCallBanner />
           {overview && <OverviewSection overview={overview} />}
+          {isSetUp && <RollCallButtons />}
           {(isSetUp || locationId !== undefined) && (
             <BoardHeading locationId={locationId} onLocationChange={setLocationId} />
           )}

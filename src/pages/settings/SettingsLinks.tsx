@@ -44,8 +44,8 @@ export function SettingsLinks(): ReactElement {
         onPress={() => navigation.navigate("InviteVendor")}
       />
       <Row
-        title={t("settings.links.auditTrail")}
-        subtitle={t("settings.links.auditTrailHint")}
+        title={t("audit.title")}
+        subtitle={t("audit.subtitle")}
         leading={<IconTile icon={ArchiveBook} />}
         onPress={() => navigation.navigate("AuditTrail")}
       />

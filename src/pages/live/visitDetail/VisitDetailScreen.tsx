@@ -16,6 +16,7 @@ import { hasVisitAction, VisitAction } from "./VisitAction";
 import { VisitFacts } from "./VisitFacts";
 import { VisitNotices } from "./VisitNotices";
 import { VisitorCard } from "./VisitorCard";
+import { VisitTimeline } from "./VisitTimeline";
 import { VisitTimes } from "./VisitTimes";
 
 export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string }>): ReactElement {
@@ -61,6 +62,9 @@ function VisitSections({ visit }: { visit: Visit }): ReactElement {
           />
         </Section>
       )}
+      <Section title={t("live.visit.timeline")}>
+        <VisitTimeline visit={visit} />
+      </Section>
       {hasChecks && (
         <Section title={t("live.visit.checks")}>
           <RowGroup>
