@@ -455,6 +455,7 @@ CREATE UNIQUE INDEX "vendor_users_vendor_id_user_id_index" ON "vendor_users" USI
 CREATE INDEX "vendor_users_user_id_index" ON "vendor_users" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "vendors_name_id_index" ON "vendors" USING btree ("name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_one_open_per_employee" ON "visits" USING btree ("employee_id","facility_id") WHERE "visits"."state" in ('requested', 'granted');--> statement-breakpoint
+CREATE INDEX "visits_open_or_alarm_index" ON "visits" USING btree ("employee_id") WHERE state in ('requested', 'granted', 'alarm');--> statement-breakpoint
 CREATE INDEX "visits_facility_id_state_requested_at_id_index" ON "visits" USING btree ("facility_id","state","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_facility_id_requested_at_id_index" ON "visits" USING btree ("facility_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_facility_id_check_out_at_index" ON "visits" USING btree ("facility_id","check_out_at");--> statement-breakpoint

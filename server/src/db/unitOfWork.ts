@@ -1,3 +1,5 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import type { PoolClient } from "pg";
 import type { Dependencies } from "../dependencies.js";
 import type { EntityChange } from "../gateways/realtime/RealtimeGateway.js";
 import type { QueryExecutor } from "./client.js";
@@ -9,21 +11,34 @@ export interface UnitOfWork {
   emitAfterCommit: (change: EntityChange) => void;
 }
 
+const executorsByClient = new WeakMap<PoolClient, QueryExecutor>();
+
 /** Commits a change together with its audit event, notifications and jobs, then emits its events. */
 export async function runInTransaction<Result>(
   { database, clock, realtimeGateway }: Dependencies,
   operation: (unitOfWork: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
   const changes: EntityChange[] = [];
+  const client = await database.$client.connect();
+  const executor = getClientExecutor(client);
 
-  const result = await database.transaction((transaction) =>
-    operation({
-      transaction,
-      currentTime: clock.getCurrentTime(),
-      emitAfterCommit: (change) => changes.push(change),
-    }),
-  );
+  const result = await executor
+    .transaction(() =>
+      operation({
+        transaction: executor,
+        currentTime: clock.getCurrentTime(),
+        emitAfterCommit: (change) => changes.push(change),
+      }),
+    )
+    .finally(() => client.release());
 
   for (const change of changes) realtimeGateway.emitChange(change);
   return result;
+}
+
+/** Drizzle's own transaction object is new each time, so it could not reuse a prepared query. */
+function getClientExecutor(client: PoolClient): QueryExecutor {
+  const executor = executorsByClient.get(client) ?? drizzle({ client, casing: "snake_case" });
+  executorsByClient.set(client, executor);
+  return executor;
 }

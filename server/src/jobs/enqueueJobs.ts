@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { QueryExecutor } from "../db/client.js";
+import { definePreparedQuery } from "../db/definePreparedQuery.js";
 
 export interface JobType<Payload> {
   name: string;
@@ -11,16 +12,24 @@ export interface JobType<Payload> {
   payloadType?: Payload;
 }
 
+const addJobs = definePreparedQuery("add_jobs", (executor) =>
+  executor
+    .select({
+      jobCount: sql`count(graphile_worker.add_job(
+        ${sql.placeholder("name")},
+        payload,
+        max_attempts => ${sql.placeholder("maxAttempts")},
+        priority => ${sql.placeholder("priority")}
+      ))`,
+    })
+    .from(sql`json_array_elements(${sql.placeholder("payloads")}::json) as payload`),
+);
+
 /** Adds one job per payload. With a transaction as `executor`, the jobs commit with it. */
 export async function enqueueJobs<Payload>(
   executor: QueryExecutor,
   { name, priority = 0, maxAttempts = 25 }: JobType<Payload>,
   payloads: NoInfer<Payload>[],
 ): Promise<void> {
-  await executor.execute(sql`
-    select count(graphile_worker.add_job(
-      ${name}, payload, max_attempts => ${maxAttempts}, priority => ${priority}
-    ))
-    from json_array_elements(${JSON.stringify(payloads)}::json) as payload
-  `);
+  await addJobs(executor, { name, priority, maxAttempts, payloads: JSON.stringify(payloads) });
 }

@@ -1,5 +1,7 @@
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { definePreparedQuery, type PreparableQuery } from "../../db/definePreparedQuery.js";
+import { getSingleRow } from "../../db/getSingleRow.js";
 import { accessOverrides } from "../../db/schema/accessOverrides.js";
 import { documentReviews, facilityEmployees, facilityVendors } from "../../db/schema/approvals.js";
 import { documents } from "../../db/schema/documents.js";
@@ -11,10 +13,10 @@ import { vendors } from "../../db/schema/vendors.js";
 import type { AccessFacts, DocumentFact, OverrideFact, WindowFact } from "./AccessFacts.js";
 
 interface AccessFactsFilter {
-  employeeIds: string[];
-  facilityIds: string[];
+  employeeIds: (string | Placeholder)[];
+  facilityIds: (string | Placeholder)[];
   /** The earliest instant that will be evaluated. Overrides that ended by then are left out. */
-  currentTime: Date;
+  currentTime: Date | Placeholder;
 }
 
 const DOCUMENT_FACTS = sql<DocumentFact[]>`(
@@ -51,7 +53,7 @@ const WINDOW_FACTS = sql<WindowFact[]>`(
 export function loadAccessFacts(
   executor: QueryExecutor,
   { employeeIds, facilityIds, currentTime }: AccessFactsFilter,
-): Promise<AccessFacts[]> {
+): PreparableQuery<AccessFacts[]> {
   return executor
     .select({
       facilityId: facilities.id,
@@ -92,7 +94,22 @@ export function loadAccessFacts(
     .where(inArray(employees.id, employeeIds));
 }
 
-function buildOverrideFacts(currentTime: Date): SQL<OverrideFact[]> {
+const selectAccessFacts = definePreparedQuery("select_access_facts", (executor) =>
+  loadAccessFacts(executor, {
+    employeeIds: [sql.placeholder("employeeId")],
+    facilityIds: [sql.placeholder("facilityId")],
+    currentTime: sql.placeholder("currentTime"),
+  }),
+);
+
+export async function getAccessFacts(
+  executor: QueryExecutor,
+  filter: { employeeId: string; facilityId: string; currentTime: Date },
+): Promise<AccessFacts> {
+  return getSingleRow(await selectAccessFacts(executor, filter));
+}
+
+function buildOverrideFacts(currentTime: Date | Placeholder): SQL<OverrideFact[]> {
   return sql`(
     select coalesce(json_agg(json_build_object(
       'locationId', ${accessOverrides.locationId},

@@ -1,9 +1,8 @@
-import { getSingleRow } from "../../db/getSingleRow.js";
 import type { AccessFailure } from "../../db/schema/visits.js";
 import type { RequestContext } from "../../dependencies.js";
 import { getLocalDate } from "../../utils/zonedTime.js";
 import { evaluateCredentials } from "../access/evaluateCredentials.js";
-import { loadAccessFacts } from "../access/loadAccessFacts.js";
+import { getAccessFacts } from "../access/loadAccessFacts.js";
 import type { AdminActor } from "../auth/actor.js";
 import { getEmployeeRow } from "../employees/queries.js";
 import { findLastRejection } from "./queries.js";
@@ -37,13 +36,8 @@ async function listDocumentFailures(
   employeeId: string,
 ): Promise<AccessFailure[]> {
   const currentTime = clock.getCurrentTime();
-  const facts = getSingleRow(
-    await loadAccessFacts(database, {
-      employeeIds: [employeeId],
-      facilityIds: [actor.facilityId],
-      currentTime,
-    }),
-  );
+  const { facilityId } = actor;
+  const facts = await getAccessFacts(database, { employeeId, facilityId, currentTime });
   const { failures } = evaluateCredentials(facts, getLocalDate(currentTime, facts.timezone));
   return failures.filter(({ ownerType }) => ownerType === "employee");
 }

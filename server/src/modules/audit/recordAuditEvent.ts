@@ -1,3 +1,5 @@
+import { sql } from "drizzle-orm";
+import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { type AuditAction, type AuditDetails, auditEvents } from "../../db/schema/auditEvents.js";
 import type { UnitOfWork } from "../../db/unitOfWork.js";
 import { getDisplayName, type UserActor } from "../auth/actor.js";
@@ -13,14 +15,29 @@ export interface AuditEventInput {
   details?: AuditDetails;
 }
 
+const insertAuditEvent = definePreparedQuery("insert_audit_event", (executor) =>
+  executor.insert(auditEvents).values({
+    facilityId: sql.placeholder("facilityId"),
+    locationId: sql.placeholder("locationId"),
+    actorUserId: sql.placeholder("actorUserId"),
+    actorName: sql.placeholder("actorName"),
+    action: sql.placeholder("action"),
+    subjectId: sql.placeholder("subjectId"),
+    subjectName: sql.placeholder("subjectName"),
+    details: sql.placeholder("details"),
+    createdAt: sql.placeholder("createdAt"),
+  }),
+);
+
 /** `actor` is null for a change made by a job. */
 export async function recordAuditEvent(
   { transaction, currentTime }: UnitOfWork,
   actor: UserActor | null,
-  event: AuditEventInput,
+  { locationId, details = {}, ...event }: AuditEventInput,
 ): Promise<void> {
-  await transaction.insert(auditEvents).values({
+  await insertAuditEvent(transaction, {
     ...event,
+ locationId, details,
     actorUserId: actor?.userId,
     actorName: actor && getDisplayName(actor),
     createdAt: currentTime,

@@ -1,5 +1,6 @@
 import { and, eq, gt, lte, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import { rateLimits } from "../../db/schema/infrastructure.js";
 import { type MembershipRow, memberships } from "../../db/schema/memberships.js";
@@ -19,12 +20,7 @@ export interface ActiveSession extends UserActor {
   memberships: MembershipSummary[];
 }
 
-export async function findActiveSession(
-  executor: QueryExecutor,
-  tokenHash: string,
-  currentTime: Date,
-): Promise<ActiveSession | undefined> {
-  const [session] = await executor
+const selectActiveSession = definePreparedQuery("select_active_session", (executor) => executor
     .select({
       sessionId: sessions.id,
       expiresAt: sessions.expiresAt,
@@ -44,7 +40,14 @@ export async function findActiveSession(
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, currentTime)));
+    .where(and(eq(sessions.tokenHash, sql.placeholder("tokenHash")), gt(sessions.expiresAt, sql.placeholder("currentTime")))));
+
+export async function findActiveSession(
+  executor: QueryExecutor,
+  tokenHash: string,
+  currentTime: Date,
+): Promise<ActiveSession | undefined> {
+  const [session] = await selectActiveSession(executor, { tokenHash, currentTime });
   return session;
 }
 

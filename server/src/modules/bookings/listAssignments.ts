@@ -1,5 +1,6 @@
-import { and, eq, inArray, or } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { locations, resources } from "../../db/schema/locations.js";
 import { bookings } from "../../db/schema/schedule.js";
 import { addMilliseconds, HOUR_MS } from "../../utils/durations.js";
@@ -40,6 +41,24 @@ export async function listAssignments(
   });
 }
 
+const selectAssignedBookings = definePreparedQuery("select_assigned_bookings", (executor) =>
+  executor
+    .select(ASSIGNMENT_COLUMNS)
+    .from(bookings)
+    .innerJoin(resources, eq(resources.id, bookings.resourceId))
+    .innerJoin(locations, eq(locations.id, resources.locationId))
+    .where(
+      and(
+        or(
+          sql`${bookings.employeeId} = any(${sql.placeholder("employeeIds")})`,
+          sql`${bookings.groupId} = any(${sql.placeholder("groupIds")})`,
+        ),
+        buildOverlapCondition({ start: sql.placeholder("start"), end: sql.placeholder("end") }),
+      ),
+    )
+    .orderBy(bookings.start, resources.kind, resources.label),
+);
+
 function selectCandidates(
   executor: QueryExecutor,
   subjects: AssignmentSubject[],
@@ -48,24 +67,12 @@ function selectCandidates(
   const employeeIds = new Set(subjects.map(({ employeeId }) => employeeId));
   const groupIds = new Set(subjects.flatMap(({ groupId }) => groupId ?? []));
 
-  return executor
-    .select(ASSIGNMENT_COLUMNS)
-    .from(bookings)
-    .innerJoin(resources, eq(resources.id, bookings.resourceId))
-    .innerJoin(locations, eq(locations.id, resources.locationId))
-    .where(
-      and(
-        or(
-          inArray(bookings.employeeId, [...employeeIds]),
-          inArray(bookings.groupId, [...groupIds]),
-        ),
-        buildOverlapCondition({
-          start: addMilliseconds(currentTime, -MAX_DAY_LENGTH_MS),
-          end: addMilliseconds(currentTime, MAX_DAY_LENGTH_MS),
-        }),
-      ),
-    )
-    .orderBy(bookings.start, resources.kind, resources.label);
+  return selectAssignedBookings(executor, {
+    employeeIds: [...employeeIds],
+    groupIds: [...groupIds],
+    start: addMilliseconds(currentTime, -MAX_DAY_LENGTH_MS),
+    end: addMilliseconds(currentTime, MAX_DAY_LENGTH_MS),
+  });
 }
 
 function isAssigned(candidate: Candidate, subject: AssignmentSubject): boolean {

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, isNull, lt, ne, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, isNull, lt, ne, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import {
@@ -43,7 +43,7 @@ const BOOKING_ORDER: PageOrder = {
 export function buildOverlapCondition({
   start,
   end,
-}: Record<keyof TimeRange, Date | SQL>): SQL | undefined {
+}: Record<keyof TimeRange, Date | SQLWrapper>): SQL | undefined {
   return and(lt(bookings.start, end), gt(bookings.end, start));
 }
 

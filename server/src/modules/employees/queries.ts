@@ -1,5 +1,6 @@
-import { and, eq, getTableColumns, inArray, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import { isConstraintViolation } from "../../db/isConstraintViolation.js";
 import {
@@ -80,11 +81,18 @@ export async function lockEmployees(
   return rows;
 }
 
+const lockOwnEmployee = definePreparedQuery("lock_own_employee", (executor) =>
+  executor.select().from(employees).where(eq(employees.id, sql.placeholder("employeeId"))).for("no key update"),
+);
+
 export async function lockEmployee(
   transaction: QueryExecutor,
   actor: Actor,
   employeeId: string,
 ): Promise<EmployeeRow> {
+  if (actor.role === "employee" && actor.employeeId === employeeId) {
+    return getSingleRow(await lockOwnEmployee(transaction, { employeeId }));
+  }
   return getSingleRow(await lockEmployees(transaction, actor, [employeeId]));
 }
 

@@ -24,15 +24,7 @@ export async function notifyRecipients<Kind extends NotificationKind>(
   if (recipients.length === 0) return;
   const { transaction, currentTime } = unitOfWork;
 
-  const notifications = await insertNotifications(
-    transaction,
-    recipients.map(({ userId, membershipId }) => ({
-      ...input,
-      userId,
-      membershipId,
-      createdAt: currentTime,
-    })),
-  );
+  const notifications = await insertNotifications(transaction, recipients, { ...input, createdAt: currentTime });
   await enqueueJobs(
     transaction,
     SEND_PUSH_JOB,

@@ -1,5 +1,6 @@
 import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import {
   buildCursorCondition,
   buildOrderBy,
@@ -50,14 +51,41 @@ export function countUnreadNotifications(
   );
 }
 
+// Array parameters keep the statement's text the same for any number of recipients.
+const insertRecipientRows = definePreparedQuery("insert_notifications", (executor) =>
+  executor
+    .insert(notifications)
+    .select(
+      executor
+        .select({
+          id: sql`gen_random_uuid()`.as("id"),
+          userId: sql`user_id`.as("user_id"),
+          membershipId: sql`membership_id`.as("membership_id"),
+          kind: sql`${sql.placeholder("kind")}`.as("kind"),
+          params: sql`${sql.placeholder("params")}`.as("params"),
+          subjectType: sql`${sql.placeholder("subjectType")}`.as("subject_type"),
+          subjectId: sql`${sql.placeholder("subjectId")}`.as("subject_id"),
+          createdAt: sql`${sql.placeholder("createdAt")}`.as("created_at"),
+          readAt: sql`null`.as("read_at"),
+        })
+        .from(
+          sql`unnest(${sql.placeholder("userIds")}::uuid[], ${sql.placeholder("membershipIds")}::uuid[])
+            as recipient (user_id, membership_id)`,
+        ),
+    )
+    .returning({ id: notifications.id, membershipId: notifications.membershipId }),
+);
+
 export function insertNotifications(
   executor: QueryExecutor,
-  values: (typeof notifications.$inferInsert)[],
+  recipients: Recipient[],
+  content: Omit<NotificationRow, keyof Recipient | "id" | "readAt">,
 ): Promise<Pick<NotificationRow, "id" | "membershipId">[]> {
-  return executor
-    .insert(notifications)
-    .values(values)
-    .returning({ id: notifications.id, membershipId: notifications.membershipId });
+  return insertRecipientRows(executor, {
+    ...content,
+    userIds: recipients.map(({ userId }) => userId),
+    membershipIds: recipients.map(({ membershipId }) => membershipId),
+  });
 }
 
 /** Keeps an earlier `readAt`. Returns undefined for a notification of another recipient. */

@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNotNull, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { employees } from "../../db/schema/employees.js";
 import { type FacilityRole, facilityUsers } from "../../db/schema/facilities.js";
 import { vendorUsers } from "../../db/schema/vendors.js";
@@ -20,11 +21,9 @@ interface StaffFilter {
   locationId?: string;
 }
 
-export function selectStaffRecipients(
-  executor: QueryExecutor,
-  { facilityId, role, locationId }: StaffFilter,
-): Promise<StaffRecipient[]> {
+const selectStaff = definePreparedQuery("select_staff_recipients", (executor) => {
   const { locationIds } = facilityUsers;
+  const locationId = sql`${sql.placeholder("locationId")}::uuid`;
   return executor
     .select({
       userId: facilityUsers.userId,
@@ -34,13 +33,18 @@ export function selectStaffRecipients(
     .from(facilityUsers)
     .where(
       and(
-        eq(facilityUsers.facilityId, facilityId),
-        role && eq(facilityUsers.role, role),
-        locationId
-          ? sql`(${locationIds} = '{}' or ${locationId} = any(${locationIds}))`
-          : undefined,
+        eq(facilityUsers.facilityId, sql.placeholder("facilityId")),
+        sql`(${locationId} is null or ${locationIds} = '{}' or ${locationId} = any(${locationIds}))`,
       ),
     );
+});
+
+export async function selectStaffRecipients(
+  executor: QueryExecutor,
+  { facilityId, role, locationId }: StaffFilter,
+): Promise<StaffRecipient[]> {
+  const staff = await selectStaff(executor, { facilityId, locationId });
+  return staff.filter((recipient) => role === undefined || recipient.role === role);
 }
 
 export function selectVendorAdminRecipients(

@@ -1,12 +1,13 @@
-import { and, eq, inArray, lt, or } from "drizzle-orm";
+import { and, eq, lt, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { documentReviews } from "../../db/schema/approvals.js";
 import { documents } from "../../db/schema/documents.js";
 import { type LocationRow, locations } from "../../db/schema/locations.js";
-import { visits } from "../../db/schema/visits.js";
+import { IS_OPEN_OR_ALARM, visits } from "../../db/schema/visits.js";
 import { NotFoundError } from "../../errors.js";
-import { lockVisits, type NamedVisitRow } from "./queries.js";
-import { isOpen, OPEN_STATES } from "./visitStates.js";
+import { type NamedVisitRow, selectVisits } from "./queries.js";
+import { isOpen } from "./visitStates.js";
 
 export interface CurrentVisits {
   /** The employee's open visit at any location of the facility. */
@@ -15,36 +16,60 @@ export interface CurrentVisits {
   alarm: NamedVisitRow | undefined;
 }
 
+const selectScannedLocation = definePreparedQuery("select_scanned_location", (executor) =>
+  executor
+    .select()
+    .from(locations)
+    .where(and(eq(locations.qrToken, sql.placeholder("qrToken")), eq(locations.active, true))),
+);
+
 export async function getLocationByQrToken(
   executor: QueryExecutor,
   qrToken: string,
 ): Promise<LocationRow> {
-  const [location] = await executor
-    .select()
-    .from(locations)
-    .where(and(eq(locations.qrToken, qrToken), eq(locations.active, true)));
+  const [location] = await selectScannedLocation(executor, { qrToken });
   if (!location) throw new NotFoundError("Location", "with this qrToken", "code_not_recognized");
   return location;
 }
+
+const lockUnfinishedVisits = definePreparedQuery("lock_unfinished_visits", (executor) =>
+  selectVisits(
+    executor,
+    and(
+      eq(visits.employeeId, sql.placeholder("employeeId")),
+      eq(visits.facilityId, sql.placeholder("facilityId")),
+      IS_OPEN_OR_ALARM,
+    ),
+  ).for("update", { of: visits }),
+);
 
 export async function lockCurrentVisits(
   transaction: QueryExecutor,
   employeeId: string,
   location: LocationRow,
 ): Promise<CurrentVisits> {
-  const rows = await lockVisits(
-    transaction,
-    and(
-      eq(visits.employeeId, employeeId),
-      eq(visits.facilityId, location.facilityId),
-      or(
-        inArray(visits.state, OPEN_STATES),
-        and(eq(visits.state, "alarm"), eq(visits.locationId, location.id)),
+  const { facilityId } = location;
+  const rows = await lockUnfinishedVisits(transaction, { employeeId, facilityId });
+  return {
+    openVisit: rows.find(isOpen),
+    alarm: rows.find(({ state, locationId }) => state === "alarm" && locationId === location.id),
+  };
+}
+
+const selectNewlyExpiredDocuments = definePreparedQuery("select_newly_expired", (executor) =>
+  executor
+    .select({ id: documents.id })
+    .from(documents)
+    .innerJoin(documentReviews, eq(documentReviews.documentId, documents.id))
+    .where(
+      and(
+        eq(documents.vendorId, sql.placeholder("vendorId")),
+        lt(documents.expiresOn, sql.placeholder("today")),
+        eq(documentReviews.facilityId, sql.placeholder("facilityId")),
+        eq(documentReviews.status, "approved"),
       ),
     ),
-  );
-  return { openVisit: rows.find(isOpen), alarm: rows.find(({ state }) => state === "alarm") };
-}
+);
 
 /** Counts a vendor's documents that ended before `today` and that the expiry job has yet to mark. */
 export async function countNewlyExpiredDocuments(
@@ -52,17 +77,6 @@ export async function countNewlyExpiredDocuments(
   { facilityId, vendorId }: { facilityId: string; vendorId: string },
   today: string,
 ): Promise<number> {
-  const rows = await executor
-    .select({ id: documents.id })
-    .from(documents)
-    .innerJoin(documentReviews, eq(documentReviews.documentId, documents.id))
-    .where(
-      and(
-        eq(documents.vendorId, vendorId),
-        lt(documents.expiresOn, today),
-        eq(documentReviews.facilityId, facilityId),
-        eq(documentReviews.status, "approved"),
-      ),
-    );
+  const rows = await selectNewlyExpiredDocuments(executor, { facilityId, vendorId, today });
   return rows.length;
 }

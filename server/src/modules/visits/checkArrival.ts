@@ -1,11 +1,10 @@
-import { getSingleRow } from "../../db/getSingleRow.js";
 import type { LocationRow } from "../../db/schema/locations.js";
 import type { UnitOfWork } from "../../db/unitOfWork.js";
 import { getLocalDate } from "../../utils/zonedTime.js";
 import type { AccessFacts } from "../access/AccessFacts.js";
 import { type AccessEvaluation, evaluateAccess } from "../access/evaluateAccess.js";
 import { evaluateCredentials } from "../access/evaluateCredentials.js";
-import { loadAccessFacts } from "../access/loadAccessFacts.js";
+import { getAccessFacts } from "../access/loadAccessFacts.js";
 import type { Actor } from "../auth/actor.js";
 import { lockEmployee } from "../employees/queries.js";
 import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
@@ -30,14 +29,14 @@ export async function checkArrival(
 ): Promise<Arrival> {
   const { transaction, currentTime } = unitOfWork;
   const { facilityId } = location;
-  const factsFilter = { employeeIds: [employeeId], facilityIds: [facilityId], currentTime };
+  const factsFilter = { employeeId, facilityId, currentTime };
   // Serializes one employee's arrivals, so that concurrent scans create one visit or one alarm.
   await lockEmployee(transaction, actor, employeeId);
 
-  let facts = getSingleRow(await loadAccessFacts(transaction, factsFilter));
+  let facts = await getAccessFacts(transaction, factsFilter);
   if (await needsLockRecomputation(unitOfWork, facts)) {
     await recomputeVendorLocks(unitOfWork, { facilityId, vendorId: facts.vendorId });
-    facts = getSingleRow(await loadAccessFacts(transaction, factsFilter));
+    facts = await getAccessFacts(transaction, factsFilter);
   }
 
   return {

@@ -1,5 +1,6 @@
-import { and, eq, getTableColumns, inArray, max, not, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, not, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import type { PreparableQuery } from "../../db/definePreparedQuery.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import {
   buildCursorCondition,
@@ -17,7 +18,6 @@ import { NotFoundError } from "../../errors.js";
 import type { Actor } from "../auth/actor.js";
 import { buildLocationLimit } from "../auth/locationLimit.js";
 import type { VisitQuery } from "./schemas.js";
-import { CHECKED_OUT_STATES } from "./visitStates.js";
 
 export interface NamedVisitRow extends VisitRow {
   facilityName: string;
@@ -29,8 +29,8 @@ export interface NamedVisitRow extends VisitRow {
 }
 
 interface NamedVisitSelect extends PromiseLike<NamedVisitRow[]> {
-  limit: (rowCount: number) => Promise<NamedVisitRow[]>;
-  for: (strength: "update", config: { of: typeof visits }) => Promise<NamedVisitRow[]>;
+  limit: (rowCount: number) => PreparableQuery<NamedVisitRow[]>;
+  for: (strength: "update", config: { of: typeof visits }) => PreparableQuery<NamedVisitRow[]>;
 }
 
 const VISIT_ORDER: PageOrder = {
@@ -100,26 +100,6 @@ export function lockVisits(
   return selectVisits(transaction, condition).for("update", { of: visits });
 }
 
-export async function insertVisit(
-  executor: QueryExecutor,
-  values: typeof visits.$inferInsert,
-): Promise<VisitRow> {
-  const lastGrant = executor
-    .select({ decidedAt: max(visits.decidedAt) })
-    .from(visits)
-    .where(
-      and(
-        eq(visits.employeeId, values.employeeId),
-        eq(visits.facilityId, values.facilityId),
-        inArray(visits.state, CHECKED_OUT_STATES),
-      ),
-    );
-  const rows = await executor
-    .insert(visits)
-    .values({ ...values, lastVisitAt: sql`${lastGrant}` })
-    .returning();
-  return getSingleRow(rows);
-}
 
 export async function updateVisitRow(
   executor: QueryExecutor,
@@ -131,7 +111,7 @@ export async function updateVisitRow(
   );
 }
 
-function selectVisits(executor: QueryExecutor, condition: SQL | undefined): NamedVisitSelect {
+export function selectVisits(executor: QueryExecutor, condition: SQL | undefined): NamedVisitSelect {
   return executor
     .select({
       ...getTableColumns(visits),

@@ -1,8 +1,7 @@
 import type { QueryExecutor } from "../../db/client.js";
-import { getSingleRow } from "../../db/getSingleRow.js";
 import type { VisitRow } from "../../db/schema/visits.js";
 import { type AccessEvaluation, evaluateAccess } from "../access/evaluateAccess.js";
-import { loadAccessFacts } from "../access/loadAccessFacts.js";
+import { getAccessFacts } from "../access/loadAccessFacts.js";
 
 /** Reruns the access check: credentials at `currentTime`, the access window at `requestedAt`. */
 export async function reevaluateVisit(
@@ -10,10 +9,6 @@ export async function reevaluateVisit(
   { employeeId, facilityId, locationId, requestedAt }: VisitRow,
   currentTime: Date,
 ): Promise<AccessEvaluation> {
-  const facts = await loadAccessFacts(executor, {
-    employeeIds: [employeeId],
-    facilityIds: [facilityId],
-    currentTime: requestedAt,
-  });
-  return evaluateAccess(getSingleRow(facts), { locationId, currentTime, requestedAt });
+  const facts = await getAccessFacts(executor, { employeeId, facilityId, currentTime: requestedAt });
+  return evaluateAccess(facts, { locationId, currentTime, requestedAt });
 }

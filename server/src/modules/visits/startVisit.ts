@@ -5,12 +5,11 @@ import { addMilliseconds, MINUTE_MS } from "../../utils/durations.js";
 import type { UserActor } from "../auth/actor.js";
 import { changeVisit, recordVisitEvent } from "./changeVisit.js";
 import type { Arrival } from "./checkArrival.js";
+import { insertArrival, type VisitOrigin } from "./insertArrival.js";
 import { notifyDesk } from "./notifyStaff.js";
-import { insertVisit, type NamedVisitRow } from "./queries.js";
+import type { NamedVisitRow } from "./queries.js";
 
 const ALARM_DEDUPLICATION_MS = 15 * MINUTE_MS;
-
-type VisitOrigin = Pick<VisitRow, "proximity" | "isCheckInByName">;
 
 /** Returns the visit or alarm that `arrival` repeats; otherwise creates one and alerts the desk. */
 export async function startVisit(
@@ -40,36 +39,6 @@ function isRecentAlarm({ requestedAt }: VisitRow, currentTime: Date): boolean {
   return currentTime <= addMilliseconds(requestedAt, ALARM_DEDUPLICATION_MS);
 }
 
-async function insertArrival(
-  { transaction, currentTime }: UnitOfWork,
-  { location, facts, evaluation }: Arrival,
-  { proximity, isCheckInByName }: VisitOrigin,
-): Promise<NamedVisitRow> {
-  const isEmployeeKnown = facts.employeeStatus !== null;
-  const row = await insertVisit(transaction, {
-    ...evaluation,
-    state: evaluation.failures.length > 0 ? "alarm" : "requested",
-    facilityId: facts.facilityId,
-    locationId: location.id,
-    vendorId: facts.vendorId,
-    employeeId: facts.employeeId,
-    isEmployeeKnown,
-    groupId: isEmployeeKnown ? facts.groupId : null,
-    portraitId: facts.portraitId,
-    proximity,
-    isCheckInByName,
-    requestedAt: currentTime,
-  });
-  return {
-    ...row,
-    facilityName: facts.facilityName,
-    timezone: facts.timezone,
-    locationName: location.name,
-    vendorName: facts.vendorName,
-    employeeName: facts.employeeName,
-    groupName: isEmployeeKnown ? facts.groupName : null,
-  };
-}
 
 function getStartAction({ state, isCheckInByName }: VisitRow): AuditAction {
   if (state === "alarm") return "visit.alarm";
