@@ -20,9 +20,11 @@ import {
 import { startSmtpServer } from "./mailbox";
 
 /** Starts the built server on a new database, a local SMTP server, and a host for the web export. */
-export async function startSystem() {
+export async function startSystem(templateName: string) {
   const databaseName = `gatewell_e2e_${randomBytes(4).toString("hex")}`;
-  await executeAdminStatement(`create database ${databaseName}`);
+  await executeAdminStatement(
+    `create database ${databaseName} template ${templateName} strategy file_copy`,
+  );
   const smtpServer = await startSmtpServer();
   const webServer = startWebServer();
 

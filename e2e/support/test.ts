@@ -6,9 +6,12 @@ import { startSystem } from "./startSystem";
 const NETWORK_FAILURE_PATTERN = /^(Failed to load resource|WebSocket connection)/;
 
 export const test = baseTest.extend({
+  /** The database of which the server gets a copy. */
+  templateName: ["template1", { scope: "worker", option: true }],
+
   system: [
-    async ({}, runTests) => {
-      const system = await startSystem();
+    async ({ templateName }, runTests) => {
+      const system = await startSystem(templateName);
       await runTests(system);
       await system.stop();
     },

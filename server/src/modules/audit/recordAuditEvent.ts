@@ -37,7 +37,8 @@ export async function recordAuditEvent(
 ): Promise<void> {
   await insertAuditEvent(transaction, {
     ...event,
- locationId, details,
+    locationId,
+    details,
     actorUserId: actor?.userId,
     actorName: actor && getDisplayName(actor),
     createdAt: currentTime,

@@ -20,7 +20,8 @@ export interface ActiveSession extends UserActor {
   memberships: MembershipSummary[];
 }
 
-const selectActiveSession = definePreparedQuery("select_active_session", (executor) => executor
+const selectActiveSession = definePreparedQuery("select_active_session", (executor) =>
+  executor
     .select({
       sessionId: sessions.id,
       expiresAt: sessions.expiresAt,
@@ -40,7 +41,13 @@ const selectActiveSession = definePreparedQuery("select_active_session", (execut
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder("tokenHash")), gt(sessions.expiresAt, sql.placeholder("currentTime")))));
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
+        gt(sessions.expiresAt, sql.placeholder("currentTime")),
+      ),
+    ),
+);
 
 export async function findActiveSession(
   executor: QueryExecutor,

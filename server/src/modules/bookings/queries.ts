@@ -1,4 +1,15 @@
-import { and, eq, gt, isNotNull, isNull, lt, ne, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import {
+  and,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import {

@@ -82,7 +82,11 @@ export async function lockEmployees(
 }
 
 const lockOwnEmployee = definePreparedQuery("lock_own_employee", (executor) =>
-  executor.select().from(employees).where(eq(employees.id, sql.placeholder("employeeId"))).for("no key update"),
+  executor
+    .select()
+    .from(employees)
+    .where(eq(employees.id, sql.placeholder("employeeId")))
+    .for("no key update"),
 );
 
 export async function lockEmployee(

@@ -24,7 +24,10 @@ export async function notifyRecipients<Kind extends NotificationKind>(
   if (recipients.length === 0) return;
   const { transaction, currentTime } = unitOfWork;
 
-  const notifications = await insertNotifications(transaction, recipients, { ...input, createdAt: currentTime });
+  const notifications = await insertNotifications(transaction, recipients, {
+    ...input,
+    createdAt: currentTime,
+  });
   await enqueueJobs(
     transaction,
     SEND_PUSH_JOB,

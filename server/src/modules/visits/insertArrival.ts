@@ -23,24 +23,27 @@ const insertVisit = definePreparedQuery("insert_visit", (executor) => {
     .orderBy(desc(visits.requestedAt))
     .limit(1);
 
-  return executor.insert(visits).values({
-    facilityId: sql.placeholder("facilityId"),
-    locationId: sql.placeholder("locationId"),
-    vendorId: sql.placeholder("vendorId"),
-    employeeId: sql.placeholder("employeeId"),
-    isEmployeeKnown: sql.placeholder("isEmployeeKnown"),
-    groupId: sql.placeholder("groupId"),
-    portraitId: sql.placeholder("portraitId"),
-    state: sql.placeholder("state"),
-    failures: sql.placeholder("failures"),
-    credentials: sql.placeholder("credentials"),
-    proximity: sql.placeholder("proximity"),
-    isCheckInByName: sql.placeholder("isCheckInByName"),
-    requestedAt: sql.placeholder("requestedAt"),
-    // As a bare placeholder, null would be encoded as JSON instead of SQL NULL.
-    matchedHours: sql`${sql.placeholder("matchedHours")}`,
-    lastVisitAt: sql`${lastGrant}`,
-  }).returning();
+  return executor
+    .insert(visits)
+    .values({
+      facilityId: sql.placeholder("facilityId"),
+      locationId: sql.placeholder("locationId"),
+      vendorId: sql.placeholder("vendorId"),
+      employeeId: sql.placeholder("employeeId"),
+      isEmployeeKnown: sql.placeholder("isEmployeeKnown"),
+      groupId: sql.placeholder("groupId"),
+      portraitId: sql.placeholder("portraitId"),
+      state: sql.placeholder("state"),
+      failures: sql.placeholder("failures"),
+      credentials: sql.placeholder("credentials"),
+      proximity: sql.placeholder("proximity"),
+      isCheckInByName: sql.placeholder("isCheckInByName"),
+      requestedAt: sql.placeholder("requestedAt"),
+      // As a bare placeholder, null would be encoded as JSON instead of SQL NULL.
+      matchedHours: sql`${sql.placeholder("matchedHours")}`,
+      lastVisitAt: sql`${lastGrant}`,
+    })
+    .returning();
 });
 
 export async function insertArrival(
@@ -73,4 +76,3 @@ export async function insertArrival(
     groupName: isEmployeeKnown ? facts.groupName : null,
   };
 }
-

@@ -100,7 +100,6 @@ export function lockVisits(
   return selectVisits(transaction, condition).for("update", { of: visits });
 }
 
-
 export async function updateVisitRow(
   executor: QueryExecutor,
   visitId: string,
@@ -111,7 +110,10 @@ export async function updateVisitRow(
   );
 }
 
-export function selectVisits(executor: QueryExecutor, condition: SQL | undefined): NamedVisitSelect {
+export function selectVisits(
+  executor: QueryExecutor,
+  condition: SQL | undefined,
+): NamedVisitSelect {
   return executor
     .select({
       ...getTableColumns(visits),

@@ -9,6 +9,10 @@ export async function reevaluateVisit(
   { employeeId, facilityId, locationId, requestedAt }: VisitRow,
   currentTime: Date,
 ): Promise<AccessEvaluation> {
-  const facts = await getAccessFacts(executor, { employeeId, facilityId, currentTime: requestedAt });
+  const facts = await getAccessFacts(executor, {
+    employeeId,
+    facilityId,
+    currentTime: requestedAt,
+  });
   return evaluateAccess(facts, { locationId, currentTime, requestedAt });
 }

@@ -39,7 +39,6 @@ function isRecentAlarm({ requestedAt }: VisitRow, currentTime: Date): boolean {
   return currentTime <= addMilliseconds(requestedAt, ALARM_DEDUPLICATION_MS);
 }
 
-
 function getStartAction({ state, isCheckInByName }: VisitRow): AuditAction {
   if (state === "alarm") return "visit.alarm";
   return isCheckInByName ? "visit.request_by_name" : "visit.request";
