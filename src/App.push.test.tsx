@@ -3,6 +3,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { buildAccount, buildMembership } from "../dev/records/account";
 import { buildPage } from "../dev/records/page";
+import { buildOwnRollCallEntry } from "../dev/records/rollCalls";
 import { buildVisit } from "../dev/records/visits";
 import { waitForRequest } from "../dev/testing/interactions";
 import { closeApp, emitForeground, emitNetworkState, renderApp } from "../dev/testing/renderApp";
@@ -36,12 +37,12 @@ function renderSignedInApp() {
   });
 }
 
-function buildTap(membershipId, kind = "auto_check_out") {
+function buildTap(membershipId, kind = "auto_check_out", subjectType = "visit") {
   const data = {
     notificationId: "notification-1",
     membershipId,
     kind,
-    subjectType: "visit",
+    subjectType,
     subjectId: "visit-7",
   };
   return { notification: { request: { content: { data } } } };
@@ -131,6 +132,20 @@ describe("a tap", () => {
     await emitTap(buildTap("security-1", "entry_request"));
 
     expect(await screen.findByRole("button", { name: /^Grant/ })).toBeOnTheScreen();
+  });
+
+  it("takes an employee from another screen to I’m safe for an evacuation", async () => {
+    server.setResponse("listOwnRollCallEntries", buildPage([buildOwnRollCallEntry()]));
+    await renderApp({
+      account: buildAccount({ memberships: [buildMembership("employee")] }),
+      services: { pushService: devicePushService },
+    });
+    await emitTap(buildTap("employee-1", "document_expiring", "document"));
+    await waitForRequest("getDocument");
+
+    await emitTap(buildTap("employee-1", "evacuation", "roll_call"));
+
+    expect(await screen.findByRole("button", { name: "I’m safe" })).toBeOnTheScreen();
   });
 
   it("is ignored when the push was sent to another user", async () => {

@@ -1,3 +1,4 @@
+import { admitEmployee } from "../support/admitEmployee";
 import { defineScenes } from "../support/defineScenes";
 import { createFacility, createLocation, createTenant } from "../support/tenant";
 
@@ -36,9 +37,8 @@ async function createAdminWithAlarms() {
 
 async function createAdminWithFlaggedVisit() {
   const tenant = await createTenant();
-  const { admin, security, vendor } = tenant;
-  const { id } = await scanCode(tenant);
-  await security.api.post(`/visits/${id}/decision`, { decision: "grant" });
+  const { admin, employee, vendor } = tenant;
+  await admitEmployee(tenant, employee);
   await admin.api.patch(`/vendors/${vendor.id}/access`, {
     status: "suspended",
     reason: "Contract under review",

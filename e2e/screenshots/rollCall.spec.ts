@@ -12,6 +12,10 @@ function buildRollCallPath({ id }) {
   return `/live/roll-call?rollCallId=${id}`;
 }
 
+async function buildRecordPath({ api }) {
+  return buildRollCallPath((await api.get("/roll-calls")).items.at(-1));
+}
+
 async function createAdmin() {
   return (await createFacility()).admin;
 }
@@ -38,11 +42,16 @@ async function createEvacuatedEmployee() {
 
 defineScenes("rollCall", [
   { name: "start-sheet", user: "security", path: "/live", prepare: clickButton("Start roll call") },
+  { name: "record", user: "admin", path: buildRecordPath, isMain: true },
   {
-    name: "record",
+    name: "printed-record",
     user: "admin",
-    path: async ({ api }) => buildRollCallPath((await api.get("/roll-calls")).items.at(-1)),
-    isMain: true,
+    path: buildRecordPath,
+    prepare: async (page) => {
+      await clickButton(/^Print$/)(page);
+      await page.setContent(await page.locator("#print-frame").getAttribute("srcdoc"));
+    },
+    contextOptions: { viewport: { width: 700, height: 900 } },
   },
   { name: "active", user: "security", path: buildActivePath, hasQuery: true, isMain: true },
   {

@@ -69,6 +69,8 @@ export function ListScreen<Item extends { id: string }>({
         // Otherwise a row added at the top would be inserted above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
+        // Lets a keyboard scroll a list that has no control of its own.
+        tabIndex={Platform.select({ web: 0 } as const)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
         contentContainerStyle={{

@@ -10,6 +10,7 @@ export const rollCall: typeof english.rollCall = {
   unaccountedCount_other: "{{count}} sin localizar",
   startedBy: "Iniciado por {{name}}",
   endedBy: "Finalizado por {{name}}",
+  seconds: "{{seconds}} s",
   minutesAndSeconds: "{{minutes}} min {{seconds}} s",
   otherLocations_one:
     "El total incluye a {{count}} persona de otra ubicación que no ves en la lista.",
@@ -31,6 +32,7 @@ export const rollCall: typeof english.rollCall = {
     filter: "Mostrar",
     everyone: "Todos",
     markSafe: "Marcar a salvo",
+    markedBy: "Por {{name}}",
     notSent: "Aún sin enviar",
     undoTitle: "¿{{name}} sigue sin localizar?",
     undoMessage: "Se quitará su marca de a salvo en todos los dispositivos.",
@@ -55,7 +57,7 @@ export const rollCall: typeof english.rollCall = {
   history: {
     button: "Historial",
     title: "Pases de lista",
-    subtitle: "Evacuaciones y simulacros recientes primero",
+    subtitle: "Evacuaciones y simulacros, del más reciente al más antiguo",
     emptyTitle: "Aún no hay pases de lista",
     emptyMessage: "Inicia uno en una evacuación o un simulacro. Su acta se guarda aquí.",
   },

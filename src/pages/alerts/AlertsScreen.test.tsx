@@ -46,6 +46,7 @@ it("marks all alerts as read", async () => {
 it.each([
   ["security", "visit", "VisitDetail", { visitId: "subject-1" }],
   ["employee", "visit", "CheckIn", { visitId: "subject-1" }],
+  ["security", "roll_call", "RollCall", { rollCallId: "subject-1" }],
   ["admin", "document", "DocumentReview", { documentId: "subject-1" }],
   ["vendor_admin", "document", "DocumentDetail", { documentId: "subject-1" }],
 ])("opens a %s's alert about a %s on %s", async (role, subjectType, screenName, params) => {

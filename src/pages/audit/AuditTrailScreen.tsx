@@ -2,6 +2,7 @@ import ArchiveBook from "iconsax-react-nativejs/dist/esm/ArchiveBook";
 import DocumentDownload from "iconsax-react-nativejs/dist/esm/DocumentDownload";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { AuditCategory } from "../../api/generated";
 import { type AuditFilter, useAuditEventList } from "../../api/lists/auditEvents";
 import { FilterChips } from "../../components/FilterChips";
@@ -13,6 +14,7 @@ import { NoResultsState } from "../../components/states/NoResultsState";
 import { useCsvExport } from "../../hooks/useCsvExport";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { englishCatalog } from "../../i18n/en";
+import { spacing } from "../../theme/tokens";
 import { AuditEventCard } from "./AuditEventCard";
 import { type DateRange, describeDateRange } from "./dateRange";
 import { DateRangeButton } from "./DateRangeButton";
@@ -34,20 +36,22 @@ export function AuditTrailScreen(): ReactElement {
       title={t("audit.title")}
       subtitle={describeDateRange(dateRange) ?? t("audit.subtitle")}
       actions={
-        <>
-          <DateRangeButton value={dateRange} onChange={setDateRange} />
-          <IconButton
-            icon={DocumentDownload}
-            label={t("audit.exportCsv")}
-            onPress={() =>
-              exportCsv({ path: "/audit-events/csv", params: filter, title: t("audit.title") })
-            }
-          />
-        </>
+        <IconButton
+          icon={DocumentDownload}
+          label={t("audit.exportCsv")}
+          onPress={() =>
+            exportCsv({ path: "/audit-events/csv", params: filter, title: t("audit.title") })
+          }
+        />
       }
       listHeader={
         <>
-          <SearchField label={t("audit.search")} value={searchText} onChange={setSearchText} />
+          <View style={styles.searchRow}>
+            <View style={styles.searchField}>
+              <SearchField label={t("audit.search")} value={searchText} onChange={setSearchText} />
+            </View>
+            <DateRangeButton value={dateRange} onChange={setDateRange} />
+          </View>
           <FilterChips
             label={t("audit.category")}
             options={[
@@ -77,3 +81,8 @@ export function AuditTrailScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  searchField: { flex: 1 },
+});

@@ -3,6 +3,7 @@ import { buildAssignment } from "../../../dev/records/bookings";
 import { buildLocation } from "../../../dev/records/locations";
 import { buildAdminOverview, buildOverview } from "../../../dev/records/overview";
 import { buildPage } from "../../../dev/records/page";
+import { buildRollCall } from "../../../dev/records/rollCalls";
 import { buildGrantedVisit } from "../../../dev/records/visits";
 import { pressButton, pressControl, setCurrentTime } from "../../../dev/testing/interactions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
@@ -131,5 +132,37 @@ describe("board", () => {
     await pressButton("Print QR code");
 
     expect(onNavigate).toHaveBeenCalledWith("LocationQrCode", { locationId: "location-7" });
+  });
+});
+
+describe("roll call", () => {
+  it.each(["admin", "security"])("is started by %s after a confirmation", async (role) => {
+    server.setResponse("startRollCall", buildRollCall({ id: "roll-call-7" }));
+    const { onNavigate } = await renderLive({ role });
+
+    await pressButton("Start roll call");
+    await screen.findByText("Start an evacuation roll call?");
+    await pressButton("Start roll call");
+
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith("RollCall", { rollCallId: "roll-call-7" }),
+    );
+  });
+
+  it("opens from the banner while it is running", async () => {
+    server.setResponse("listRollCalls", buildPage([buildRollCall({ id: "roll-call-7" })]));
+    const { onNavigate } = await renderLive();
+
+    await pressButton(/Roll call in progress/);
+
+    expect(onNavigate).toHaveBeenCalledWith("RollCall", { rollCallId: "roll-call-7" });
+  });
+
+  it("opens the past roll calls", async () => {
+    const { onNavigate } = await renderLive();
+
+    await pressButton("History");
+
+    expect(onNavigate).toHaveBeenCalledWith("RollCallHistory", undefined);
   });
 });

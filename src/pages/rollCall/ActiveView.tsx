@@ -25,6 +25,8 @@ export function ActiveView({ rollCall, query }: RollCallViewProps): ReactElement
   const undoEntry = entries.find(({ id }) => id === undoEntryId);
   const otherLocationsSafeCount = rollCall.safeCount - countSafeEntries(rollCall.entries);
   const safeCount = otherLocationsSafeCount + countSafeEntries(entries);
+  // The matches of a search get all of the space above the keyboard.
+  const isSearching = filter.searchText !== "";
 
   function describeVendorProgress(vendorId: string): string {
     const vendorEntries = entries.filter((entry) => entry.vendorId === vendorId);
@@ -58,7 +60,7 @@ export function ActiveView({ rollCall, query }: RollCallViewProps): ReactElement
         subtitle={t("rollCall.progress", { safeCount, entryCount: rollCall.entryCount })}
         listHeader={
           <>
-            <ProgressCard rollCall={{ ...rollCall, safeCount }} />
+            {!isSearching && <ProgressCard rollCall={{ ...rollCall, safeCount }} />}
             <OtherLocationsBanner rollCall={rollCall} />
             {entries.length > 0 && <EntryFilterFields filter={filter} />}
           </>
@@ -66,7 +68,7 @@ export function ActiveView({ rollCall, query }: RollCallViewProps): ReactElement
         list={{ ...query, currentData: filter.visibleEntries }}
         renderItem={renderEntry}
         emptyState={entries.length > 0 ? <NoResultsState /> : <NoEntriesState />}
-        footer={<EndButton rollCall={{ ...rollCall, safeCount }} />}
+        footer={!isSearching && <EndButton rollCall={{ ...rollCall, safeCount }} />}
       />
       <ConfirmSheet
         control={undoSheet}

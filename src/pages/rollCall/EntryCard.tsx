@@ -7,11 +7,9 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Portrait } from "../../components/Portrait";
 import type { MarkedEntry } from "../../components/rollCall/useMarkedEntries";
-import { useFacilityTimezone } from "../../hooks/useMembership";
 import { useTheme } from "../../theme/theme";
 import { radius, spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
-import { describeMark } from "./rollCallText";
 
 interface EntryCardProps {
   entry: MarkedEntry;
@@ -22,9 +20,9 @@ interface EntryCardProps {
 export function EntryCard({ entry, onUndo }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const timezone = useFacilityTimezone();
-  const { employeeName, isSafe, isQueued } = entry;
-  const detail = isSafe ? describeMark(entry, timezone) : entry.locationName;
+  const { employeeName, locationName, markedByName, isSafe, isQueued } = entry;
+  const detail =
+    isSafe && markedByName ? t("rollCall.active.markedBy", { name: markedByName }) : locationName;
   const buttonLabel = isSafe ? t("rollCall.safe") : t("rollCall.active.markSafe");
 
   return (
@@ -62,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   text: { flex: 1 },
-  button: { width: "34%", maxWidth: 180, minHeight: 60, paddingHorizontal: spacing.small },
+  button: { width: "32%", maxWidth: 180, minHeight: 60, paddingHorizontal: spacing.small },
 });

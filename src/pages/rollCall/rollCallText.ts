@@ -22,8 +22,9 @@ export function describeMark({ markedAt, markedByName }: RollCallEntry, timezone
   return joinDetails(markedAt && formatTime(markedAt, timezone), markedByName);
 }
 
-/** 8 min 24 s, or 1 h 5 min. */
+/** 40 s, 8 min 24 s, or 1 h 5 min. */
 export function formatDuration(totalSeconds: number): string {
+  if (totalSeconds < 60) return i18n.t("rollCall.seconds", { seconds: totalSeconds });
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
   return hours > 0

@@ -11,7 +11,7 @@ import { SetupChecklist } from "../../../components/SetupChecklist";
 const STEPS = [
   { name: "hasLocation", icon: LocationIcon, screenName: "LocationEditor" },
   { name: "hasVendor", icon: Briefcase, screenName: "InviteVendor" },
-  { name: "hasSecurityOfficer", icon: SecurityUser, screenName: "Staff" },
+  { name: "hasSecurityOfficer", icon: SecurityUser, screenName: "InviteStaff" },
   { name: "hasAccessWindow", icon: Calendar, screenName: "AccessWindowEditor" },
 ] as const;
 

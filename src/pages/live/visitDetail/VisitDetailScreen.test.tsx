@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { buildAuditEvent } from "../../../../dev/records/auditEvents";
+import { buildPage } from "../../../../dev/records/page";
 import { buildAlarmVisit, buildGrantedVisit, buildVisit } from "../../../../dev/records/visits";
 import { pressButton, waitForRequest } from "../../../../dev/testing/interactions";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
@@ -63,4 +65,19 @@ it("warns about a visit that is open for over 14 hours", async () => {
   await renderVisit(buildGrantedVisit({ isOverdue: true }));
 
   expect(await screen.findByText("On site for over 14 hours")).toBeOnTheScreen();
+});
+
+it("shows the visit's timeline, oldest first", async () => {
+  server.setResponse(
+    "listVisitEvents",
+    buildPage([
+      buildAuditEvent({ id: "event-2", sentence: "Tom checked out" }),
+      buildAuditEvent({ id: "event-1", sentence: "Tom asked to enter" }),
+    ]),
+  );
+  await renderVisit(buildGrantedVisit());
+
+  const [firstSentence] = await screen.findAllByText(/^Tom /);
+
+  expect(firstSentence).toHaveTextContent("Tom asked to enter");
 });
