@@ -17,6 +17,7 @@ import { seedBookings } from "./seedBookings.js";
 import type { SeedContext } from "./SeedContext.js";
 import { SAMPLE_TIMEZONE, seedFacility } from "./seedFacility.js";
 import { seedRollCall } from "./seedRollCall.js";
+import { seedReports } from "./seedReports.js";
 import { seedVendor } from "./seedVendor.js";
 import { seedVisits } from "./seedVisits.js";
 import { TEST_LOGINS } from "./testLogins.js";
@@ -28,6 +29,7 @@ async function seedSampleData(context: SeedContext): Promise<void> {
     employees.push(...(await seedVendor(context, seededFacility, sampleVendor)));
   }
   await seedBookings(context, seededFacility, employees);
+  await seedReports(context, seededFacility);
   await seedVisits(context, seededFacility, employees);
   await seedRollCall(context, seededFacility);
   await seedAuditEvents(context, seededFacility);

@@ -1,0 +1,43 @@
+import type { ReportFilterSummary } from "../../api/generated";
+import { i18n } from "../../i18n/i18n";
+import { formatDate } from "../../utils/calendarDates";
+import { joinDetails } from "../../utils/text";
+
+const MAX_LISTED_NAME_COUNT = 2;
+
+/** All vendors · Lobby · Let in */
+export function describeFilters(summary: ReportFilterSummary): string {
+  return joinDetails(
+    describeVendors(summary.vendorNames),
+    describeLocations(summary.locationNames),
+    summary.outcomes.map((outcome) => i18n.t(`reports.outcomes.${outcome}`)).join(", "),
+  );
+}
+
+/** Jan 4 – Jan 10, 2027 */
+export function formatDateRange(fromDate: string, toDate: string): string {
+  const isSameYear = fromDate.slice(0, 4) === toDate.slice(0, 4);
+  return `${formatDate(fromDate, isSameYear ? "monthDay" : "full")} – ${formatDate(toDate)}`;
+}
+
+/** With two decimals and a point in every language, like the hours column and the printed totals. */
+export function formatHours(hours: number): string {
+  return hours.toLocaleString("en-US", {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+    useGrouping: false,
+  });
+}
+
+function describeVendors(names: string[]): string {
+  if (names.length === 0) return i18n.t("reports.allVendors");
+  if (names.length <= MAX_LISTED_NAME_COUNT) return names.join(", ");
+  return i18n.t("reports.vendorCount", { total: names.length });
+}
+
+/** `names` is empty when the location limit excludes every location of the filter. */
+function describeLocations(names: string[] | null): string {
+  if (names === null) return i18n.t("reports.allLocations");
+  if (names.length > 0 && names.length <= MAX_LISTED_NAME_COUNT) return names.join(", ");
+  return i18n.t("reports.locationCount", { total: names.length });
+}

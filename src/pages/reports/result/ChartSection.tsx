@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { ReportResult } from "../../../api/generated";
+import { Chip } from "../../../components/Chip";
+import { WrapRow } from "../../../components/WrapRow";
+import { formatDate } from "../../../utils/calendarDates";
+import { HoursChart } from "./HoursChart";
+import { VendorChart } from "./VendorChart";
+
+const GROUPINGS = ["byDay", "byVendor"] as const;
+const DAY_CHART_HEIGHT = 170;
+
+export function ChartSection({ result }: { result: ReportResult }): ReactElement {
+  const { t } = useTranslation();
+  const [selectedGrouping, setSelectedGrouping] = useState<(typeof GROUPINGS)[number]>("byDay");
+  const vendorChart = <VendorChart vendorTotals={result.hoursByVendor} />;
+  if (result.period === "realtime") return vendorChart;
+
+  return (
+    <>
+      <WrapRow role="radiogroup" aria-label={t("reports.result.chart")}>
+        {GROUPINGS.map((grouping) => (
+          <Chip
+            key={grouping}
+            label={t(`reports.result.${grouping}`)}
+            background="input"
+            isSelected={grouping === selectedGrouping}
+            onPress={() => setSelectedGrouping(grouping)}
+          />
+        ))}
+      </WrapRow>
+      {selectedGrouping === "byDay" ? <DayChart result={result} /> : vendorChart}
+    </>
+  );
+}
+
+function DayChart({ result }: { result: ReportResult }): ReactElement {
+  const { t } = useTranslation();
+  const dateStyle = result.period === "weekly" ? "weekday" : "monthDay";
+
+  return (
+    <HoursChart
+      title={t("reports.result.hoursByDay")}
+      height={DAY_CHART_HEIGHT}
+      yTickCount={3}
+      bars={result.hoursByDay.map(({ date, hours }) => ({
+        key: date,
+        label: formatDate(date, dateStyle),
+        hours,
+      }))}
+    />
+  );
+}
