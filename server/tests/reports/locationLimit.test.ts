@@ -71,6 +71,27 @@ it("applies a limit that was set after the report was saved", async () => {
   expect(await listScheduledLocations()).toEqual(["Lobby"]);
 });
 
+it("applies a recipient's new limit to another admin's scheduled report", async () => {
+  const { admin, facility, lobby } = await createTenantWithLobbyAdmin();
+  const recipient = await createStaffMember(facility, { role: "admin" });
+  await createReport(admin, { recipients: [recipient.email] });
+
+  await setLocationLimit(admin, recipient, [lobby.id]);
+
+  expect(await listScheduledLocations()).toEqual(["Lobby"]);
+});
+
+it("keeps the owner's latest limit after the owner is removed", async () => {
+  const { admin, facility, lobby } = await createTenantWithLobbyAdmin();
+  const owner = await createStaffMember(facility, { role: "admin" });
+  await createReport(owner, { recipients });
+  await setLocationLimit(admin, owner, [lobby.id]);
+
+  await admin.api.delete(`/staff/${owner.membershipId}`).expect(204);
+
+  expect(await listScheduledLocations()).toEqual(["Lobby"]);
+});
+
 it("sends no rows when the limit excludes every location of the filter", async () => {
   const { admin, lobbyAdmin, lobby, location } = await createTenantWithLobbyAdmin();
   await createReport(lobbyAdmin, { recipients, filters: { locationIds: [lobby.id] } });

@@ -10,6 +10,7 @@ import { updateEmployeeRow } from "../employees/queries.js";
 import { deleteReceivedInvitations } from "../invitations/queries.js";
 import { recordInvitationChange } from "../invitations/recordInvitationChange.js";
 import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
+import { removeReportRecipient } from "../reports/revokeReportAccess.js";
 import { deletePersonalFiles } from "../retention/deletePersonalFiles.js";
 import { flagOpenVisits } from "../visits/flagOpenVisits.js";
 import {
@@ -26,6 +27,7 @@ export async function deleteAccount(context: RequestContext<UserActor>): Promise
   await runInTransaction(context, async (unitOfWork) => {
     const { transaction } = unitOfWork;
     await leaveOrganizations(unitOfWork, actor);
+    await removeReportRecipient(unitOfWork, actor.email);
     for (const employee of await clearEmployeeEmails(transaction, actor.email)) {
       if (employee.userId === actor.userId) await closeEmployeeRecord(unitOfWork, actor, employee);
     }

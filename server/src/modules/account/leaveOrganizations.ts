@@ -4,6 +4,8 @@ import { generateInviteCode } from "../../utils/secrets.js";
 import { getDisplayName, type UserActor } from "../auth/actor.js";
 import { updateFacilityRow } from "../facilities/queries.js";
 import { deleteSentInvitations } from "../invitations/queries.js";
+import { cancelReportSchedules } from "../reports/recipientQueries.js";
+import { revokeReportAccess } from "../reports/revokeReportAccess.js";
 import { getOrganizationKind, lockOrganization, type Organization } from "../staff/organization.js";
 import { hasOtherUnlimitedAdmin } from "../staff/queries.js";
 import { recordStaffChange } from "../staff/recordStaffChange.js";
@@ -43,6 +45,7 @@ async function leaveOrganization(
   }
   if (isLastAdmin) await closeOrganization(unitOfWork, organization);
 
+  await revokeReportAccess(unitOfWork, organization, { membershipId, email: actor.email });
   await recordStaffChange(unitOfWork, actor, organization, {
     action: "staff.remove",
     subjectId: membershipId,
@@ -59,6 +62,8 @@ async function closeOrganization(
   const { transaction } = unitOfWork;
   const updateRow = organization.kind === "facility" ? updateFacilityRow : updateVendorRow;
   await updateRow(transaction, organization.id, { inviteCode: generateInviteCode() });
+  // No admin would remain to stop the emails.
+  if (organization.kind === "facility") await cancelReportSchedules(transaction, organization.id);
 
   const invitations = await deleteSentInvitations(transaction, organization);
   await emitInviteeAccountChanges(unitOfWork, invitations);

@@ -1,9 +1,14 @@
 import { runInTransaction } from "../../db/unitOfWork.js";
 import type { Dependencies } from "../../dependencies.js";
 import { sendReportMail } from "./output/sendReportMail.js";
-import { getRecipientLocale, markDelivered, markFailed } from "./recipientQueries.js";
+import {
+  getRecipientLocale,
+  getRecipientLocationLimit,
+  markDelivered,
+  markFailed,
+} from "./recipientQueries.js";
 import { emitReportChange } from "./recordReportChange.js";
-import type { ResolvedReport } from "./resolveReport.js";
+import { narrowFilters, type ResolvedReport } from "./resolveReport.js";
 
 /** Many reports fall due at once, and must not delay sign-in codes and alerts. */
 export const REPORT_JOB_PRIORITY = 10;
@@ -21,11 +26,15 @@ export async function deliverReport(
   delivery: ReportDelivery,
 ): Promise<void> {
   const { report, recipient, senderId } = delivery;
-  const locale = await getRecipientLocale(dependencies.database, recipient, senderId);
-  const currentTime = dependencies.clock.getCurrentTime();
+  const { clock, database } = dependencies;
+  const locale = await getRecipientLocale(database, recipient, senderId);
+  // A recipient's own location limit also applies to a report that another admin sends them.
+  const locationLimit = await getRecipientLocationLimit(database, recipient, report.facilityId);
+  const filters = narrowFilters(report.filters, locationLimit);
+  const currentTime = clock.getCurrentTime();
 
   try {
-    await sendReportMail(dependencies, { ...report, locale, currentTime }, recipient);
+    await sendReportMail(dependencies, { ...report, filters, locale, currentTime }, recipient);
   } catch (error) {
     await recordAttempt(dependencies, delivery, "failed");
     throw error;

@@ -27,6 +27,20 @@ export async function getRecipientLocale(
   return sender?.locale ?? "en";
 }
 
+/** Empty, which means every location, unless `email` belongs to a limited member of the facility. */
+export async function getRecipientLocationLimit(
+  executor: QueryExecutor,
+  email: string,
+  facilityId: string,
+): Promise<string[]> {
+  const [member] = await executor
+    .select({ locationIds: facilityUsers.locationIds })
+    .from(facilityUsers)
+    .innerJoin(users, eq(users.id, facilityUsers.userId))
+    .where(and(eq(users.email, email), eq(facilityUsers.facilityId, facilityId)));
+  return member?.locationIds ?? [];
+}
+
 export function markDelivered(
   { transaction, currentTime }: UnitOfWork,
   reportId: string,
@@ -69,6 +83,16 @@ export function deleteRecipient(
       ),
     )
     .returning();
+}
+
+export async function cancelReportSchedules(
+  executor: QueryExecutor,
+  facilityId: string,
+): Promise<void> {
+  await executor
+    .update(savedReports)
+    .set({ recipients: [], failedRecipients: [], nextRunDate: null })
+    .where(eq(savedReports.facilityId, facilityId));
 }
 
 /** The reports keep the location limit that `ownerId` has now. */

@@ -72,10 +72,14 @@ export function resolveReport(report: ScopedDefinition, selector: PeriodSelector
 }
 
 export function applyLocationLimit({ filters, locationLimit }: ScopedDefinition): LimitedFilters {
-  const hasLimit = locationLimit.length > 0;
-  if (filters.locationIds.length === 0) {
-    return { ...filters, locationIds: hasLimit ? locationLimit : null };
-  }
-  const locationIds = filters.locationIds.filter((id) => !hasLimit || locationLimit.includes(id));
-  return { ...filters, locationIds };
+  const locationIds = filters.locationIds.length > 0 ? filters.locationIds : null;
+  return narrowFilters({ ...filters, locationIds }, locationLimit);
+}
+
+/** An empty `locationLimit` means every location. */
+export function narrowFilters(filters: LimitedFilters, locationLimit: string[]): LimitedFilters {
+  if (locationLimit.length === 0) return filters;
+
+  const locationIds = filters.locationIds?.filter((id) => locationLimit.includes(id));
+  return { ...filters, locationIds: locationIds ?? locationLimit };
 }

@@ -1,10 +1,10 @@
 import type { UnitOfWork } from "../../db/unitOfWork.js";
+import type { Organization } from "../staff/organization.js";
 import { updateReportRow } from "./queries.js";
 import { clearOwner, deleteRecipient } from "./recipientQueries.js";
 import { emitReportChange } from "./recordReportChange.js";
 
 interface StaffIdentity {
-  facilityId: string;
   membershipId: string;
   email: string;
 }
@@ -12,10 +12,13 @@ interface StaffIdentity {
 /** For a staff member who leaves or is demoted. Call it while the membership still exists. */
 export async function revokeReportAccess(
   unitOfWork: UnitOfWork,
-  { facilityId, membershipId, email }: StaffIdentity,
+  organization: Organization,
+  { membershipId, email }: StaffIdentity,
 ): Promise<void> {
+  if (organization.kind !== "facility") return;
+
   await clearOwner(unitOfWork.transaction, membershipId);
-  await removeReportRecipient(unitOfWork, email, facilityId);
+  await removeReportRecipient(unitOfWork, email, organization.id);
 }
 
 /** Without `facilityId` it covers every facility. */

@@ -3,6 +3,7 @@ import type { RequestContext } from "../../dependencies.js";
 import { getMembershipRoom } from "../../gateways/realtime/rooms.js";
 import { emitAccountChange } from "../account/emitAccountChange.js";
 import { getDisplayName } from "../auth/actor.js";
+import { revokeReportAccess } from "../reports/revokeReportAccess.js";
 import { assertOtherAdminRemains } from "./assertions.js";
 import {
   getManagedOrganization,
@@ -25,6 +26,7 @@ export async function removeStaffMember(
     const member = await getStaffMemberRow(transaction, organization, membershipId);
     await assertOtherAdminRemains(transaction, organization, membershipId);
 
+    await revokeReportAccess(unitOfWork, organization, { membershipId, email: member.email });
     await deleteStaffMemberRow(transaction, organization, membershipId);
     await recordStaffChange(unitOfWork, actor, organization, {
       action: "staff.remove",

@@ -4,6 +4,7 @@ import { getMembershipRoom } from "../../gateways/realtime/rooms.js";
 import { listChangedFields } from "../../utils/listChangedFields.js";
 import { emitAccountChange } from "../account/emitAccountChange.js";
 import { type AdminActor, getDisplayName } from "../auth/actor.js";
+import { revokeReportAccess } from "../reports/revokeReportAccess.js";
 import { assertOtherAdminRemains, assertOwnLocations } from "./assertions.js";
 import { getManagedOrganization, lockOrganization } from "./organization.js";
 import { getStaffMemberRow, updateFacilityUser } from "./queries.js";
@@ -31,6 +32,9 @@ export async function updateStaffMember(
       await assertOtherAdminRemains(transaction, organization, membershipId);
     }
 
+    if (currentMember.role === "admin" && member.role !== "admin") {
+      await revokeReportAccess(unitOfWork, organization, { membershipId, email: member.email });
+    }
     await updateFacilityUser(transaction, membershipId, changes);
     await recordStaffChange(unitOfWork, actor, organization, {
       action: "staff.update",
