@@ -34,6 +34,14 @@ async function showDeliveryFailure(page) {
   await page.reload();
 }
 
+async function showPrintLayout(page) {
+  await clickButton(page, "Print");
+  const html = await page.locator("#print-frame").getAttribute("srcdoc");
+  await page.goto("about:blank");
+  await page.setContent(html);
+  await page.addStyleTag({ content: "body { margin: 14mm; }" });
+}
+
 defineScenes("reports", [
   { name: "list", user: "admin", path: "/reports", hasQuery: true, isMain: true },
   { name: "list-empty", user: async () => (await createFacility()).admin, path: "/reports" },
@@ -132,12 +140,25 @@ defineScenes("reports", [
     name: "vendor-totals-sheet",
     user: "admin",
     path: buildResultPath("At the dock now"),
-    prepare: (page) => page.getByRole("button", { name: /^See .*total/ }).click(),
+    prepare: (page) => clickButton(page, "See every vendor’s total"),
   },
   {
     name: "email-sheet",
     user: "admin",
     path: buildResultPath("Weekly hours"),
     prepare: (page) => clickButton(page, "Email"),
+  },
+  {
+    name: "print-layout",
+    user: "admin",
+    path: buildResultPath("Monthly hours"),
+    contextOptions: { viewport: { width: 816, height: 1056 }, isMobile: false },
+    prepare: showPrintLayout,
+  },
+  {
+    name: "live-board-sheet",
+    user: "admin",
+    path: "/live",
+    prepare: (page) => clickButton(page, "Print or email who is on site"),
   },
 ]);

@@ -1,4 +1,4 @@
-import { type ReportColumnKey, savedReports } from "../../src/db/schema/reports.js";
+import { savedReports } from "../../src/db/schema/reports.js";
 import { DELIVERY_HOUR, getNextRunDate } from "../../src/modules/reports/deliverySchedule.js";
 import { buildDefinition } from "../../src/modules/reports/reportDefinition.js";
 import type { NewReport } from "../../src/modules/reports/schemas.js";
@@ -6,8 +6,6 @@ import { toDate } from "../../src/utils/zonedTime.js";
 import type { SeedContext } from "./SeedContext.js";
 import type { SeededFacility } from "./seedFacility.js";
 import { TEST_LOGINS } from "./testLogins.js";
-
-const HOURS_COLUMNS: ReportColumnKey[] = ["employee", "checkedIn", "checkedOut", "hours", "vendor"];
 
 export async function seedReports(
   { transaction, currentTime, startOfToday }: SeedContext,
@@ -26,7 +24,7 @@ export async function seedReports(
       name: "Monthly hours",
       period: "monthly",
       filters: { outcomes: ["granted"] },
-      columns: HOURS_COLUMNS,
+      columns: ["employee", "checkedIn", "checkedOut", "hours", "vendor"],
       recipients: ["billing@example.com"],
       lastDeliveredAt: toDate(yesterday.with({ day: 1 })),
     },

@@ -27,6 +27,15 @@ it("prints all of 251 rows", async () => {
   expect(text.match(/Marisol Vega/g)).toHaveLength(251);
 });
 
+it("repeats the column headers after every 15 rows", async () => {
+  const tenant = await createTenant();
+  await createManyVisits(tenant, 31);
+
+  const { text } = await printPreview(tenant.admin);
+
+  expect(text.match(/>Employee<\/th>/g)).toHaveLength(3);
+});
+
 it("prints HTML in names as text", async () => {
   const name = "<b>Bold</b>";
   const tenant = await createTenant({

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import Papa from "papaparse";
 import { SMTPServer } from "smtp-server";
-import { onTestFinished, vi } from "vitest";
+import { expect, onTestFinished, vi } from "vitest";
 import { SmtpMailGateway } from "../../src/gateways/mail/SmtpMailGateway.js";
 import { enqueueDueReports } from "../../src/modules/reports/enqueueDueReports.js";
 import { addMilliseconds, MINUTE_MS } from "../../src/utils/durations.js";
@@ -106,8 +106,17 @@ export async function runScheduler(currentTime) {
   await runPendingJobs();
 }
 
+async function countLockedJobs() {
+  const { rowCount } = await database.$client.query(
+    "select from graphile_worker.jobs where locked_at is not null",
+  );
+  return rowCount;
+}
+
 /** Runs the failed jobs without waiting for their backoff. */
 export async function retryFailedJobs() {
+  // The worker does not await the unlocking of a failed job, and reschedule_jobs skips locked ones.
+  await expect.poll(countLockedJobs, { timeout: 10_000 }).toBe(0);
   await database.$client.query(
     "select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())",
   );

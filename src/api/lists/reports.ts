@@ -38,7 +38,9 @@ const { useReportPagesInfiniteQuery } = api.injectEndpoints({
         return { url: path, params: { ...params, cursor: pageParam } };
       },
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      // The server writes headers and cells in the language of the account.
       providesTags: [
+        "account",
         "report",
         "visit",
         "booking",

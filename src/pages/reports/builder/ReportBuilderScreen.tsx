@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
-import Play from "iconsax-react-nativejs/dist/esm/Play";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -76,7 +75,6 @@ export function ReportBuilderScreen({
       actions={
         <Button
           label={t("reports.builder.run")}
-          icon={Play}
           variant="surface"
           isCompact
           isDisabled={loadedId !== undefined && !reportQuery.currentData}

@@ -55,7 +55,7 @@ it("lists the total of a vendor that the chart has no room for", async () => {
   await renderResult({ hoursByVendor });
   await pressControl("radio", "By vendor");
 
-  await pressButton("See totals for all 7 vendors");
+  await pressButton("See every vendor’s total");
 
   expect(await screen.findByText("Vendor 1")).toBeOnTheScreen();
 });

@@ -81,9 +81,9 @@ const styles = StyleSheet.create({
   cardBottom: { borderBottomLeftRadius: radius.control, borderBottomRightRadius: radius.control },
   header: { paddingTop: spacing.medium, paddingBottom: spacing.small },
   row: { gap: 2, paddingVertical: spacing.gap, borderTopWidth: 1 },
-  grid: { flexDirection: "row", alignItems: "baseline", gap: spacing.small },
+  grid: { flexDirection: "row", alignItems: "baseline", gap: spacing.card },
   textCell: { flex: 5 },
-  hoursCell: { flex: 2, textAlign: "right", fontVariant: ["tabular-nums"] },
+  hoursCell: { flex: 2, minWidth: 54, textAlign: "right", fontVariant: ["tabular-nums"] },
   details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.card },
   detail: { maxWidth: "100%" },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import type { VendorTotal } from "../../../api/generated";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -7,11 +8,13 @@ import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { useDisclosure } from "../../../hooks/useDisclosure";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
+import { spacing } from "../../../theme/tokens";
 import { formatHours } from "../reportText";
 import { HoursChart } from "./HoursChart";
 
 const MAX_BAR_COUNT = 6;
-const MAX_LABEL_LENGTH = 16;
+const MAX_LABEL_LENGTH = { phone: 16, wide: 32 };
 const BAR_HEIGHT = 28;
 /** chart-kit reserves this height around its plot, with or without an axis. */
 const AXIS_HEIGHT = 52;
@@ -22,9 +25,10 @@ const DOMAIN_SCALE = 1.55;
 export function VendorChart({ vendorTotals }: { vendorTotals: VendorTotal[] }): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const maxLabelLength = MAX_LABEL_LENGTH[useIsWideLayout() ? "wide" : "phone"];
   const bars = vendorTotals.slice(0, MAX_BAR_COUNT).map(({ vendorId, vendorName, hours }) => ({
     key: vendorId,
-    label: truncateLabel(vendorName),
+    label: truncateLabel(vendorName, maxLabelLength),
     hours,
   }));
   const maxHours = Math.max(...bars.map(({ hours }) => hours));
@@ -43,9 +47,10 @@ export function VendorChart({ vendorTotals }: { vendorTotals: VendorTotal[] }): 
         showXAxisLabels={false}
       />
       <Button
-        label={t("reports.result.allVendorTotals", { count: vendorTotals.length })}
+        label={t("reports.result.allVendorTotals")}
         variant="secondary"
         isCompact
+        style={styles.button}
         onPress={sheet.open}
       />
       <Sheet control={sheet} title={t("reports.result.hoursByVendor")}>
@@ -65,11 +70,16 @@ export function VendorChart({ vendorTotals }: { vendorTotals: VendorTotal[] }): 
 }
 
 /** SVG text neither wraps nor truncates. */
-function truncateLabel(label: string): string {
+function truncateLabel(label: string, maxLength: number): string {
   const characters = [...label];
-  if (characters.length <= MAX_LABEL_LENGTH) return label;
+  if (characters.length <= maxLength) return label;
   return `${characters
-    .slice(0, MAX_LABEL_LENGTH - 1)
+    .slice(0, maxLength - 1)
     .join("")
     .trimEnd()}…`;
 }
+
+const styles = StyleSheet.create({
+  // Uses the space of the hidden axis.
+  button: { marginTop: -spacing.large },
+});

@@ -11,6 +11,8 @@ interface TableColumn {
 }
 
 const MAX_PORTRAIT_COLUMN_COUNT = 7;
+/** WebKit prints `thead` on the first page only, so it also shows a header after this many rows. */
+const HEADER_INTERVAL_ROW_COUNT = 15;
 
 const STYLES = `
   body { margin: 0; font: 10pt/1.35 Inter, system-ui, sans-serif; color: #1c1917; }
@@ -20,6 +22,8 @@ const STYLES = `
   p { margin: 2pt 0; color: #635c57; }
   table { width: 100%; border-collapse: collapse; font-size: 9pt; font-variant-numeric: tabular-nums; }
   thead { display: table-header-group; }
+  .repeatedHeader { display: none; }
+  @supports (font: -apple-system-body) { .repeatedHeader { display: table-row; } }
   tr { break-inside: avoid; }
   th, td { padding: 5pt 10pt 5pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid #e7e5e4; }
   th { color: #635c57; border-bottom: 1pt solid #524646; }
@@ -94,11 +98,18 @@ function renderVendorTable({ locale }: ReportRun, { hoursByVendor }: ReportSumma
 }
 
 function renderTable(title: string, columns: TableColumn[], rows: ReportRow["cells"][]): string {
-  const headerCells = columns.map(({ key, header }) => `<th class="${key}">${header}</th>`);
+  const headerCells = columns
+    .map(({ key, header }) => `<th class="${key}">${header}</th>`)
+    .join("");
+  const bodyRows = rows.map((cells, index) => {
+    const hasHeader = index > 0 && index % HEADER_INTERVAL_ROW_COUNT === 0;
+    const headerRow = hasHeader ? `<tr class="repeatedHeader">${headerCells}</tr>` : "";
+    return headerRow + renderRow(columns, cells);
+  });
   return `<h2>${title}</h2>
     <table>
-      <thead><tr>${headerCells.join("")}</tr></thead>
-      <tbody>${rows.map((cells) => renderRow(columns, cells)).join("\n")}</tbody>
+      <thead><tr>${headerCells}</tr></thead>
+      <tbody>${bodyRows.join("\n")}</tbody>
     </table>`;
 }
 
