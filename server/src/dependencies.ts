@@ -15,6 +15,8 @@ export interface Dependencies {
   logger: Logger;
   database: Database;
   fileGateway: FileGateway;
+  /** Receives the nightly backup. Without it, none is made. */
+  backupGateway?: FileGateway;
   mailGateway: MailGateway;
   pushGateway: PushGateway;
   realtimeGateway: RealtimeGateway;

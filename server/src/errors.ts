@@ -42,4 +42,13 @@ export class ConflictError extends ApplicationError {}
 export class TooLargeError extends ApplicationError {}
 export class UnsupportedFileError extends ApplicationError {}
 export class RateLimitError extends ApplicationError {}
-export class UnavailableError extends ApplicationError {}
+
+/** A temporary failure: the same request may succeed later. */
+export class UnavailableError extends ApplicationError {
+  constructor(
+    message: string,
+    override readonly cause?: unknown,
+  ) {
+    super("unavailable", message);
+  }
+}

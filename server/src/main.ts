@@ -2,7 +2,7 @@ import dotenv from "dotenv";
 import { systemClock } from "./clock.js";
 import { productionConfigSchema, readConfig } from "./config.js";
 import { createDatabase } from "./db/client.js";
-import { DiskFileGateway } from "./gateways/files/DiskFileGateway.js";
+import { createFileGateway, createStorageGateway } from "./gateways/files/createFileGateways.js";
 import { SmtpMailGateway } from "./gateways/mail/SmtpMailGateway.js";
 import { RelayPushGateway } from "./gateways/push/RelayPushGateway.js";
 import { createLogger } from "./logger.js";
@@ -19,7 +19,10 @@ await runProcess({
   database,
   clock: systemClock,
   allowedOrigins: config.WEB_ORIGIN ? [config.WEB_ORIGIN] : [],
-  fileGateway: new DiskFileGateway(config.STORAGE_DIRECTORY),
+  fileGateway: createStorageGateway(config),
+  backupGateway: config.BACKUP_DESTINATION
+    ? createFileGateway(config.BACKUP_DESTINATION)
+    : undefined,
   mailGateway: new SmtpMailGateway(config.SMTP_URL, config.MAIL_FROM),
   pushGateway: new RelayPushGateway(database, config.PUSH_RELAY_URL),
 });

@@ -1,7 +1,10 @@
-import { once } from "node:events";
 import { migrateDatabase } from "./db/migrateDatabase.js";
 import { startWorker } from "./jobs/startWorker.js";
 import { type ServerOptions, startServer } from "./startServer.js";
+import { SECOND_MS } from "./utils/durations.js";
+
+/** Below the 30 seconds after which most process managers send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
 /** Migrates the database, then runs the server and the job worker until SIGINT or SIGTERM. */
 export async function runProcess(options: ServerOptions): Promise<void> {
@@ -9,13 +12,18 @@ export async function runProcess(options: ServerOptions): Promise<void> {
 
   await migrateDatabase(database);
   const server = await startServer(options);
-  const worker = await startWorker(server.dependencies);
+  const worker = startWorker(server.dependencies);
+  // The listeners stay registered, because under npm a terminal's SIGINT arrives twice.
+  const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
   logger.info({ port: server.port }, "Server started");
 
-  await Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
+  logger.info({ signal: await stopSignal }, "Server stopping");
+  setTimeout(() => {
+    logger.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
 
-  await worker.stop();
-  await server.stop();
+  await Promise.all([server.stop(), worker.stop()]);
   await database.$client.end();
   logger.info("Server stopped");
 }

@@ -14,6 +14,7 @@ export interface ServerOptions extends Omit<Dependencies, "realtimeGateway"> {
 export interface RunningServer {
   port: number;
   dependencies: Dependencies;
+  /** Refuses new connections and resolves once the requests in progress are answered. */
   stop(): Promise<void>;
 }
 
@@ -34,6 +35,14 @@ export async function startServer({
   httpServer.listen(options.config.PORT, options.config.HOST);
   await once(httpServer, "listening");
 
+  function stop(): Promise<void> {
+    // A proxy could otherwise keep a closed server running by reusing a keep-alive connection.
+    httpServer.prependListener("request", (_request, response) => {
+      response.setHeader("Connection", "close");
+    });
+    return realtimeGateway.closeServer();
+  }
+
   const { port } = httpServer.address() as AddressInfo;
-  return { port, dependencies, stop: () => realtimeGateway.closeServer() };
+  return { port, dependencies, stop };
 }

@@ -2,9 +2,11 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 import type { Logger } from "pino";
+import { releaseDisconnectedClients } from "./releaseDisconnectedClients.js";
 
 const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 5_000;
+const KEEPALIVE_DELAY_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -16,6 +18,9 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A listening connection sends nothing, so only TCP keepalive detects that its peer is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
   });
 
   // An `error` event without a listener ends the process. The pool listens on idle clients only.
@@ -23,6 +28,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     logger.warn({ error }, "Database connection failed");
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
+  releaseDisconnectedClients(pool);
 
   return drizzle({ client: pool, casing: "snake_case" });
 }

@@ -5,6 +5,7 @@ import type { Dependencies } from "../dependencies.js";
 import { NotFoundError } from "../errors.js";
 import { createRequestLogger } from "./createRequestLogger.js";
 import { handleError } from "./handleError.js";
+import { parseJsonBody } from "./parseJsonBody.js";
 import { routers } from "./routers.js";
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -26,7 +27,7 @@ export function createApp(
     response.set("Cache-Control", "no-store");
     next();
   });
-  app.use(express.json({ limit: "100kb" }));
+  app.use(parseJsonBody);
 
   app.use(routers);
   app.use((request) => {

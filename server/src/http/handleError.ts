@@ -1,5 +1,6 @@
 import type { NextFunction, Request, Response } from "express";
 import { z } from "zod";
+import { isConnectionFailure } from "../db/isConnectionFailure.js";
 import {
   ApplicationError,
   ConflictError,
@@ -35,9 +36,6 @@ const STATUS_BY_ERROR_CLASS = [
   [UnavailableError, 503],
 ] as const;
 
-/** Express and its body parser report a malformed request as an error with a 4xx `status`. */
-const malformedRequestSchema = z.object({ status: z.number().min(400).max(499) });
-
 export function handleError(
   thrownError: unknown,
   request: Request,
@@ -45,7 +43,9 @@ export function handleError(
   next: NextFunction,
 ): void {
   const error = convertToApplicationError(thrownError);
-  if (!error) request.log.error({ error: thrownError }, "Request failed");
+  if (!error || error instanceof UnavailableError) {
+    request.log.error({ error: thrownError }, "Request failed");
+  }
 
   if (response.headersSent) {
     next(new Error("Response stream failed after its headers were sent"));
@@ -60,14 +60,10 @@ export function handleError(
 
 function convertToApplicationError(error: unknown): ApplicationError | undefined {
   if (error instanceof ApplicationError) return error;
+  if (isConnectionFailure(error)) return new UnavailableError("Database is unavailable");
   if (error instanceof URIError)
     return new InvalidFieldError("path", "must be percent-encoded UTF-8");
-
-  const malformedRequest = malformedRequestSchema.safeParse(error);
-  if (!malformedRequest.success) return undefined;
-  return malformedRequest.data.status === 413
-    ? new TooLargeError("body_too_large", "JSON body must be at most 100 KB")
-    : new InvalidFieldError("body", "must be a JSON object in UTF-8");
+  return undefined;
 }
 
 function getStatus(error: ApplicationError): number {

@@ -1,6 +1,6 @@
-import { DrizzleQueryError } from "drizzle-orm";
 import { Logger as WorkerLogger, type RunnerOptions, type TaskList } from "graphile-worker";
 import type { Dependencies } from "../dependencies.js";
+import { redactError } from "../logger.js";
 import { tasks } from "./tasks/index.js";
 
 const LOG_LEVELS = { error: "error", warning: "warn", info: "debug", debug: "trace" } as const;
@@ -20,8 +20,8 @@ function createTaskList(dependencies: Dependencies): TaskList {
   for (const task of tasks) {
     taskList[task.name] = (payload): Promise<void> =>
       task.run(dependencies, payload).catch((error: unknown) => {
-        // The worker logs and stores the message, and a DrizzleQueryError's lists query parameters.
-        throw error instanceof DrizzleQueryError ? error.cause : error;
+        // The worker logs and stores the message.
+        throw redactError(error);
       });
   }
   return taskList;

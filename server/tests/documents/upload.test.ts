@@ -131,9 +131,7 @@ it("creates one document from ten concurrent uploads with the same id", async ()
 });
 
 it("stores no document when its file cannot be written", async () => {
-  vi.spyOn(fileGateway, "writeFile").mockRejectedValue(
-    new UnavailableError("unavailable", "Storage is down"),
-  );
+  vi.spyOn(fileGateway, "writeFile").mockRejectedValue(new UnavailableError("Storage is down"));
 
   const response = await uploadCertificate(await createVendor());
 

@@ -3,6 +3,7 @@ export interface FileGateway {
   /** Resolves once the file is durable. */
   writeFile(filePath: string, content: Buffer): Promise<void>;
   readFile(filePath: string): Promise<Buffer>;
+  hasFile(filePath: string): Promise<boolean>;
   /** Succeeds when `filePath` does not exist. */
   deleteFile(filePath: string): Promise<void>;
 }

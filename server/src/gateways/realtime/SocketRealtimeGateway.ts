@@ -1,6 +1,6 @@
 import type { Server as HttpServer } from "node:http";
 import { createAdapter } from "@socket.io/postgres-adapter";
-import type { Pool } from "pg";
+import type { Pool, PoolClient } from "pg";
 import type { Logger } from "pino";
 import { Server } from "socket.io";
 import { ApplicationError } from "../../errors.js";
@@ -19,8 +19,17 @@ export class SocketRealtimeGateway implements RealtimeGateway {
   private readonly socketServer = new Server({ transports: ["websocket"], serveClient: false });
 
   constructor({ pool, logger, resolveRooms }: SocketGatewayOptions) {
+    const adapterPool = {
+      query: pool.query.bind(pool),
+      // The adapter calls this only for its listening connection: at start-up and after losing it.
+      connect: async (): Promise<PoolClient> => {
+        const client = await pool.connect();
+        this.closeTransports();
+        return client;
+      },
+    };
     this.socketServer.adapter(
-      createAdapter(pool, {
+      createAdapter(adapterPool as Pool, {
         errorHandler: (error) => logger.warn({ error }, "Socket adapter failed"),
       }),
     );
@@ -52,5 +61,13 @@ export class SocketRealtimeGateway implements RealtimeGateway {
 
   disconnectRoom(room: string): void {
     this.socketServer.in(room).disconnectSockets(true);
+  }
+
+  /**
+   * Makes this process's clients reconnect, so that they are authenticated again and refetch. It
+   * covers the events and revocations that other processes sent while this one was not listening.
+   */
+  private closeTransports(): void {
+    for (const socket of this.socketServer.sockets.sockets.values()) socket.conn.close();
   }
 }

@@ -4,6 +4,7 @@ import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import { InvalidFieldError, NotFoundError } from "../../errors.js";
 import type { VendorActor } from "../auth/actor.js";
+import { commitPendingFile, writePendingFile } from "../files/pendingFiles.js";
 import { prepareDocumentFile } from "../files/prepareDocumentFile.js";
 import { getDocument } from "./getDocument.js";
 import { notifyReviewers } from "./notifyReviewers.js";
@@ -23,7 +24,7 @@ export async function uploadDocument(
   context: RequestContext<VendorActor>,
   input: NewDocument,
 ): Promise<Document> {
-  const { actor, database, fileGateway } = context;
+  const { actor, database } = context;
   const { id = randomUUID(), file, facilityIds: requestedIds, ...values } = input;
   if (await hasDocument(database, id)) return getDocument(context, id);
 
@@ -33,10 +34,9 @@ export async function uploadDocument(
 
   // Not derived from `id`, which the client chooses: two requests never write the same path.
   const filePath = `documents/${randomUUID()}`;
-  await fileGateway.writeFile(filePath, content);
+  await writePendingFile(context, filePath, content);
 
-  // The file is kept if this throws, because a commit can succeed although its response is lost.
-  const insertedDocument = await runInTransaction(context, async (unitOfWork) => {
+  await runInTransaction(context, async (unitOfWork) => {
     const document = await insertDocument(unitOfWork.transaction, {
       ...values,
       ...fileValues,
@@ -45,11 +45,11 @@ export async function uploadDocument(
       vendorId: actor.vendorId,
       createdAt: unitOfWork.currentTime,
     });
-    if (document) await submitUpload(unitOfWork, actor, { document, owner, facilityIds });
-    return document;
-  });
+    if (!document) return;
 
-  if (!insertedDocument) await fileGateway.deleteFile(filePath);
+    await commitPendingFile(unitOfWork.transaction, filePath);
+    await submitUpload(unitOfWork, actor, { document, owner, facilityIds });
+  });
   return getDocument(context, id);
 }
 

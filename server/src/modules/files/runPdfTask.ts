@@ -27,7 +27,7 @@ export async function runPdfTask<Name extends keyof PdfTasks>(
     return (await workerPool.run(task, { name, signal })) as PdfTaskResult<Name>;
   } catch (error) {
     if (signal.aborted) {
-      throw new UnavailableError("unavailable", `PDF task ${name} exceeded ${TASK_TIMEOUT_MS} ms`);
+      throw new UnavailableError(`PDF task ${name} exceeded ${TASK_TIMEOUT_MS} ms`);
     }
     if (ENCRYPTION_ERROR_PATTERN.test(String(error))) {
       throw new UnsupportedFileError("pdf_password_protected", "file must not require a password");

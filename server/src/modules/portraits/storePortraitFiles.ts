@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { PortraitRow } from "../../db/schema/employees.js";
 import type { Dependencies } from "../../dependencies.js";
 import { normalizeImage } from "../files/normalizeImage.js";
+import { writePendingFile } from "../files/pendingFiles.js";
 
 const PORTRAIT_SIDE_PX = 1200;
 const THUMBNAIL_SIDE_PX = 256;
@@ -9,7 +10,7 @@ const THUMBNAIL_SIDE_PX = 256;
 type PortraitPaths = Pick<PortraitRow, "filePath" | "thumbnailPath">;
 
 export async function storePortraitFiles(
-  { fileGateway }: Dependencies,
+  dependencies: Dependencies,
   content: Buffer,
 ): Promise<PortraitPaths> {
   const image = await normalizeImage(content, PORTRAIT_SIDE_PX);
@@ -17,7 +18,7 @@ export async function storePortraitFiles(
 
   const filePath = `portraits/${randomUUID()}`;
   const thumbnailPath = `${filePath}-thumbnail`;
-  await fileGateway.writeFile(filePath, image);
-  await fileGateway.writeFile(thumbnailPath, thumbnail);
+  await writePendingFile(dependencies, filePath, image);
+  await writePendingFile(dependencies, thumbnailPath, thumbnail);
   return { filePath, thumbnailPath };
 }

@@ -8,7 +8,7 @@ import { getEmployeeRow, lockEmployee, updateEmployeeRow } from "../employees/qu
 import { recordEmployeeChange } from "../employees/recordEmployeeChange.js";
 import { resetApprovals } from "../employees/resetApprovals.js";
 import type { Employee } from "../employees/schemas.js";
-import { enqueueFileDeletion } from "../files/enqueueFileDeletion.js";
+import { commitPendingFile } from "../files/pendingFiles.js";
 import { getPortraitRow, insertPortrait } from "./queries.js";
 import type { NewPortrait } from "./schemas.js";
 import { storePortraitFiles } from "./storePortraitFiles.js";
@@ -30,6 +30,8 @@ export async function uploadPortrait(
     const portrait = { ...paths, id: portraitId, employeeId, createdAt: currentTime };
     if (!(await insertPortrait(transaction, portrait))) return false;
 
+    await commitPendingFile(transaction, paths.filePath);
+    await commitPendingFile(transaction, paths.thumbnailPath);
     await updateEmployeeRow(transaction, employeeId, { portraitId });
     await recordEmployeeChange(unitOfWork, actor, employee, {
       action: "employee.update_portrait",
@@ -40,7 +42,6 @@ export async function uploadPortrait(
   });
 
   if (!isInserted) {
-    await enqueueFileDeletion(database, [paths.filePath, paths.thumbnailPath]);
     const existingPortrait = await getPortraitRow(database, actor, portraitId);
     if (existingPortrait.employeeId !== employeeId) throw new NotFoundError("Portrait", portraitId);
   }
