@@ -104,6 +104,17 @@ it("signs out when a list is refused with 401", async () => {
   expect(await screen.findByLabelText("Work email")).toBeOnTheScreen();
 });
 
+it("stays signed in and shows the cached list when the server responds with 503", async () => {
+  await renderLoadedAlerts();
+  server.setError("getAccount", 503, { code: "unavailable" });
+  server.setError("listNotifications", 503, { code: "unavailable" });
+
+  await emitForeground();
+
+  expect(await screen.findByText(/showing data from/)).toBeOnTheScreen();
+  expect(screen.getByText(ALERT_TITLE)).toBeOnTheScreen();
+});
+
 it("shows a toast when a list is refused with 403", async () => {
   await renderLoadedAlerts();
   const showToast = jest.spyOn(Toast, "show");

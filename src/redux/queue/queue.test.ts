@@ -169,6 +169,18 @@ it("retries after 2, 4 and 8 seconds", async () => {
   expect(sendRequest).toHaveBeenCalledTimes(4);
 });
 
+it("sends an upload again after a 503", async () => {
+  const { store } = await createTestStore({ account });
+  server.setError("uploadDocument", 503, { code: "unavailable" });
+  await enqueueCertificate(store);
+  await waitForRequest("uploadDocument");
+
+  server.setResponse("uploadDocument", buildDocument());
+
+  await waitFor(() => expect(listQueue(store)).toEqual([]), { timeout: 10_000 });
+  expect(server.listRequests("uploadDocument")).toHaveLength(2);
+});
+
 it("retries at once when the socket reconnects", async () => {
   const { store, sendRequest } = await createFailingStore();
   await enqueueCertificate(store);

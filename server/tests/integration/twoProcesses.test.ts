@@ -1,0 +1,93 @@
+import { expect, it } from "vitest";
+import { addMilliseconds, DAY_MS } from "../../src/utils/durations.js";
+import { createReport } from "../reports/support.js";
+import { createFacility } from "../support/fixtures/facilities.js";
+import { createTenant } from "../support/fixtures/tenant.js";
+import { scanLocation } from "../support/fixtures/visits.js";
+import { clock } from "../support/testServer.js";
+import {
+  createConnectedTenant,
+  inviteOfficer,
+  listMessages,
+  waitForEmptyJobQueue,
+} from "./support/fixtures.js";
+import { registerDevice, startPushRelay } from "./support/pushRelay.js";
+import { connectMember, openSocket, startServerProcess } from "./support/serverProcess.js";
+
+function startTwoProcesses(variables = {}) {
+  return Promise.all([startServerProcess(variables), startServerProcess(variables)]);
+}
+
+function listRecipients(servers) {
+  return listMessages(servers).map(({ to }) => to);
+}
+
+it("emits a scan on one process to a desk connected to the other", async () => {
+  const [scanServer, deskServer] = await startTwoProcesses();
+  const { employee, location, security } = await createConnectedTenant(scanServer);
+  const { received } = await openSocket(deskServer, security);
+
+  const { body: visit } = await scanLocation(employee, location);
+
+  await expect.poll(() => received.entityIds).toContain(visit.id);
+});
+
+it("closes a removed officer's socket on the other process", async () => {
+  const [adminServer, deskServer] = await startTwoProcesses();
+  const { admin, security } = await createConnectedTenant(adminServer);
+  const { socket } = await openSocket(deskServer, security);
+
+  await admin.api.delete(`/staff/${security.membershipId}`);
+
+  await expect.poll(() => socket.connected).toBe(false);
+});
+
+it("sends a scan's push once", async () => {
+  const relay = await startPushRelay();
+  const [server] = await startTwoProcesses({ PUSH_RELAY_URL: relay.url });
+  const { employee, location, security } = await createConnectedTenant(server);
+  await registerDevice(security);
+
+  const { body: visit } = await scanLocation(employee, location);
+
+  await waitForEmptyJobQueue();
+  expect(relay.subjectIds).toEqual([visit.id]);
+});
+
+it("sends each of 40 emails once", async () => {
+  const servers = await startTwoProcesses();
+  const { admin } = await createConnectedTenant(servers[0]);
+  const emails = Array.from({ length: 40 }, (_, index) => `officer-${index}@example.com`);
+
+  await Promise.all(
+    emails.map((email, index) => inviteOfficer(connectMember(servers[index % 2], admin), email)),
+  );
+
+  await waitForEmptyJobQueue();
+  expect(listRecipients(servers).sort()).toEqual(emails.sort());
+});
+
+it("sends one expiry warning when both processes run the job at start-up", async () => {
+  const [expiresOn] = addMilliseconds(new Date(), 20 * DAY_MS)
+    .toISOString()
+    .split("T");
+  const { vendorAdmin } = await createTenant({ insurance: { expiresOn } });
+
+  const servers = await startTwoProcesses();
+
+  await expect.poll(() => listRecipients(servers)).not.toEqual([]);
+  await waitForEmptyJobQueue();
+  expect(listRecipients(servers)).toEqual([vendorAdmin.email]);
+});
+
+it("sends an overdue report once when both processes start", async () => {
+  const { admin } = await createFacility();
+  clock.advanceTime(-7 * DAY_MS);
+  await createReport(admin, { period: "weekly", recipients: ["billing@example.com"] });
+
+  const servers = await startTwoProcesses();
+
+  await expect.poll(() => listRecipients(servers)).not.toEqual([]);
+  await waitForEmptyJobQueue();
+  expect(listRecipients(servers)).toEqual(["billing@example.com"]);
+});

@@ -1,0 +1,15 @@
+import { defineConfig } from "vitest/config";
+import baseConfig from "./vitest.config.js";
+
+export default defineConfig({
+  test: {
+    ...baseConfig.test,
+    include: ["tests/integration/**/*.test.ts"],
+    exclude: [],
+    setupFiles: ["tests/support/setup.ts", "tests/integration/support/setup.ts"],
+    // Two server processes open up to 40 connections; PostgreSQL allows 100 by default.
+    maxWorkers: 2,
+    testTimeout: 120_000,
+    expect: { poll: { timeout: 60_000, interval: 100 } },
+  },
+});
