@@ -30,7 +30,7 @@ export function createAppStore(appServices: AppServices): AppStore {
     },
     onSlowRequest: () => showInfoToast(i18n.t("common.slowRequest")),
   });
-  const services: Services = { ...appServices, apiClient, flushStorage: () => persistor.flush() };
+  const services: Services = { ...appServices, apiClient };
 
   const store: AppStore["store"] = configureStore({
     reducer: rootReducer,

@@ -17,7 +17,8 @@ export const rootReducer = combineReducers({
   api: persistedApiReducer,
   connection: connectionSlice.reducer,
   preferences: persistSlice(preferencesSlice.reducer, { key: "preferences" }),
-  queue: persistSlice(queueSlice.reducer, { key: "queue", whitelist: ["requests"] }),
+  // The requests are stored by queue/queueStorage.
+  queue: queueSlice.reducer,
   // The token is stored by services/tokenStorage.
   session: persistSlice(sessionSlice.reducer, { key: "session", blacklist: ["token"] }),
 });
@@ -25,8 +26,6 @@ export const rootReducer = combineReducers({
 /** The entry point's services and the API client built from them. Also the thunk argument. */
 export interface Services extends AppServices {
   apiClient: AxiosInstance;
-  /** Resolves once the persisted slices are written to device storage. */
-  flushStorage: () => Promise<void>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -21,6 +21,8 @@ export interface JsonRequest {
 export interface QueueEntry {
   /** For an upload, also the name of its stored file and the ID of the record that it creates. */
   id: string;
+  /** Orders the requests when they are restored from storage. */
+  sequenceNumber: number;
   userId: string;
   membershipId: string;
   /** A permanent refusal. The entry is not sent again. */

@@ -5,6 +5,7 @@ import { showErrorToast, showSuccessToast } from "../../services/toast";
 import type { AppThunk } from "../rootReducer";
 import type { QueuedRequest } from "./QueuedRequest";
 import { setRequestError } from "./queueSlice";
+import { isRequestStored, storeRequest } from "./queueStorage";
 import { dequeueRequests } from "./queueThunks";
 import { sendQueuedRequest } from "./sendQueuedRequest";
 
@@ -24,11 +25,13 @@ export function attemptRequest(
       if (isUpload) showSuccessToast(i18n.t(`documents.queue.uploaded.${request.kind}`));
     } catch (error) {
       if (!isPermanentError(error)) return;
+      // Another browser tab may have sent the request already, and deleted its file.
+      if (!(await isRequestStored(request.id))) return dispatch(dequeueRequests([request]));
       showErrorToast(error);
       // A refused upload stays in its membership's list until the user removes or replaces it.
       if (isUpload && error.code !== "membership_not_found") {
         dispatch(setRequestError({ id: request.id, error }));
-        return;
+        return storeRequest({ ...request, error });
       }
     }
 

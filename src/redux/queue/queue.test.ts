@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 import { File } from "expo-file-system";
@@ -13,6 +12,7 @@ import { setOnline, setSocketConnected } from "../connectionSlice";
 import { selectToken, setMembershipId } from "../sessionSlice";
 import { endSession } from "../sessionThunks";
 import { selectUploadProgress, selectUserRequests } from "./queueSelectors";
+import { listStoredRequests } from "./queueStorage";
 import { enqueueJsonRequest } from "./queueThunks";
 
 const account = buildAccount({
@@ -91,10 +91,37 @@ it("sends the file with its name and MIME type after the cache was purged", asyn
   });
 });
 
-it("persists the queue under its own key, without an absolute file path", async () => {
+it("keeps the uploads that two browser tabs queue offline", async () => {
+  const firstTabStore = await createOfflineStore();
+  const secondTabStore = await createOfflineStore();
+  await enqueueCertificate(firstTabStore);
+  await enqueueCertificate(secondTabStore);
+  await disposeTestStores();
+
+  await waitForEmptyQueue((await createTestStore()).store);
+
+  expect(server.listRequests("uploadDocument")).toHaveLength(2);
+});
+
+it("drops an upload that another browser tab has sent", async () => {
+  const firstTabStore = await createOfflineStore();
+  await enqueueCertificate(firstTabStore);
+  server.setPending("uploadDocument");
+  const secondTabStore = await createOfflineStore();
+  server.setResponse("uploadDocument", buildDocument());
+  const [{ id }] = listQueue(secondTabStore);
+  firstTabStore.dispatch(setOnline(true));
+  await waitFor(async () => expect(await findQueuedFileUri(id)).toBeUndefined());
+
+  secondTabStore.dispatch(setOnline(true));
+
+  await waitFor(() => expect(listQueue(secondTabStore)).toEqual([]));
+});
+
+it("stores an upload without an absolute file path", async () => {
   await enqueueCertificate(await createOfflineStore());
 
-  const storedQueue = await AsyncStorage.getItem("persist:queue");
+  const storedQueue = JSON.stringify(await listStoredRequests());
 
   expect(storedQueue).toContain("certificate.pdf");
   expect(storedQueue).not.toContain("file://");

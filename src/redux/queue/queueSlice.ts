@@ -5,7 +5,7 @@ import type { QueuedRequest } from "./QueuedRequest";
 interface QueueState {
   /** The requests of every user of this device, oldest first. Signing out keeps them. */
   requests: QueuedRequest[];
-  /** From 0 to 1, for the upload that is being sent. Not persisted. */
+  /** From 0 to 1, for the upload that is being sent. */
   progressById: Record<string, number>;
 }
 
@@ -15,6 +15,9 @@ export const queueSlice = createSlice({
   name: "queue",
   initialState,
   reducers: {
+    setRequests: (state, { payload }: PayloadAction<QueuedRequest[]>) => {
+      state.requests = payload;
+    },
     addRequest: (state, { payload }: PayloadAction<QueuedRequest>) => {
       state.requests.push(payload);
     },
@@ -34,8 +37,14 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { addRequest, removeRequest, setRequestError, setProgress, clearProgress } =
-  queueSlice.actions;
+export const {
+  setRequests,
+  addRequest,
+  removeRequest,
+  setRequestError,
+  setProgress,
+  clearProgress,
+} = queueSlice.actions;
 
 /** Ends the current backoff delay. */
 export const retryQueue = createAction("queue/retryQueue");
