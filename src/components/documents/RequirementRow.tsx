@@ -6,9 +6,8 @@ import type {
   FacilityRequirements,
   GetDocumentRequirementsApiArg as Owner,
 } from "../../api/generated";
+import { useQueuedDocuments } from "../../hooks/useQueuedUploads";
 import { i18n } from "../../i18n/i18n";
-import { useAppSelector } from "../../redux/hooks";
-import { selectUploads } from "../../redux/queue/queueSelectors";
 import { formatDate } from "../../utils/calendarDates";
 import { joinDetails } from "../../utils/text";
 import { Button } from "../Button";
@@ -33,13 +32,8 @@ export function RequirementRow({
   const navigation = useNavigation();
   const { facilityId } = facility;
   const { type, status, document, shareableDocumentId } = requirement;
-  const isQueued = useAppSelector(selectUploads).some(
-    (upload) =>
-      upload.kind === "document" &&
-      !upload.error &&
-      upload.ownerId === owner.ownerId &&
-      upload.fields.type === type &&
-      upload.fields.facilityIds?.includes(facilityId),
+  const isQueued = useQueuedDocuments(owner.ownerId).some(
+    (fields) => fields.type === type && fields.facilityIds?.includes(facilityId),
   );
   const rowProps = {
     title: t(`documentTypes.${type}`),

@@ -14,6 +14,7 @@ interface ShareDocumentButtonProps {
   documentId: string;
   type: DocumentType;
   facility: FacilityRequirements;
+  onShared?: () => void;
 }
 
 /** Asks first, because sharing cannot be undone. */
@@ -21,6 +22,7 @@ export function ShareDocumentButton({
   documentId,
   type,
   facility,
+  onShared,
 }: ShareDocumentButtonProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
@@ -30,6 +32,7 @@ export function ShareDocumentButton({
   async function handleConfirm(): Promise<void> {
     await shareDocument({ id: documentId, body: { facilityId } }).unwrap();
     showSuccessToast(t("documents.share.done", { facilityName }));
+    onShared?.();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import {
   buildDocumentSummary,
   buildExpiryWarning,
@@ -7,6 +7,7 @@ import {
 import { pressButton } from "../../../dev/testing/interactions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { server } from "../../../dev/testing/server";
+import { enqueueCertificate } from "../../../dev/testing/uploads";
 import { ExpiryWarnings } from "./ExpiryWarnings";
 
 const PHOTO_ID = buildDocumentSummary({
@@ -95,4 +96,13 @@ it("offers an employee no upload of a company document", async () => {
   await screen.findByText("Locked out of Harbor Tower");
 
   expect(screen.queryByRole("button", { name: "Upload renewal" })).not.toBeOnTheScreen();
+});
+
+it("stops offering a renewal once one is queued", async () => {
+  const { store } = await renderWarnings("vendor_admin", { warnings: [buildExpiryWarning()] });
+  await screen.findByText("Upload renewal");
+
+  await enqueueCertificate(store);
+
+  await waitFor(() => expect(screen.queryByText("Upload renewal")).not.toBeOnTheScreen());
 });

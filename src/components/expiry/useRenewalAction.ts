@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { DocumentSummary } from "../../api/generated";
 import { useMembership } from "../../hooks/useMembership";
+import { useQueuedDocuments } from "../../hooks/useQueuedUploads";
 import type { ButtonAction } from "../Button";
 
 interface RenewalSubject {
@@ -9,7 +10,7 @@ interface RenewalSubject {
   hasSubmittedRenewal: boolean;
 }
 
-/** Undefined when a renewal already awaits review, or when the user may not upload one. */
+/** Undefined when a renewal is queued or awaits review, or when the user may not upload one. */
 export function useRenewalAction({
   document,
   hasSubmittedRenewal,
@@ -17,7 +18,10 @@ export function useRenewalAction({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMembership();
-  if (!document || hasSubmittedRenewal) return undefined;
+  const isQueued = useQueuedDocuments(document?.ownerId).some(
+    (fields) => fields.type === document?.type,
+  );
+  if (!document || hasSubmittedRenewal || isQueued) return undefined;
 
   const { ownerType, ownerId, type } = document;
   const canUpload = role === "vendor_admin" || (role === "employee" && ownerType === "employee");

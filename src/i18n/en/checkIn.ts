@@ -82,7 +82,7 @@ export const checkIn = {
     title: "A visit is still open",
     other_location: "Your visit at {{locationName}} doesn’t cover this entrance.",
     overdue: "You were let in over 14 hours ago, so that pass has run out.",
-    check_failed: "Your clearance has changed since you checked in, so it no longer gives a pass.",
+    check_failed: "You’re no longer cleared, so your pass isn’t valid anymore.",
     checkInAgain: "Close it and check in again",
     keepOpen: "Leave it open",
   },

@@ -119,6 +119,9 @@ export const documents = {
     facilitiesHint: "Only the facilities you choose can see it.",
     facilitiesRequired: "Choose at least one facility.",
     onlyFacility: "Will review this document",
+    lastRejected: "{{facilityName}} rejected the last one",
+    onFile: "Already on file",
+    onFileHint: "Share it with {{facilityName}} instead",
     noFacilityTitle: "Not sent to a facility yet",
     noFacilityMessage: {
       vendor: "It goes to the first facility you join.",

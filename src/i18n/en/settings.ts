@@ -140,7 +140,7 @@ export const settings = {
     title: "Join a facility",
     subtitle: "With the invite code it gave you",
     submit: "Join facility",
-    joined: "You joined {{name}}. It will review your paperwork.",
+    joined: "You joined {{name}}",
     alreadyJoined: "You had already joined {{name}}",
     share: "The facility sees your company",
     shareHint: "Your name, contact email and company documents not yet shared elsewhere.",

@@ -1,6 +1,7 @@
 export const vendorHome = {
   facilityCount_one: "{{count}} facility",
   facilityCount_other: "{{count}} facilities",
+  neededDocuments: "{{facilityName}} is waiting for",
   readinessToday: "Who can get in today",
   joinFacility: "Join a facility",
   addFacility: "Add facility",

@@ -124,6 +124,9 @@ export const documents: typeof english.documents = {
     facilitiesHint: "Solo lo verán las instalaciones que elijas.",
     facilitiesRequired: "Elige al menos una instalación.",
     onlyFacility: "Revisará este documento",
+    lastRejected: "{{facilityName}} rechazó el anterior",
+    onFile: "Ya tienes uno",
+    onFileHint: "Puedes compartirlo con {{facilityName}}",
     noFacilityTitle: "Aún no se envía a una instalación",
     noFacilityMessage: {
       vendor: "Se enviará a la primera instalación a la que te unas.",

@@ -146,7 +146,7 @@ export const settings: typeof english.settings = {
     title: "Unirse a una instalación",
     subtitle: "Con el código de invitación que te dio",
     submit: "Unirse",
-    joined: "Te uniste a {{name}}. Revisará tus documentos.",
+    joined: "Te uniste a {{name}}",
     alreadyJoined: "Ya te habías unido a {{name}}",
     share: "La instalación ve tu empresa",
     shareHint:

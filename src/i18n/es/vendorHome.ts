@@ -3,6 +3,7 @@ import type * as english from "../en/vendorHome";
 export const vendorHome: typeof english.vendorHome = {
   facilityCount_one: "{{count}} instalación",
   facilityCount_other: "{{count}} instalaciones",
+  neededDocuments: "{{facilityName}} necesita",
   readinessToday: "Quién puede entrar hoy",
   joinFacility: "Unirse a una instalación",
   addFacility: "Agregar",

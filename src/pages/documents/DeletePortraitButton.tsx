@@ -8,7 +8,7 @@ import { useDisclosure } from "../../hooks/useDisclosure";
 import { useAppDispatch } from "../../redux/hooks";
 import { dequeueRequests } from "../../redux/queue/queueThunks";
 import { showSuccessToast } from "../../services/toast";
-import { useQueuedPortraits } from "./useQueuedPortraits";
+import { useQueuedPortraits } from "../../hooks/useQueuedUploads";
 
 export function DeletePortraitButton({ employeeId }: { employeeId: string }): ReactElement {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import {
   buildDocument,
   buildFacilityRequirements,
   buildOwnerRequirements,
+  buildRequirement,
 } from "../../../dev/records/documents";
 import {
   fillField,
@@ -224,4 +225,24 @@ it("ignores an interrupted photo that was taken for another owner", async () => 
   await screen.findByText("Take photo");
 
   expect(ImagePicker.getPendingResultAsync).not.toHaveBeenCalled();
+});
+
+it("says why the facility rejected the last document", async () => {
+  const document = { id: "document-1", issuedOn: null, expiresOn: null, reason: "Too blurry" };
+  const requirements = [buildRequirement({ status: "rejected", document })];
+
+  await renderForm({ facilities: [buildFacilityRequirements({ requirements })] });
+
+  expect(await screen.findByText("Too blurry")).toBeOnTheScreen();
+});
+
+it("shares a document on file instead of uploading it again", async () => {
+  server.setResponse("shareDocument", buildDocument());
+  const requirements = [buildRequirement({ shareableDocumentId: "document-7" })];
+  await renderForm({ facilities: [buildFacilityRequirements({ requirements })] });
+
+  await pressButton("Share");
+  await pressButton("Share with facility");
+
+  expect((await waitForRequest("shareDocument")).params).toEqual({ id: "document-7" });
 });

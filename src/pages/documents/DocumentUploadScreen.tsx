@@ -14,9 +14,11 @@ import {
   buildInitialValues,
   createDocumentSchema,
   type DocumentUploadParams,
+  getSelectedFacilityIds,
 } from "./documentForm";
 import { FacilitiesCard } from "./FacilitiesCard";
 import { FileField } from "./FileField";
+import { RequirementNotice } from "./RequirementNotice";
 import { useSubmitUpload } from "./useSubmitUpload";
 
 export function DocumentUploadScreen({
@@ -44,6 +46,7 @@ export function DocumentUploadScreen({
     },
   });
 
+  const selectedFacilityIds = getSelectedFacilityIds(form.values, facilities);
   // The form also works without the facilities: the server then applies its default.
   const isOfflineWithoutCache =
     !requirementsQuery.currentData && isConnectionError(requirementsQuery.error);
@@ -56,6 +59,15 @@ export function DocumentUploadScreen({
       form={form}
       submitLabel={t("documents.upload.submit")}
     >
+      {facilities
+        .filter(({ facilityId }) => selectedFacilityIds.includes(facilityId))
+        .map((facility) => (
+          <RequirementNotice
+            key={facility.facilityId}
+            facility={facility}
+            type={form.values.type}
+          />
+        ))}
       <Card>
         <FileField {...form.bindField("file")} ownerId={ownerId} />
       </Card>

@@ -6,7 +6,7 @@ import { Button } from "../../components/Button";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import type { PickedFile } from "../../services/filePicker";
-import { useQueuedPortraits } from "./useQueuedPortraits";
+import { useQueuedPortraits } from "../../hooks/useQueuedUploads";
 import { useSubmitUpload } from "./useSubmitUpload";
 
 interface SavePortraitButtonProps {

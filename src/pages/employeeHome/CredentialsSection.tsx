@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import UserSquare from "iconsax-react-nativejs/dist/esm/UserSquare";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Employee } from "../../api/generated";
+import type { Document, Employee } from "../../api/generated";
 import { useOwnerDocumentList } from "../../api/lists/documents";
 import { Badge } from "../../components/Badge";
 import { DocumentRow } from "../../components/documents/DocumentRow";
@@ -41,14 +41,24 @@ export function CredentialsSection({ employee }: { employee: Employee }): ReactE
           }
           onPress={() => navigate("PortraitCapture", { employeeId: employee.id })}
         />
-        {documents.slice(0, MAX_DOCUMENT_COUNT).map((document) => (
-          <DocumentRow
-            key={document.id}
-            document={document}
-            onPress={() => navigate("DocumentDetail", { documentId: document.id })}
-          />
-        ))}
+        {omitReplacedDocuments(documents)
+          .slice(0, MAX_DOCUMENT_COUNT)
+          .map((document) => (
+            <DocumentRow
+              key={document.id}
+              document={document}
+              onPress={() => navigate("DocumentDetail", { documentId: document.id })}
+            />
+          ))}
       </RowGroup>
     </Section>
   );
+}
+
+/** Omits a rejected or expired document that has a newer one of its type. `documents` are newest first. */
+function omitReplacedDocuments(documents: Document[]): Document[] {
+  return documents.filter((document) => {
+    const isNewestOfType = document === documents.find(({ type }) => type === document.type);
+    return isNewestOfType || (document.status !== "rejected" && document.status !== "expired");
+  });
 }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, screen } from "@testing-library/react-native";
 import { buildAssignment } from "../../../dev/records/bookings";
+import { buildDocument } from "../../../dev/records/documents";
 import { buildEmployee } from "../../../dev/records/employees";
 import { buildPage } from "../../../dev/records/page";
 import { buildReadiness } from "../../../dev/records/readiness";
@@ -8,7 +9,9 @@ import { buildGrantedVisit } from "../../../dev/records/visits";
 import { pressButton, waitForRequest } from "../../../dev/testing/interactions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { server } from "../../../dev/testing/server";
+import { createPickedFile } from "../../../dev/testing/uploads";
 import { setOnline } from "../../redux/connectionSlice";
+import { enqueueUpload } from "../../redux/queue/queueThunks";
 import { EmployeeHomeScreen } from "./EmployeeHomeScreen";
 
 const MISSING_BACKGROUND_CHECK = {
@@ -159,6 +162,17 @@ describe("while on site", () => {
   });
 });
 
+it("omits a rejected ID from the credentials once it is replaced", async () => {
+  const replacement = buildDocument({ id: "document-2", type: "photo_id", status: "submitted" });
+  const rejectedId = buildDocument({ id: "document-1", type: "photo_id", status: "rejected" });
+  server.setResponse("listDocuments", buildPage([replacement, rejectedId]));
+
+  await renderHome();
+
+  expect(await screen.findByText("In review")).toBeOnTheScreen();
+  expect(screen.queryByText("Rejected")).toBeNull();
+});
+
 describe("without a facility", () => {
   beforeEach(() => setSites());
 
@@ -169,6 +183,18 @@ describe("without a facility", () => {
     await pressButton("Take portrait");
 
     expect(onNavigate).toHaveBeenCalledWith("PortraitCapture", { employeeId: "employee-1" });
+  });
+
+  it("counts a queued photo ID as done", async () => {
+    const { store } = await renderHome();
+    await screen.findByText("1/3");
+    const fields = { ownerType: "employee", type: "photo_id" };
+
+    await store.dispatch(
+      enqueueUpload({ kind: "document", ownerId: "employee-1", fields }, createPickedFile()),
+    );
+
+    expect(await screen.findByText("2/3")).toBeOnTheScreen();
   });
 
   it("continues with the photo ID", async () => {

@@ -14,6 +14,7 @@ import { IconTile } from "../../components/IconTile";
 import { ProgressRing } from "../../components/ProgressRing";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
+import { useQueuedDocuments, useQueuedPortraits } from "../../hooks/useQueuedUploads";
 import { spacing } from "../../theme/tokens";
 import { CardHeading } from "./CardHeading";
 
@@ -22,8 +23,10 @@ export function FirstRunCard({ employee }: { employee: Employee }): ReactElement
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const documents = useOwnerDocumentList(employee.id).currentData ?? [];
-  const hasPortrait = employee.portraitId !== null;
-  const hasPhotoId = documents.some(({ type }) => type === "photo_id");
+  const queuedDocuments = useQueuedDocuments(employee.id);
+  const isPortraitQueued = useQueuedPortraits(employee.id).some(({ error }) => !error);
+  const hasPortrait = employee.portraitId !== null || isPortraitQueued;
+  const hasPhotoId = [...documents, ...queuedDocuments].some(({ type }) => type === "photo_id");
   const steps = [
     { name: "portrait", icon: Camera, isComplete: hasPortrait },
     { name: "photoId", icon: Personalcard, isComplete: hasPhotoId },

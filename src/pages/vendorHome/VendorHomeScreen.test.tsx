@@ -1,4 +1,10 @@
 import { screen } from "@testing-library/react-native";
+import {
+  buildDocument,
+  buildFacilityRequirements,
+  buildOwnerRequirements,
+  buildRequirement,
+} from "../../../dev/records/documents";
 import { buildPage } from "../../../dev/records/page";
 import { buildReadinessTotal } from "../../../dev/records/readiness";
 import { buildOwnVendor, buildVendorFacility } from "../../../dev/records/vendors";
@@ -7,10 +13,10 @@ import { renderScreen } from "../../../dev/testing/renderScreen";
 import { server } from "../../../dev/testing/server";
 import { VendorHomeScreen } from "./VendorHomeScreen";
 
-function renderHome({ vendor = {}, totals = [buildReadinessTotal()] } = {}) {
+function renderHome({ vendor = {}, totals = [buildReadinessTotal()], documents = [] } = {}) {
   server.setResponse("getVendor", buildOwnVendor(vendor));
   server.setResponse("listReadinessTotals", buildPage(totals));
-  server.setResponse("listDocuments", buildPage([]));
+  server.setResponse("listDocuments", buildPage(documents));
   server.setResponse("getExpiryStatus", { locks: [], warnings: [] });
   return renderScreen(VendorHomeScreen, { role: "vendor_admin" });
 }
@@ -65,4 +71,14 @@ it("hides the first-run steps once someone is cleared", async () => {
   await screen.findByText("Who can get in today");
 
   expect(screen.queryByText("Set up your company")).not.toBeOnTheScreen();
+});
+
+it("offers to share the certificate that a facility is waiting for", async () => {
+  const requirements = [buildRequirement({ shareableDocumentId: "document-1" })];
+  const facilities = [buildFacilityRequirements({ requirements })];
+  server.setResponse("getDocumentRequirements", buildOwnerRequirements({ facilities }));
+
+  await renderHome({ documents: [buildDocument()] });
+
+  expect(await screen.findByText("On file, but not shared here yet")).toBeOnTheScreen();
 });

@@ -18,10 +18,12 @@ import { Section } from "../../components/Section";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useMembership } from "../../hooks/useMembership";
 import { useOwnVendorQuery } from "../../hooks/useOwnVendorQuery";
+import { useQueuedDocuments } from "../../hooks/useQueuedUploads";
 import { useAppDispatch } from "../../redux/hooks";
 import { useTheme } from "../../theme/theme";
 import { radius } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
+import { CompanyRequirements } from "./CompanyRequirements";
 import { FacilitySection } from "./FacilitySection";
 import { VendorSetup } from "./VendorSetup";
 
@@ -34,6 +36,8 @@ export function VendorHomeScreen(): ReactElement {
   const totalsQuery = useListReadinessTotalsQuery({});
   const documentList = useOwnerDocumentList(organizationId);
   const query = combineQueries(combineQueries(vendorQuery, totalsQuery), documentList);
+  const queuedDocuments = useQueuedDocuments(organizationId);
+  const hasDocuments = Boolean(documentList.currentData?.length) || queuedDocuments.length > 0;
 
   function describeVendor({ facilities = [], employeeCount }: Vendor): string {
     return joinDetails(
@@ -54,11 +58,18 @@ export function VendorHomeScreen(): ReactElement {
       }}
     >
       <QueryContent query={query} skeleton={{ cardHeights: [130, 170], rowCount: 2 }}>
-        {([[vendor, { items: totals }], documents]) => (
+        {([[vendor, { items: totals }]]) => (
           <>
             <ExpiryWarnings />
             <UploadQueueList />
-            <VendorSetup vendor={vendor} totals={totals} hasDocuments={documents.length > 0} />
+            <VendorSetup vendor={vendor} totals={totals} hasDocuments={hasDocuments} />
+            {/* The checklist asks for the first document, and a lock's banner for its renewal. */}
+            {hasDocuments &&
+              vendor.facilities
+                ?.filter(({ status }) => status === "pending" || status === "approved")
+                .map(({ facilityId }) => (
+                  <CompanyRequirements key={facilityId} facilityId={facilityId} />
+                ))}
             <FacilitySection facilities={vendor.facilities ?? []} totals={totals} />
             {vendor.inviteCode && (
               <Section title={t("vendorHome.inviteCode")}>

@@ -11,6 +11,7 @@ import { ListScreen } from "../../../components/screen/ListScreen";
 import { Section } from "../../../components/Section";
 import { EmptyState } from "../../../components/states/EmptyState";
 import { useOwnVendorQuery } from "../../../hooks/useOwnVendorQuery";
+import { CompanyRequirements } from "../CompanyRequirements";
 import { getReadinessCounts } from "../readinessTotals";
 import { DayCard } from "./DayCard";
 import { LinkStatusBanner } from "./LinkStatusBanner";
@@ -59,7 +60,9 @@ export function ReadinessScreen({
                 <FailureList subject={companySubject} />
               </Section>
             )}
-            {counts?.employeeCount !== 0 && (
+            {counts?.employeeCount === 0 ? (
+              <CompanyRequirements facilityId={facilityId} />
+            ) : (
               <Section title={t("vendorHome.readiness.employees")} action={submitAction}>
                 <FilterChips
                   label={t("vendorHome.readiness.employees")}
