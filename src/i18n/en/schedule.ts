@@ -1,6 +1,5 @@
 export const schedule = {
   title: "Schedule",
-  timezone: "{{city}} time",
   vendor: "Vendor",
   noVendors: "No vendor has joined yet. Invite one from the Vendors tab.",
   group: "Group",

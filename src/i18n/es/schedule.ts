@@ -2,7 +2,6 @@ import type * as english from "../en/schedule";
 
 export const schedule: typeof english.schedule = {
   title: "Agenda",
-  timezone: "Hora de {{city}}",
   vendor: "Proveedor",
   noVendors: "Aún no se ha unido ningún proveedor. Invita a uno desde la pestaña Empresas.",
   group: "Grupo",

@@ -7,6 +7,8 @@ import { buildVendorSummary } from "../../../dev/records/vendors";
 import { pressButton, pressControl, setCurrentTime } from "../../../dev/testing/interactions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { server } from "../../../dev/testing/server";
+import { api } from "../../api/generated";
+import { CREATE_BOOKING_OPTIONS } from "./bookings/useTimelineSelection";
 import { ScheduleScreen } from "./ScheduleScreen";
 
 function expectLatestQuery(operationId, expectedQuery) {
@@ -41,6 +43,15 @@ describe("access hours", () => {
     await renderAccessHours([buildAccessWindow(values)]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("names the facility's time zone", async () => {
+    const timeZone = { id: "America/New_York", city: "New York", name: "Eastern Time" };
+    server.setResponse("listTimeZones", buildPage([timeZone]));
+
+    await renderAccessHours([]);
+
+    expect(await screen.findByText("Eastern Time")).toBeOnTheScreen();
   });
 
   it("opens a window in the editor", async () => {
@@ -125,6 +136,28 @@ describe("docks and elevators", () => {
       startLocal: "2027-01-11T09:00",
       endLocal: "2027-01-11T09:30",
     });
+  });
+
+  it("proposes the location's only dock for a new booking", async () => {
+    const { onNavigate } = await renderTimeline();
+
+    await pressButton("Add booking");
+
+    expect(onNavigate).toHaveBeenCalledWith(
+      "BookingEditor",
+      expect.objectContaining({ resourceId: "resource-1" }),
+    );
+  });
+
+  it("moves to the day of a booking that the editor creates", async () => {
+    server.setResponse("createBooking", buildBooking({ startLocal: "2027-02-03T22:00" }));
+    const { store } = await renderTimeline();
+
+    await store.dispatch(
+      api.endpoints.createBooking.initiate({ body: {} }, CREATE_BOOKING_OPTIONS),
+    );
+
+    await expectLatestQuery("listBookings", { date: "2027-02-03" });
   });
 
   it("opens a booking in the editor", async () => {

@@ -1,9 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { useListTimeZonesQuery } from "../../api/generated";
+import { useLocale } from "../../hooks/useLocale";
 import { useFacilityTimezone } from "../../hooks/useMembership";
 
-/** "New York time" for a facility in America/New_York. */
-export function useTimezoneLabel(): string {
-  const { t } = useTranslation();
-  const city = useFacilityTimezone().replace(/.*\//, "").replaceAll("_", " ");
-  return t("schedule.timezone", { city });
+/** "Eastern Time" for a facility in America/New_York. Undefined until the names have loaded. */
+export function useTimezoneLabel(): string | undefined {
+  const timezone = useFacilityTimezone();
+  const { data: page } = useListTimeZonesQuery({ locale: useLocale() });
+  return page?.items.find(({ id }) => id === timezone)?.name;
 }

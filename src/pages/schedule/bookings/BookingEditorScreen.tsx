@@ -26,6 +26,7 @@ import {
   buildRequestBody,
 } from "./bookingForm";
 import { ResourceField } from "./ResourceField";
+import { CREATE_BOOKING_OPTIONS } from "./useTimelineSelection";
 
 export function BookingEditorScreen({
   route,
@@ -36,7 +37,7 @@ export function BookingEditorScreen({
   const timezoneLabel = useTimezoneLabel();
   const locationList = useLocationList();
   const bookingQuery = useGetBookingQuery(id ? { id } : skipToken);
-  const [createBooking] = useCreateBookingMutation();
+  const [createBooking] = useCreateBookingMutation(CREATE_BOOKING_OPTIONS);
   const [updateBooking] = useUpdateBookingMutation();
   const [deleteBooking] = useDeleteBookingMutation();
   const storedBooking = bookingQuery.currentData;

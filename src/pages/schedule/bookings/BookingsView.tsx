@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Add from "iconsax-react-nativejs/dist/esm/Add";
 import LocationIcon from "iconsax-react-nativejs/dist/esm/Location";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Booking, Location, Resource } from "../../../api/generated";
 import { useBookingList } from "../../../api/lists/bookings";
@@ -21,6 +21,7 @@ import { DayTimeline } from "./DayTimeline";
 import { buildLocalDateTime, getLocalDateTime, getMinuteOffset, MINUTE_MS } from "./localDateTime";
 import { NoResourcesState } from "./NoResourcesState";
 import { getDefaultSlot, type MinuteRange } from "./timelineLayout";
+import { useTimelineSelection } from "./useTimelineSelection";
 import { WeekStrip } from "./WeekStrip";
 
 export function BookingsView({ viewSwitch }: { viewSwitch: ReactNode }): ReactElement {
@@ -31,16 +32,18 @@ export function BookingsView({ viewSwitch }: { viewSwitch: ReactNode }): ReactEl
   const locationSheet = useDisclosure();
   const currentTime = useCurrentTime(MINUTE_MS);
   const today = getLocalDate(currentTime, timezone);
-  const [date, setDate] = useState(today);
-  const [selectedLocationId, setSelectedLocationId] = useState<string>();
+  const [{ date, locationId, startLocal }, setSelection] = useTimelineSelection(today);
 
   const locationList = useLocationList();
   const locations = (locationList.currentData ?? []).filter(({ active }) => active);
-  const location = findDisplayedLocation(locations, selectedLocationId);
+  const location = findDisplayedLocation(locations, locationId);
   const query = combineQueries(useBookingList({ date, locationId: location?.id }), locationList);
   const currentMinute = getMinuteOffset(date, getLocalDateTime(currentTime, timezone));
 
-  function openEditor({ start, end }: MinuteRange, resourceId = ""): void {
+  function openEditor(
+    { start, end }: MinuteRange,
+    resourceId = findOnlyResourceId(location),
+  ): void {
     navigation.navigate("BookingEditor", {
       resourceId,
       startLocal: buildLocalDateTime(date, start),
@@ -53,7 +56,8 @@ export function BookingsView({ viewSwitch }: { viewSwitch: ReactNode }): ReactEl
     if (resources.length === 0) return <NoResourcesState location={location} />;
     return (
       <DayTimeline
-        key={`${location?.id}/${date}`}
+        key={`${location?.id}/${date}/${startLocal}`}
+        focusedMinute={startLocal === undefined ? undefined : getMinuteOffset(date, startLocal)}
         resources={resources}
         date={date}
         currentMinute={currentMinute}
@@ -89,7 +93,11 @@ export function BookingsView({ viewSwitch }: { viewSwitch: ReactNode }): ReactEl
       }
     >
       {viewSwitch}
-      <WeekStrip selectedDate={date} today={today} onSelect={setDate} />
+      <WeekStrip
+        selectedDate={date}
+        today={today}
+        onSelect={(nextDate) => setSelection({ date: nextDate, locationId })}
+      />
       <QueryContent query={query} skeleton={{ cardHeights: [440] }}>
         {([bookings]) => renderTimeline(bookings)}
       </QueryContent>
@@ -98,7 +106,7 @@ export function BookingsView({ viewSwitch }: { viewSwitch: ReactNode }): ReactEl
         title={t("schedule.bookings.chooseLocation")}
         options={locations.map(({ id, name }) => ({ value: id, label: name }))}
         value={location?.id}
-        onChange={setSelectedLocationId}
+        onChange={(nextLocationId) => setSelection({ date, locationId: nextLocationId })}
       />
     </ScrollScreen>
   );
@@ -106,6 +114,11 @@ export function BookingsView({ viewSwitch }: { viewSwitch: ReactNode }): ReactEl
 
 function hasActiveResource({ resources }: Location): boolean {
   return resources.some(({ active }) => active);
+}
+
+function findOnlyResourceId(location: Location | undefined): string | undefined {
+  const resources = location?.resources.filter(({ active }) => active);
+  return resources?.length === 1 ? resources[0]?.id : undefined;
 }
 
 function findDisplayedLocation(

@@ -14,17 +14,21 @@ import {
   getBookedRange,
   getInitialMinute,
   isWithinDay,
+  roundDownToHour,
 } from "./timelineLayout";
 
 const MIN_COLUMN_WIDTH = 80;
 /** When the columns do not fit, this part of the next one is visible to show that they scroll. */
 const VISIBLE_COLUMN_FRACTION = 0.6;
 
+interface DayTimelineProps extends TimelineDay {
+  resources: Resource[];
+  /** Opens the timeline at this minute's hour, instead of the default. */
+  focusedMinute?: number;
+}
+
 /** One column for each resource. It scrolls through the hours, and sideways through the resources. */
-export function DayTimeline({
-  resources,
-  ...day
-}: TimelineDay & { resources: Resource[] }): ReactElement {
+export function DayTimeline({ resources, focusedMinute, ...day }: DayTimelineProps): ReactElement {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const [visibleWidth, setVisibleWidth] = useState(0);
@@ -36,7 +40,8 @@ export function DayTimeline({
 
   function scrollToInitialMinute(): void {
     const bookedRanges = day.bookings.map((booking) => getBookedRange(booking, day.date));
-    const y = convertMinutesToPoints(getInitialMinute(bookedRanges, day.currentMinute));
+    const minute = focusedMinute ?? getInitialMinute(bookedRanges, day.currentMinute);
+    const y = convertMinutesToPoints(roundDownToHour(minute));
     scrollViewRef.current?.scrollTo({ y, animated: false });
   }
 

@@ -60,6 +60,6 @@ export function getDefaultSlot(currentMinute: number): MinuteRange {
   return { start, end: start + HOUR_MINUTES };
 }
 
-function roundDownToHour(minuteOffset: number): number {
+export function roundDownToHour(minuteOffset: number): number {
   return minuteOffset - (minuteOffset % HOUR_MINUTES);
 }
