@@ -5,6 +5,7 @@ import type { RequestContext } from "../../dependencies.js";
 import { recordAuditEvent } from "../audit/recordAuditEvent.js";
 import type { AdminActor } from "../auth/actor.js";
 import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
+import { markSubjectNotificationsRead } from "../notifications/markSubjectNotificationsRead.js";
 import { notifyRecipients } from "../notifications/notifyRecipients.js";
 import { selectVendorAdminRecipients } from "../notifications/recipients.js";
 import { getVendor } from "../vendors/getVendor.js";
@@ -30,6 +31,7 @@ export async function decideVendorAccess(
     if (status === currentStatus && reason === link.reason) return;
 
     await changeVendorLink(unitOfWork, link, { status, reason, lapsedDocumentId: null });
+    await markSubjectNotificationsRead(unitOfWork, actor, vendorId);
     await recordAuditEvent(unitOfWork, actor, {
       action: getAuditAction(currentStatus, status),
       facilityId,

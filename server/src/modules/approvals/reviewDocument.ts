@@ -10,6 +10,7 @@ import { recordDocumentChange } from "../documents/recordDocumentChange.js";
 import type { Document } from "../documents/schemas.js";
 import { getFacilityRow } from "../facilities/queries.js";
 import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
+import { markSubjectNotificationsRead } from "../notifications/markSubjectNotificationsRead.js";
 import { notifyRecipients } from "../notifications/notifyRecipients.js";
 import { compareWithMinimum } from "./insurance.js";
 import { listOwnerRecipients } from "./listOwnerRecipients.js";
@@ -39,6 +40,7 @@ export async function reviewDocument(
     const review = { facilityId, documentId, status, reason, reviewerId: actor.userId };
     if (!(await updateDocumentReview(transaction, { ...review, updatedAt: currentTime }))) return;
 
+    await markSubjectNotificationsRead(unitOfWork, actor, documentId);
     await recordDocumentChange(unitOfWork, actor, {
       action: status === "approved" ? "document.approve" : "document.reject",
       facilityId,

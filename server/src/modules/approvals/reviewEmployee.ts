@@ -14,6 +14,7 @@ import { getEmployee } from "../employees/getEmployee.js";
 import { lockEmployee } from "../employees/queries.js";
 import type { Employee } from "../employees/schemas.js";
 import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
+import { markSubjectNotificationsRead } from "../notifications/markSubjectNotificationsRead.js";
 import { notifyRecipients } from "../notifications/notifyRecipients.js";
 import { clearVisitFlags, flagOpenVisits } from "../visits/flagOpenVisits.js";
 import { listOwnerRecipients } from "./listOwnerRecipients.js";
@@ -44,6 +45,7 @@ export async function reviewEmployee(
     const review = { facilityId, employeeId, status, reason, updatedAt: currentTime };
     if (!(await updateEmployeeReview(transaction, review))) return;
 
+    await markSubjectNotificationsRead(unitOfWork, actor, employeeId);
     await recordAuditEvent(unitOfWork, actor, {
       action: status === "approved" ? "employee.approve" : "employee.reject",
       facilityId,

@@ -4,8 +4,8 @@ import type { RequestContext } from "../../dependencies.js";
 import { ConflictError } from "../../errors.js";
 import { type FacilityActor, getDisplayName } from "../auth/actor.js";
 import { assertNotOwnEntry } from "./assertNotOwnEntry.js";
+import { markSubjectNotificationsRead } from "../notifications/markSubjectNotificationsRead.js";
 import { changeVisit } from "./changeVisit.js";
-import { markVisitNotificationsRead } from "./markVisitNotificationsRead.js";
 import { notifyDesk } from "./notifyStaff.js";
 import { lockVisit, type NamedVisitRow } from "./queries.js";
 import { reevaluateVisit } from "./reevaluateVisit.js";
@@ -31,7 +31,7 @@ export async function decideVisit(
       return visit;
     }
 
-    await markVisitNotificationsRead(unitOfWork, actor, visitId);
+    await markSubjectNotificationsRead(unitOfWork, actor, visitId);
     return input.decision === "grant"
       ? grantVisit(unitOfWork, actor, visit)
       : denyVisit(unitOfWork, actor, visit, input);

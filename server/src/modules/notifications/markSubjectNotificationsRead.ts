@@ -1,13 +1,13 @@
 import { and, eq, isNull } from "drizzle-orm";
 import { notifications } from "../../db/schema/notifications.js";
 import type { UnitOfWork } from "../../db/unitOfWork.js";
-import type { Recipient } from "../notifications/recipients.js";
+import type { Recipient } from "./recipients.js";
 
-/** Otherwise each request that an officer decides would still add to their unread count. */
-export async function markVisitNotificationsRead(
+/** Otherwise each request that someone decides would still add to their unread count. */
+export async function markSubjectNotificationsRead(
   { transaction, currentTime }: UnitOfWork,
   { userId, membershipId }: Recipient,
-  visitId: string,
+  subjectId: string,
 ): Promise<void> {
   await transaction
     .update(notifications)
@@ -16,7 +16,7 @@ export async function markVisitNotificationsRead(
       and(
         eq(notifications.userId, userId),
         eq(notifications.membershipId, membershipId),
-        eq(notifications.subjectId, visitId),
+        eq(notifications.subjectId, subjectId),
         isNull(notifications.readAt),
       ),
     );
