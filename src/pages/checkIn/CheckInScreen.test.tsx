@@ -47,6 +47,20 @@ it("shows the dock on the pass", async () => {
   expect(await screen.findByText("Bay 2")).toBeOnTheScreen();
 });
 
+it("shows an evacuation on the pass", async () => {
+  const entry = {
+    id: "entry-1",
+    isSafe: false,
+    timezone: "UTC",
+    startedAt: "2027-01-11T15:00:00Z",
+  };
+  server.setResponse("listOwnRollCallEntries", buildPage([entry]));
+
+  await renderVisit(buildGrantedVisit());
+
+  expect(await screen.findByText("Evacuate now")).toBeOnTheScreen();
+});
+
 it("runs the pass's clock in facility time", async () => {
   setCurrentTime("2027-01-11T15:00:00Z");
   await renderVisit(buildGrantedVisit({ timezone: "Pacific/Honolulu" }));

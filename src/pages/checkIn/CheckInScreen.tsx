@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Visit } from "../../api/generated";
 import { getVisibleData } from "../../api/QueryResult";
 import { AutoCheckOutOffer } from "../../components/autoCheckOut/AutoCheckOutOffer";
+import { EvacuationNotices } from "../../components/rollCall/EvacuationNotices";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
 import { OfflineBanner } from "../../components/states/OfflineBanner";
 import { QueryContent } from "../../components/states/QueryContent";
@@ -30,9 +31,15 @@ export function CheckInScreen({ route }: StaticScreenProps<{ visitId: string }>)
   }
 
   const isOpen = visit.state === "requested" || visit.state === "granted";
+  const banner = (
+    <>
+      <EvacuationNotices />
+      <OfflineBanner query={visitQuery} />
+    </>
+  );
   return (
     <>
-      <VisitStateView visit={visit} banner={<OfflineBanner query={visitQuery} />} />
+      <VisitStateView visit={visit} banner={banner} />
       {isOpen && <AutoCheckOutOffer />}
     </>
   );

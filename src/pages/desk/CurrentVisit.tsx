@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { FadeInDown, FadeOutLeft } from "react-native-reanimated";
 import type { Visit } from "../../api/generated";
 import { Card } from "../../components/Card";
+import { RollCallBanner } from "../../components/rollCall/RollCallBanner";
 import { EmptyState } from "../../components/states/EmptyState";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
@@ -39,6 +40,7 @@ export function CurrentVisit({ queue }: { queue: DeskQueue }): ReactElement {
 
   return (
     <View style={[styles.container, fillStyle]}>
+      <RollCallBanner />
       <QueryContent query={list} skeleton={{ cardHeights: [500] }}>
         {() =>
           currentVisit ? (

@@ -135,6 +135,15 @@ describe("queue", () => {
     expect(await findCard("Marisol Vega")).toBeOnTheScreen();
   });
 
+  it("shows a running roll call", async () => {
+    const rollCall = { id: "roll-call-1", endedAt: null, entryCount: 3, safeCount: 1 };
+    server.setResponse("listRollCalls", buildPage([rollCall]));
+
+    await renderDesk([]);
+
+    expect(await screen.findByText("Roll call in progress")).toBeOnTheScreen();
+  });
+
   it("keeps the screen awake", async () => {
     await renderDesk([]);
 
@@ -257,6 +266,22 @@ describe("alarms", () => {
     await renderDesk([ANDRE_ALARM]);
 
     expect(screen.getByText("Allowed Mon – Fri, 7 AM – 6 PM")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Grant" })).toBeNull();
+  });
+
+  it("shows a locked vendor's expired document and offers no Grant (acceptance check 5)", async () => {
+    const expiredInsurance = {
+      code: "document_expired",
+      ownerType: "vendor",
+      documentType: "general_liability",
+    };
+
+    await renderDesk([
+      buildAlarmVisit({ credentials: [], failures: [{ code: "vendor_locked" }, expiredInsurance] }),
+    ]);
+
+    expect(screen.getByText("Company locked out")).toBeOnTheScreen();
+    expect(screen.getByText("General liability expired")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Grant" })).toBeNull();
   });
 

@@ -30,6 +30,15 @@ it.each(["requested", "alarm"])("opens the desk for a visit in state %s", async 
   expect(onNavigate).toHaveBeenCalledWith("Desk", { visitId: "visit-7" });
 });
 
+it("shows security that a visit ended automatically (acceptance check 7)", async () => {
+  const checkOutAt = new Date().toISOString();
+
+  await renderVisit(buildGrantedVisit({ state: "auto_checked_out", checkOutAt }), "security");
+
+  expect(await screen.findByText("Auto checked out")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Check out" })).not.toBeOnTheScreen();
+});
+
 it("offers a vendor admin no check-out", async () => {
   await renderVisit(buildGrantedVisit(), "vendor_admin");
   await screen.findByText("Marisol Vega");
