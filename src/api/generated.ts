@@ -197,7 +197,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.body,
         }),
-        invalidatesTags: ["vendor", "visit"],
+        invalidatesTags: ["notification", "vendor", "visit"],
       }),
       listReviewItems: build.query<
         ListReviewItemsApiResponse,
@@ -237,7 +237,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.body,
         }),
-        invalidatesTags: ["document", "vendor", "visit"],
+        invalidatesTags: ["document", "notification", "vendor", "visit"],
       }),
       getEmployeeReviewContext: build.query<
         GetEmployeeReviewContextApiResponse,
@@ -257,7 +257,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.body,
         }),
-        invalidatesTags: ["employee", "vendor", "visit"],
+        invalidatesTags: ["employee", "notification", "vendor", "visit"],
       }),
       listAuditEvents: build.query<
         ListAuditEventsApiResponse,
@@ -2552,6 +2552,8 @@ export type AccessFailure = {
     days: number[];
     startTime: string;
     endTime: string;
+    /** Only for hours that have not begun */
+    fromDate?: string;
   }[];
 };
 export type EmployeeReviewContext = {

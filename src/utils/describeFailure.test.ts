@@ -22,6 +22,19 @@ it.each([
   expect(describeFailure(failure)).toEqual(expectedDescription);
 });
 
+it("says when a night shift that has not begun starts", () => {
+  const nightShift = {
+    days: [0, 1, 2, 3, 4, 5, 6],
+    startTime: "22:00",
+    endTime: "06:00",
+    fromDate: "2027-01-08",
+  };
+
+  const { detail } = describeFailure({ code: "outside_access_window", allowedHours: [nightShift] });
+
+  expect(detail).toMatch(/^Allowed every day, 10\sPM – 6\sAM, starting Jan 8 at 10\sPM$/);
+});
+
 it("uses the reader's language", async () => {
   await i18n.changeLanguage("es");
 

@@ -1,8 +1,10 @@
 import type { AccessFailure } from "../api/generated";
 import { i18n } from "../i18n/i18n";
-import { formatAccessHours } from "./accessHours";
+import { formatAccessHours, formatDailyHours, formatWallClockTime, WEEKDAYS } from "./accessHours";
 import { formatDate } from "./calendarDates";
 import { shortenWholeHours } from "./shortenWholeHours";
+
+type AllowedHours = NonNullable<AccessFailure["allowedHours"]>[number];
 
 interface FailureDescription {
   title: string;
@@ -37,7 +39,7 @@ function getFailureDetail(failure: AccessFailure): string | null {
         ? i18n.t("access.failureDetails.endedOn", { date: formatDate(expiresOn) })
         : null;
     case "outside_access_window": {
-      const hours = [...new Set(allowedHours.map(formatAccessHours))].join("; ");
+      const hours = [...new Set(allowedHours.map(formatAllowedHours))].join("; ");
       return hours
         ? i18n.t("access.failureDetails.allowedHours", { hours: shortenWholeHours(hours) })
         : i18n.t("access.failureDetails.noHours");
@@ -45,4 +47,18 @@ function getFailureDetail(failure: AccessFailure): string | null {
     default:
       return i18n.t(`access.failureDetails.${code}`);
   }
+}
+
+function formatAllowedHours({ fromDate, ...accessHours }: AllowedHours): string {
+  const hours =
+    accessHours.days.length === WEEKDAYS.length
+      ? i18n.t("access.failureDetails.everyDay", { hours: formatDailyHours(accessHours) })
+      : formatAccessHours(accessHours);
+  if (!fromDate) return hours;
+
+  return i18n.t("access.failureDetails.upcomingHours", {
+    hours,
+    date: formatDate(fromDate, "monthDay"),
+    time: formatWallClockTime(accessHours.startTime),
+  });
 }

@@ -103,7 +103,19 @@ it("names the allowed hours in a window failure", () => {
   expect(failures).toEqual([{ code: "outside_access_window", allowedHours: [WEEKDAY_HOURS] }]);
 });
 
-it.each([{ locationId: "lobby" }, { fromDate: "2027-01-12" }, { toDate: "2027-01-10" }])(
+it.each([
+  { fromDate: "2027-01-12", startTime: "00:00", endTime: "15:00" },
+  { fromDate: "2027-01-11", startTime: "22:00", endTime: "06:00" },
+])("names the first day of hours that have not begun: %j", (values) => {
+  const { failures } = evaluateFacts(
+    { windows: [{ ...WINDOW, ...values }] },
+    "2027-01-11T03:00:00-05:00",
+  );
+
+  expect(failures).toMatchObject([{ code: "outside_access_window", allowedHours: [values] }]);
+});
+
+it.each([{ locationId: "lobby" }, { toDate: "2027-01-10" }])(
   "ignores a window that has %j",
   (values) => {
     const { failures } = evaluateFacts({ windows: [{ ...WINDOW, ...values }] });

@@ -23,6 +23,8 @@ export const access = {
     startsOn: "Starts {{date}}",
     endedOn: "Ended {{date}}",
     allowedHours: "Allowed {{hours}}",
+    everyDay: "every day, {{hours}}",
+    upcomingHours: "{{hours}}, starting {{date}} at {{time}}",
     noHours: "No access hours are set",
   },
   validThrough: "Valid through {{date}}",

@@ -25,6 +25,8 @@ export const access: typeof english.access = {
     startsOn: "Empieza el {{date}}",
     endedOn: "Terminó el {{date}}",
     allowedHours: "Permitido: {{hours}}",
+    everyDay: "todos los días, {{hours}}",
+    upcomingHours: "{{hours}}, a partir del {{date}}, {{time}}",
     noHours: "No hay horario de acceso",
   },
   validThrough: "Vigente hasta el {{date}}",

@@ -67,7 +67,9 @@ export interface AccessFailure {
   issuedOn?: string | null;
   expiresOn?: string | null;
   /** For `outside_access_window`: the windows in effect on that date. */
-  allowedHours?: Pick<AccessWindowRow, "days" | "startTime" | "endTime">[];
+  allowedHours?: (Pick<AccessWindowRow, "days" | "startTime" | "endTime"> & {
+    fromDate?: string;
+  })[];
 }
 
 /** A document requirement that is met. */

@@ -42,9 +42,17 @@ export function buildWindowFailure(windows: WindowFact[], date: string): AccessF
   return {
     code: "outside_access_window",
     allowedHours: windows
-      .filter((window) => isWindowInEffect(window, date))
-      .map(({ days, startTime, endTime }) => ({ days, startTime, endTime })),
+      .filter(({ toDate }) => toDate === null || date <= toDate)
+      .map((window) => {
+        const { days, startTime, endTime, fromDate } = window;
+        return { days, startTime, endTime, ...(isWindowUpcoming(window, date) && { fromDate }) };
+      }),
   };
+}
+
+/** On its `fromDate`, an overnight window does not cover the hours before `endTime` yet. */
+function isWindowUpcoming(window: WindowFact, date: string): boolean {
+  return isOvernightWindow(window) ? date <= window.fromDate : date < window.fromDate;
 }
 
 function isInWindow(window: WindowFact, localDateTime: Temporal.PlainDateTime): boolean {

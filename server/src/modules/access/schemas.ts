@@ -11,7 +11,16 @@ export const accessFailureSchema = z
     issuedOn: dateSchema.nullish(),
     expiresOn: dateSchema.nullish(),
     allowedHours: z
-      .array(z.object({ days: z.array(z.int()), startTime: timeSchema, endTime: timeSchema }))
+      .array(
+        z.object({
+          days: z.array(z.int()),
+          startTime: timeSchema,
+          endTime: timeSchema,
+          fromDate: dateSchema
+            .optional()
+            .meta({ description: "Only for hours that have not begun" }),
+        }),
+      )
       .optional(),
   })
   .meta({ id: "AccessFailure" });
