@@ -2,7 +2,7 @@ import Logout from "iconsax-react-nativejs/dist/esm/Logout";
 import ShieldTick from "iconsax-react-nativejs/dist/esm/ShieldTick";
 import { type ReactElement, useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { Linking, Platform, StyleSheet, View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { spacing } from "../../theme/tokens";
 import { AppIcon } from "../AppIcon";
@@ -34,7 +34,7 @@ export function CheckOutModeLine(): ReactElement {
       {status === "undetermined" && (
         <Button label={t("device.turnOn")} variant="text" isCompact onPress={sheet.open} />
       )}
-      {(status === "denied" || status === "approximate") && (
+      {(status === "denied" || status === "approximate") && Platform.OS !== "web" && (
         <Button
           label={t("common.openSettings")}
           variant="text"
