@@ -29,7 +29,7 @@ export function DevScanner(props: ScannerProps): ReactElement {
       <Sheet
         control={sheet}
         title="Paste a location’s code"
-        subtitle="npm run dev:seed prints the code of every location."
+        subtitle="npm run dev:codes prints the code of every location."
       >
         <QrTokenForm onSubmit={handleSubmit} />
       </Sheet>

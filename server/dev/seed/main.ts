@@ -1,9 +1,6 @@
-import { eq, inArray } from "drizzle-orm";
-import type { Database } from "../../src/db/client.js";
+import { inArray } from "drizzle-orm";
 import { migrateDatabase } from "../../src/db/migrateDatabase.js";
 import type { EmployeeRow } from "../../src/db/schema/employees.js";
-import { facilities } from "../../src/db/schema/facilities.js";
-import { locations } from "../../src/db/schema/locations.js";
 import { users } from "../../src/db/schema/users.js";
 import { DiskFileGateway } from "../../src/gateways/files/DiskFileGateway.js";
 import { createLogger } from "../../src/logger.js";
@@ -11,6 +8,7 @@ import { recomputeVendorLocks } from "../../src/modules/lockout/recomputeVendorL
 import { toZonedDateTime } from "../../src/utils/zonedTime.js";
 import { devConfig } from "../devConfig.js";
 import { openDevDatabase } from "../openDevDatabase.js";
+import { printQrTokens } from "../printQrTokens.js";
 import { SAMPLE_VENDORS } from "./sampleVendors.js";
 import { seedAuditEvents } from "./seedAuditEvents.js";
 import { seedBookings } from "./seedBookings.js";
@@ -37,19 +35,6 @@ async function seedSampleData(context: SeedContext): Promise<void> {
     { ...context, emitAfterCommit: () => undefined },
     { facilityId: seededFacility.facility.id },
   );
-}
-
-async function printQrTokens(database: Database): Promise<void> {
-  const rows = await database
-    .select({ facilityName: facilities.name, name: locations.name, qrToken: locations.qrToken })
-    .from(locations)
-    .innerJoin(facilities, eq(facilities.id, locations.facilityId))
-    .orderBy(facilities.name, locations.name);
-
-  console.log("Location codes, for pasting into the scanner:");
-  for (const { facilityName, name, qrToken } of rows) {
-    console.log(`  ${facilityName}, ${name}: ${qrToken}`);
-  }
 }
 
 const database = await openDevDatabase(createLogger("warn"));
