@@ -18,6 +18,8 @@ export type ReportSource = PrintReportApiArg | UnsavedReportSource;
 interface ReportRun {
   /** The first page, whose totals cover the whole report. */
   result: ReportResult | undefined;
+  /** Like `result`, but keeps the previous period while another one loads. */
+  latestResult: ReportResult | undefined;
   rowList: ListResult<ReportRow>;
 }
 
@@ -67,6 +69,7 @@ export function useReportRun(source: ReportSource, options: ListOptions): Report
   const rows = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   return {
     result: pages?.[0],
+    latestResult: query.data?.pages[0],
     rowList: {
       ...query,
       currentData: rows,

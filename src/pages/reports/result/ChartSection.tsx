@@ -10,9 +10,12 @@ import { VendorChart } from "./VendorChart";
 const GROUPINGS = ["byDay", "byVendor"] as const;
 const DAY_CHART_HEIGHT = 170;
 
-export function ChartSection({ result }: { result: ReportResult }): ReactElement {
+/** Stays mounted while `result` loads, so the chosen chart outlasts a change of period. */
+export function ChartSection({ result }: { result?: ReportResult }): ReactElement | null {
   const { t } = useTranslation();
   const [selectedGrouping, setSelectedGrouping] = useState<(typeof GROUPINGS)[number]>("byDay");
+  if (!result || result.totals.hours === 0) return null;
+
   const vendorChart = <VendorChart vendorTotals={result.hoursByVendor} />;
   if (result.period === "realtime") return vendorChart;
 

@@ -80,6 +80,25 @@ it("requests the next page at the end of the table", async () => {
   await waitFor(() => expect(server.listRequests("runReport").at(-1).query.cursor).toBe("page-2"));
 });
 
+it("keeps the vendor chart after a change of period", async () => {
+  await renderResult();
+  await pressControl("radio", "By vendor");
+
+  await showPreviousWeek();
+
+  expect(screen.getByRole("radio", { name: "By vendor" })).toBeChecked();
+});
+
+it("returns to the current period when the builder opens", async () => {
+  await renderResult();
+  await showPreviousWeek();
+  server.setResponse("runReport", buildReportResult());
+
+  await pressButton("Edit report");
+
+  expect(await screen.findByText("Jan 4 – Jan 10, 2027")).toBeOnTheScreen();
+});
+
 it("offers no period after the current one", async () => {
   setCurrentTime("2027-01-10T15:00Z");
 

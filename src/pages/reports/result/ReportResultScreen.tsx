@@ -1,11 +1,9 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import Edit2 from "iconsax-react-nativejs/dist/esm/Edit2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetReportQuery } from "../../../api/generated";
 import { getVisibleData } from "../../../api/QueryResult";
 import { Banner } from "../../../components/Banner";
-import { IconButton } from "../../../components/IconButton";
 import { useFacilityTimezone } from "../../../hooks/useMembership";
 import { formatDateTime } from "../../../utils/instants";
 import { ResultView } from "./ResultView";
@@ -22,15 +20,7 @@ export function ReportResultScreen({
   return (
     <ResultView
       source={{ id: reportId }}
-      actions={
-        report && (
-          <IconButton
-            icon={Edit2}
-            label={t("reports.edit")}
-            onPress={() => navigation.navigate("ReportBuilder", { reportId })}
-          />
-        )
-      }
+      onEdit={() => navigation.navigate("ReportBuilder", { reportId })}
       banner={
         report?.lastFailedAt && (
           <Banner

@@ -1,10 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import Calendar from "iconsax-react-nativejs/dist/esm/Calendar";
+import Edit2 from "iconsax-react-nativejs/dist/esm/Edit2";
 import Profile2User from "iconsax-react-nativejs/dist/esm/Profile2User";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type ReportSource, useReportRun } from "../../../api/lists/reports";
 import { Card } from "../../../components/Card";
+import { IconButton } from "../../../components/IconButton";
 import { ListScreen } from "../../../components/screen/ListScreen";
 import { EmptyState } from "../../../components/states/EmptyState";
 import { describeFilters } from "../reportText";
@@ -20,26 +22,32 @@ const REFRESH_INTERVAL_MS = 60_000;
 
 interface ResultViewProps {
   source: ReportSource;
-  actions?: ReactNode;
   banner: ReactNode;
+  onEdit?: () => void;
 }
 
-export function ResultView({ source, actions, banner }: ResultViewProps): ReactElement {
+export function ResultView({ source, banner, onEdit }: ResultViewProps): ReactElement {
   const { t } = useTranslation();
   const [periodOffset, setPeriodOffset] = useState(0);
   const periodSource = { ...source, periodOffset };
   const pollingInterval = useIsFocused() ? REFRESH_INTERVAL_MS : 0;
-  const { result, rowList } = useReportRun(periodSource, { pollingInterval });
+  const { result, latestResult, rowList } = useReportRun(periodSource, { pollingInterval });
   const tableLayout = useTableLayout(result?.columns ?? []);
   const isLive = result?.period === "realtime";
   // The stepper stays while another period loads or fails, so that the user can step back.
   const hasSummaryCard = result !== undefined || periodOffset !== 0;
 
+  function handleEdit(): void {
+    // The offset would otherwise shift the dates that the user picks in the builder.
+    setPeriodOffset(0);
+    onEdit?.();
+  }
+
   return (
     <ListScreen
-      title={result?.name ?? t("reports.result.title")}
-      subtitle={result && describeFilters(result.filterSummary)}
-      actions={actions}
+      title={latestResult?.name ?? t("reports.result.title")}
+      subtitle={latestResult && describeFilters(latestResult.filterSummary)}
+      actions={onEdit && <IconButton icon={Edit2} label={t("reports.edit")} onPress={handleEdit} />}
       list={rowList}
       skeleton={{ cardHeights: [300], rowCount: 4 }}
       rowGap={0}
@@ -58,7 +66,7 @@ export function ResultView({ source, actions, banner }: ResultViewProps): ReactE
                 />
               )}
               {result && <Totals result={result} />}
-              {result && result.totals.hours > 0 && <ChartSection result={result} />}
+              <ChartSection result={result} />
             </Card>
           )}
           {result && <OutputTiles source={periodSource} result={result} />}
