@@ -99,6 +99,7 @@ CREATE TABLE "employees" (
 	"vendor_id" uuid NOT NULL,
 	"user_id" uuid,
 	"full_name" text NOT NULL,
+	"search_name" text GENERATED ALWAYS AS (translate(lower(full_name), 'áàâãäçéèêëíîïñóôõöúûü', 'aaaaaceeeeiiinoooouuu')) STORED,
 	"email" text,
 	"portrait_id" uuid,
 	"group_id" uuid,
@@ -405,10 +406,13 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_employee_id_employees_id_fk" FOREIGN
 ALTER TABLE "visits" ADD CONSTRAINT "visits_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_overrides_employee_id_end_index" ON "access_overrides" USING btree ("employee_id","end");--> statement-breakpoint
 CREATE INDEX "access_overrides_facility_id_end_id_index" ON "access_overrides" USING btree ("facility_id","end","id");--> statement-breakpoint
-CREATE INDEX "document_reviews_facility_id_status_updated_at_index" ON "document_reviews" USING btree ("facility_id","status","updated_at");--> statement-breakpoint
+CREATE INDEX "document_reviews_facility_id_status_index" ON "document_reviews" USING btree ("facility_id","status");--> statement-breakpoint
+CREATE INDEX "document_reviews_queue_index" ON "document_reviews" USING btree ("facility_id",((0 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint),"document_id") WHERE status = 'submitted';--> statement-breakpoint
 CREATE INDEX "facility_employees_employee_id_index" ON "facility_employees" USING btree ("employee_id");--> statement-breakpoint
-CREATE INDEX "facility_employees_facility_id_status_updated_at_index" ON "facility_employees" USING btree ("facility_id","status","updated_at");--> statement-breakpoint
+CREATE INDEX "facility_employees_facility_id_status_index" ON "facility_employees" USING btree ("facility_id","status");--> statement-breakpoint
+CREATE INDEX "facility_employees_queue_index" ON "facility_employees" USING btree ("facility_id",((2 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint),"employee_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "facility_vendors_vendor_id_index" ON "facility_vendors" USING btree ("vendor_id");--> statement-breakpoint
+CREATE INDEX "facility_vendors_queue_index" ON "facility_vendors" USING btree ("facility_id",((1 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint),"vendor_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "audit_events_facility_id_created_at_sequence_number_index" ON "audit_events" USING btree ("facility_id","created_at","sequence_number");--> statement-breakpoint
 CREATE INDEX "audit_events_facility_id_action_created_at_index" ON "audit_events" USING btree ("facility_id","action","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id");--> statement-breakpoint
@@ -455,7 +459,7 @@ CREATE UNIQUE INDEX "vendor_users_vendor_id_user_id_index" ON "vendor_users" USI
 CREATE INDEX "vendor_users_user_id_index" ON "vendor_users" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "vendors_name_id_index" ON "vendors" USING btree ("name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_one_open_per_employee" ON "visits" USING btree ("employee_id","facility_id") WHERE "visits"."state" in ('requested', 'granted');--> statement-breakpoint
-CREATE INDEX "visits_open_or_alarm_index" ON "visits" USING btree ("employee_id") WHERE state in ('requested', 'granted', 'alarm');--> statement-breakpoint
+CREATE INDEX "visits_alarm_index" ON "visits" USING btree ("employee_id") WHERE "visits"."state" = 'alarm';--> statement-breakpoint
 CREATE INDEX "visits_facility_id_state_requested_at_id_index" ON "visits" USING btree ("facility_id","state","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_facility_id_requested_at_id_index" ON "visits" USING btree ("facility_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_facility_id_check_out_at_index" ON "visits" USING btree ("facility_id","check_out_at");--> statement-breakpoint
@@ -466,28 +470,24 @@ CREATE INDEX "visits_location_id_requested_at_id_index" ON "visits" USING btree 
 CREATE INDEX "visits_vendor_id_requested_at_id_index" ON "visits" USING btree ("vendor_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_employee_id_requested_at_id_index" ON "visits" USING btree ("employee_id","requested_at","id");--> statement-breakpoint
 CREATE VIEW "public"."review_items" AS (
-  select id, kind, facility_id, vendor_id, employee_id, user_id, document_type, submitted_at,
-    (kind_rank * 1e14 + extract(epoch from submitted_at) * 1000)::bigint as sort_key
+  select item.id, kind, item.facility_id,
+    coalesce(documents.vendor_id, employees.vendor_id, item.id) as vendor_id,
+    employees.id as employee_id, user_id, type as document_type, submitted_at, sort_key
   from (
-    select 1 as kind_rank, 'document' as kind, documents.id, review.facility_id, documents.vendor_id,
-      employees.id as employee_id, user_id, type as document_type, review.updated_at as submitted_at
-    from document_reviews as review
-    join documents on documents.id = document_id
-    left join employees on employees.id = owner_id
-    left join facility_employees as submission
-      on submission.facility_id = review.facility_id and employee_id = owner_id
-    where review.status = 'submitted'
-      and (owner_type = 'vendor' or (employee_id is not null and disabled_at is null))
+    select 'document', document_id, facility_id, status = 'submitted', updated_at, ((0 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint)
+    from document_reviews
     union all
-    select 2, 'vendor', vendor_id, facility_id, vendor_id, null, null, null, updated_at
+    select 'vendor', vendor_id, facility_id, status = 'pending', updated_at, ((1 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint)
     from facility_vendors
-    where status = 'pending'
     union all
-    select 3, 'employee', id, facility_id, vendor_id, id, user_id, null, updated_at
+    select 'employee', employee_id, facility_id, status = 'pending', updated_at, ((2 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint)
     from facility_employees
-    join employees on id = employee_id
-    where status = 'pending' and disabled_at is null
-  ) as pending_records
+  ) as item (kind, id, facility_id, is_pending, submitted_at, sort_key)
+  left join documents on kind = 'document' and documents.id = item.id
+  left join employees on employees.id = coalesce(owner_id, item.id)
+  left join facility_employees as submission
+    on submission.facility_id = item.facility_id and submission.employee_id = employees.id
+  where is_pending and disabled_at is null and submission.employee_id is not distinct from employees.id
 );--> statement-breakpoint
 CREATE VIEW "public"."memberships" AS (
   select id, user_id, role::text, facility_id as organization_id, location_ids from facility_users

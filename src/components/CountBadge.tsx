@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useTheme } from "../theme/theme";
 import { radius } from "../theme/tokens";
+import { formatCount } from "../utils/formatCount";
 import { AppText } from "./AppText";
-
-const MAX_DISPLAYED_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
@@ -19,7 +18,7 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactElement | nu
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: colors.dangerFill }, style]}>
       <AppText variant="tab" color="onFill" maxFontSizeMultiplier={1.2} isCentered>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatCount(count)}
       </AppText>
     </View>
   );

@@ -8,6 +8,9 @@ const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 5_000;
 const KEEPALIVE_DELAY_MS = 10_000;
 
+/** PostgreSQL's defaults assume spinning disks and long analytical queries, and prefer table scans. */
+const PLANNER_OPTIONS = "-c random_page_cost=1.1 -c jit=off";
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database or an open transaction. */
@@ -16,6 +19,7 @@ export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    options: PLANNER_OPTIONS,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // A listening connection sends nothing, so only TCP keepalive detects that its peer is gone.

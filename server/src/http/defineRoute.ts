@@ -1,5 +1,5 @@
 import type { Router } from "express";
-import type { z } from "zod";
+import { z } from "zod";
 import type { Dependencies, RequestContext } from "../dependencies.js";
 import { authorizeRequest, type RouteActor } from "./authorizeRequest.js";
 import { FileResponse, sendFileResponse } from "./fileResponse.js";
@@ -32,6 +32,7 @@ export function defineRoute<
   ) => z.input<Result> | Promise<z.input<Result>>,
 ): void {
   routeDefinitions.push(route);
+  const responseSchema = z.compile(route.response);
 
   router[route.method](route.path, async (request, response) => {
     const dependencies = request.app.locals.dependencies as Dependencies;
@@ -49,6 +50,6 @@ export function defineRoute<
 
     response.status(route.status ?? 200);
     if (result instanceof FileResponse) await sendFileResponse(response, result);
-    else response.json(route.response.parse(result));
+    else response.json(responseSchema.parse(result));
   });
 }

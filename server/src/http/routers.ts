@@ -27,6 +27,8 @@ import { vendorRouter } from "../modules/vendors/routes.js";
 import { visitRouter } from "../modules/visits/routes.js";
 
 export const routers: Router[] = [
+  // Express tries routers in order, and scans are the most frequent request.
+  visitRouter,
   accessOverrideRouter,
   accessWindowRouter,
   accountRouter,
@@ -52,5 +54,4 @@ export const routers: Router[] = [
   rollCallRouter,
   staffRouter,
   vendorRouter,
-  visitRouter,
 ];

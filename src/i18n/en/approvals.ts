@@ -80,8 +80,8 @@ export const approvals = {
   queue: {
     title: "To approve",
     subtitle: "Documents, vendors and employees",
-    itemCount_one: "{{count}} request to review",
-    itemCount_other: "{{count}} requests to review",
+    itemCount_one: "{{countText}} request to review",
+    itemCount_other: "{{countText}} requests to review",
     kinds: {
       document: "Documents",
       vendor: "Vendors",
@@ -94,8 +94,8 @@ export const approvals = {
   expiring: {
     title: "Expiring soon",
     subtitle: "In the next 30 days",
-    documentCount_one: "{{count}} document expiring",
-    documentCount_other: "{{count}} documents expiring",
+    documentCount_one: "{{countText}} document expiring",
+    documentCount_other: "{{countText}} documents expiring",
     daysLeft_zero: "Last day",
     daysLeft_one: "{{count}} day",
     daysLeft_other: "{{count}} days",

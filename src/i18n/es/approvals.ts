@@ -82,8 +82,8 @@ export const approvals: typeof english.approvals = {
   queue: {
     title: "Por aprobar",
     subtitle: "Documentos, proveedores y empleados",
-    itemCount_one: "{{count}} solicitud por revisar",
-    itemCount_other: "{{count}} solicitudes por revisar",
+    itemCount_one: "{{countText}} solicitud por revisar",
+    itemCount_other: "{{countText}} solicitudes por revisar",
     kinds: {
       document: "Documentos",
       vendor: "Proveedores",
@@ -97,8 +97,8 @@ export const approvals: typeof english.approvals = {
   expiring: {
     title: "Por vencer",
     subtitle: "En los próximos 30 días",
-    documentCount_one: "{{count}} documento por vencer",
-    documentCount_other: "{{count}} documentos por vencer",
+    documentCount_one: "{{countText}} documento por vencer",
+    documentCount_other: "{{countText}} documentos por vencer",
     daysLeft_zero: "Último día",
     daysLeft_one: "{{count}} día",
     daysLeft_other: "{{count}} días",

@@ -8,6 +8,7 @@ import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { sizes } from "../../theme/tokens";
+import { formatCount } from "../../utils/formatCount";
 
 /** Links to the review queue and the expiring paperwork, each while it has entries. */
 export function ReviewShortcuts(): ReactElement | null {
@@ -20,7 +21,7 @@ export function ReviewShortcuts(): ReactElement | null {
     <RowGroup>
       {pendingCount > 0 && (
         <Row
-          title={t("approvals.queue.itemCount", { count: pendingCount })}
+          title={t("approvals.queue.itemCount", { count: pendingCount, countText: formatCount(pendingCount) })}
           subtitle={t("approvals.queue.subtitle")}
           leading={<IconTile icon={DocumentText} size={sizes.touchTarget} />}
           onPress={() => navigation.navigate("ReviewQueue")}
@@ -28,7 +29,7 @@ export function ReviewShortcuts(): ReactElement | null {
       )}
       {expiringCount > 0 && (
         <Row
-          title={t("approvals.expiring.documentCount", { count: expiringCount })}
+          title={t("approvals.expiring.documentCount", { count: expiringCount, countText: formatCount(expiringCount) })}
           subtitle={t("approvals.expiring.subtitle")}
           leading={<IconTile icon={Clock} tone="warning" size={sizes.touchTarget} />}
           onPress={() => navigation.navigate("ExpiringDocuments")}

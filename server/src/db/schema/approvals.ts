@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import {
   bigint,
   index,
@@ -38,6 +38,9 @@ export const documentReviewStatusEnum = pgEnum("document_review_status", [
   "expired",
 ]);
 
+/** In queue order. */
+export const REVIEW_ITEM_KINDS = ["document", "vendor", "employee"] as const;
+
 export const facilityVendors = pgTable(
   "facility_vendors",
   {
@@ -56,6 +59,7 @@ export const facilityVendors = pgTable(
   (table) => [
     primaryKey({ columns: [table.facilityId, table.vendorId] }),
     index().on(table.vendorId),
+    index("facility_vendors_queue_index").on(table.facilityId, buildQueueKey("vendor"), table.vendorId).where(sql`status = 'pending'`),
   ],
 );
 
@@ -76,7 +80,8 @@ export const facilityEmployees = pgTable(
   (table) => [
     primaryKey({ columns: [table.facilityId, table.employeeId] }),
     index().on(table.employeeId),
-    index().on(table.facilityId, table.status, table.updatedAt),
+    index().on(table.facilityId, table.status),
+    index("facility_employees_queue_index").on(table.facilityId, buildQueueKey("employee"), table.employeeId).where(sql`status = 'pending'`),
   ],
 );
 
@@ -97,7 +102,8 @@ export const documentReviews = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.documentId, table.facilityId] }),
-    index().on(table.facilityId, table.status, table.updatedAt),
+    index().on(table.facilityId, table.status),
+    index("document_reviews_queue_index").on(table.facilityId, buildQueueKey("document"), table.documentId).where(sql`status = 'submitted'`),
   ],
 );
 
@@ -116,11 +122,10 @@ export const sentExpiryWarnings = pgTable(
   (table) => [primaryKey({ columns: [table.documentId, table.userId] })],
 );
 
-export const REVIEW_ITEM_KINDS = ["document", "vendor", "employee"] as const;
-
 /**
  * Every record that awaits a facility's decision, except those of disabled or withdrawn employees.
- * `id` is the document, vendor or employee ID.
+ * `id` is the document, vendor or employee ID. The branches of the union have no join or filter, so
+ * that PostgreSQL can merge their queue indexes and read only the requested page.
  */
 export const reviewItems = pgView("review_items", {
   id: uuid("id").notNull(),
@@ -135,29 +140,32 @@ export const reviewItems = pgView("review_items", {
   /** Orders documents before vendors before employees, and each kind from oldest to newest. */
   sortKey: bigint("sort_key", { mode: "number" }).notNull(),
 }).as(sql`
-  select id, kind, facility_id, vendor_id, employee_id, user_id, document_type, submitted_at,
-    (kind_rank * 1e14 + extract(epoch from submitted_at) * 1000)::bigint as sort_key
+  select item.id, kind, item.facility_id,
+    coalesce(documents.vendor_id, employees.vendor_id, item.id) as vendor_id,
+    employees.id as employee_id, user_id, type as document_type, submitted_at, sort_key
   from (
-    select 1 as kind_rank, 'document' as kind, documents.id, review.facility_id, documents.vendor_id,
-      employees.id as employee_id, user_id, type as document_type, review.updated_at as submitted_at
-    from document_reviews as review
-    join documents on documents.id = document_id
-    left join employees on employees.id = owner_id
-    left join facility_employees as submission
-      on submission.facility_id = review.facility_id and employee_id = owner_id
-    where review.status = 'submitted'
-      and (owner_type = 'vendor' or (employee_id is not null and disabled_at is null))
+    select 'document', document_id, facility_id, status = 'submitted', updated_at, ${buildQueueKey("document")}
+    from document_reviews
     union all
-    select 2, 'vendor', vendor_id, facility_id, vendor_id, null, null, null, updated_at
+    select 'vendor', vendor_id, facility_id, status = 'pending', updated_at, ${buildQueueKey("vendor")}
     from facility_vendors
-    where status = 'pending'
     union all
-    select 3, 'employee', id, facility_id, vendor_id, id, user_id, null, updated_at
+    select 'employee', employee_id, facility_id, status = 'pending', updated_at, ${buildQueueKey("employee")}
     from facility_employees
-    join employees on id = employee_id
-    where status = 'pending' and disabled_at is null
-  ) as pending_records
+  ) as item (kind, id, facility_id, is_pending, submitted_at, sort_key)
+  left join documents on kind = 'document' and documents.id = item.id
+  left join employees on employees.id = coalesce(owner_id, item.id)
+  left join facility_employees as submission
+    on submission.facility_id = item.facility_id and submission.employee_id = employees.id
+  where is_pending and disabled_at is null
+    and (employees.id is null or submission.employee_id is not null)
 `);
+
+function buildQueueKey(kind: (typeof REVIEW_ITEM_KINDS)[number]): SQL {
+  const kindRank = sql.raw(String(REVIEW_ITEM_KINDS.indexOf(kind)));
+  // An index needs an immutable expression, which the epoch of an interval is and of an instant is not.
+  return sql`((${kindRank} * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint)`;
+}
 
 export type FacilityVendorStatus = (typeof facilityVendorStatusEnum.enumValues)[number];
 export type FacilityEmployeeStatus = (typeof facilityEmployeeStatusEnum.enumValues)[number];

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
   boolean,
@@ -38,6 +38,8 @@ export const employees = pgTable(
       .references(() => vendors.id),
     userId: uuid().references(() => users.id, { onDelete: "set null" }),
     fullName: text().notNull(),
+    /** Its trigram index needs an extension, so it is in a custom migration. */
+    searchName: text().generatedAlwaysAs(foldCaseAndAccents(sql`full_name`)),
     email: text(),
     portraitId: uuid().references((): AnyPgColumn => portraits.id, { onDelete: "set null" }),
     groupId: uuid().references(() => groups.id),
@@ -46,7 +48,7 @@ export const employees = pgTable(
   },
   (table) => [
     index().on(table.vendorId, table.fullName, table.id),
-    index().on(table.fullName, table.id),
+    index().on(table.fullName, table.id, table.searchName),
     index().on(table.groupId),
     index().on(table.portraitId),
     uniqueIndex("employees_user_vendor_unique").on(table.userId, table.vendorId),
@@ -67,6 +69,10 @@ export const portraits = pgTable(
   },
   (table) => [index().on(table.employeeId)],
 );
+
+export function foldCaseAndAccents(name: SQL | string): SQL {
+  return sql`translate(lower(${name}), 'áàâãäçéèêëíîïñóôõöúûü', 'aaaaaceeeeiiinoooouuu')`;
+}
 
 export type GroupRow = typeof groups.$inferSelect;
 export type EmployeeRow = typeof employees.$inferSelect;

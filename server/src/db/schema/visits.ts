@@ -86,9 +86,6 @@ export interface MatchedHours {
   isOverride: boolean;
 }
 
-/** A query must use this text, without parameters, for its cached plan to use the partial index. */
-export const IS_OPEN_OR_ALARM = sql`state in ('requested', 'granted', 'alarm')`;
-
 export const visits = pgTable(
   "visits",
   {
@@ -151,7 +148,7 @@ export const visits = pgTable(
     uniqueIndex("visits_one_open_per_employee")
       .on(table.employeeId, table.facilityId)
       .where(sql`${table.state} in ('requested', 'granted')`),
-    index("visits_open_or_alarm_index").on(table.employeeId).where(IS_OPEN_OR_ALARM),
+    index("visits_alarm_index").on(table.employeeId).where(sql`${table.state} = 'alarm'`),
     index().on(table.facilityId, table.state, table.requestedAt, table.id),
     index().on(table.facilityId, table.requestedAt, table.id),
     index().on(table.facilityId, table.checkOutAt),

@@ -1,5 +1,6 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { countUpToLimit } from "../../db/countUpToLimit.js";
 import {
   buildCursorCondition,
   buildOrderBy,
@@ -46,7 +47,7 @@ export async function selectReviewItemPage(
 }
 
 export function countReviewItems(executor: QueryExecutor, actor: FacilityActor): Promise<number> {
-  return executor.$count(reviewItems, buildQueueScope(actor));
+  return countUpToLimit(executor, executor.select({ id: reviewItems.id }).from(reviewItems).where(buildQueueScope(actor)));
 }
 
 /** The last item is followed by the first, so that a reviewer who starts midway reaches them all. */

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { COUNT_LIMIT } from "../../db/countUpToLimit.js";
 import { REVIEW_ITEM_KINDS } from "../../db/schema/approvals.js";
 import {
   dateSchema,
@@ -43,8 +44,10 @@ export const reviewItemSchema = z
   })
   .meta({ id: "ReviewItem" });
 
+const limitedCountSchema = z.int().describe(`${COUNT_LIMIT} means ${COUNT_LIMIT} or more`);
+
 export const reviewCountsSchema = z
-  .object({ pendingCount: z.int(), expiringCount: z.int() })
+  .object({ pendingCount: limitedCountSchema, expiringCount: limitedCountSchema })
   .meta({ id: "ReviewCounts" });
 
 const queuePositionSchema = z

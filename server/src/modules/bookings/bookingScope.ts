@@ -1,4 +1,4 @@
-import { and, eq, or, type SQL } from "drizzle-orm";
+import { and, eq, or, type SQL, sql } from "drizzle-orm";
 import { employees, groups } from "../../db/schema/employees.js";
 import { locations } from "../../db/schema/locations.js";
 import { bookings } from "../../db/schema/schedule.js";
@@ -9,11 +9,11 @@ import {
 import { type Actor, isFacilityActor } from "../auth/actor.js";
 import { buildLocationScope } from "../locations/queries.js";
 
-/** The bookings that `actor` may see. The query must join `locations`, `employees` and `groups`. */
+/** The bookings that `actor` may see. The query must join `locations`. */
 export function buildBookingScope(actor: Actor): SQL | undefined {
   if (isFacilityActor(actor)) return buildLocationScope(actor);
   if (actor.role === "vendor_admin") {
-    return or(eq(employees.vendorId, actor.vendorId), eq(groups.vendorId, actor.vendorId));
+    return or(sql`${bookings.employeeId} = any(${buildIdArray(employees, actor.vendorId)})`, sql`${bookings.groupId} = any(${buildIdArray(groups, actor.vendorId)})`);
   }
   return and(
     buildEmployeeFacilityCondition(actor, locations.facilityId),
@@ -22,4 +22,9 @@ export function buildBookingScope(actor: Actor): SQL | undefined {
       buildEmployeeGroupCondition(actor, bookings.groupId),
     ),
   );
+}
+
+/** Under an `or`, PostgreSQL uses an index for `= any(array)` but not for a join or `in (select …)`. */
+function buildIdArray(table: typeof employees | typeof groups, vendorId: string): SQL {
+  return sql`array(select ${table.id} from ${table} where ${table.vendorId} = ${vendorId})`;
 }

@@ -4,7 +4,7 @@ import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { locations, resources } from "../../db/schema/locations.js";
 import { bookings } from "../../db/schema/schedule.js";
 import { addMilliseconds, HOUR_MS } from "../../utils/durations.js";
-import { getDayRange, getLocalDate, type TimeRange } from "../../utils/zonedTime.js";
+import { getDayRange, getLocalDate } from "../../utils/zonedTime.js";
 import { ASSIGNMENT_COLUMNS, buildOverlapCondition } from "./queries.js";
 import type { Assignment, Booking } from "./schemas.js";
 
@@ -33,11 +33,13 @@ export async function listAssignments(
   if (subjects.length === 0) return [];
   const candidates = await selectCandidates(executor, subjects, currentTime);
 
+  const timezones = new Set(subjects.map(({ timezone }) => timezone));
+  const currentBookingsByTimezone = new Map(
+    [...timezones].map((timezone) => [timezone, filterCurrent(candidates, currentTime, timezone)]),
+  );
   return subjects.map((subject) => {
-    const ownCandidates = candidates.filter((candidate) => isAssigned(candidate, subject));
-    if (ownCandidates.length === 0) return [];
-    const range = getAssignmentRange(currentTime, subject.timezone);
-    return ownCandidates.filter(({ start, end }) => start < range.end && end > range.start);
+    const currentBookings = currentBookingsByTimezone.get(subject.timezone) ?? [];
+    return currentBookings.filter((candidate) => isAssigned(candidate, subject));
   });
 }
 
@@ -82,8 +84,11 @@ function isAssigned(candidate: Candidate, subject: AssignmentSubject): boolean {
     : candidate.groupId === subject.groupId;
 }
 
-function getAssignmentRange(currentTime: Date, timezone: string): TimeRange {
+function filterCurrent(candidates: Candidate[], currentTime: Date, timezone: string): Candidate[] {
+  if (candidates.length === 0) return [];
   const today = getDayRange(getLocalDate(currentTime, timezone), timezone);
   const lookaheadEnd = addMilliseconds(currentTime, LOOKAHEAD_MS);
-  return { start: today.start, end: lookaheadEnd > today.end ? lookaheadEnd : today.end };
+  return candidates.filter(
+    ({ start, end }) => end > today.start && (start < today.end || start < lookaheadEnd),
+  );
 }

@@ -129,11 +129,11 @@ export async function deleteBookingRow(executor: QueryExecutor, bookingId: strin
 }
 
 /** Computed in SQL, because a vendor's bookings span facilities in different time zones. */
-function buildDateCondition(date: string): SQL | undefined {
-  return buildOverlapCondition({
-    start: sql`(${date}::date::timestamp at time zone ${facilities.timezone})`,
-    end: sql`((${date}::date + 1)::timestamp at time zone ${facilities.timezone})`,
-  });
+function buildDateCondition(date: string): SQL {
+  const dayStart = sql`${date}::date::timestamp at time zone ${facilities.timezone}`;
+  const dayEnd = sql`(${date}::date + 1)::timestamp at time zone ${facilities.timezone}`;
+  // As an overlap of ranges, it uses the index of the constraint bookings_no_overlap.
+  return sql`tstzrange(${bookings.start}, ${bookings.end}, '[)') && tstzrange(${dayStart}, ${dayEnd})`;
 }
 
 function buildAssigneeCondition(hasAssignee: boolean | undefined): SQL | undefined {

@@ -1,7 +1,6 @@
-import { and, eq, isNotNull, isNull, not, type SQL, sql } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { and, eq, isNotNull, isNull, like, not, type SQL, sql } from "drizzle-orm";
 import { facilityEmployees, type FacilityEmployeeStatus } from "../../db/schema/approvals.js";
-import { employees } from "../../db/schema/employees.js";
+import { employees, foldCaseAndAccents } from "../../db/schema/employees.js";
 import { type Actor, isFacilityActor } from "../auth/actor.js";
 import type { EmployeeQuery, EmployeeStatus } from "./schemas.js";
 
@@ -46,13 +45,9 @@ export function buildEmployeeFilter(actor: Actor, query: EmployeeQuery): SQL | u
 /** Every word of `search` must occur in the name, in any order. */
 function buildSearchCondition(search: string): SQL | undefined {
   const patterns = search.split(/\s+/).map((word) => `%${word.replaceAll(/[\\%_]/g, "\\$&")}%`);
-  const foldedName = foldCaseAndAccents(employees.fullName);
-  return and(...patterns.map((pattern) => sql`${foldedName} like ${foldCaseAndAccents(pattern)}`));
+  return and(...patterns.map((pattern) => like(employees.searchName, foldCaseAndAccents(pattern))));
 }
 
-function foldCaseAndAccents(text: PgColumn | string): SQL {
-  return sql`translate(lower(${text}), 'áàâãäçéèêëíîïñóôõöúûü', 'aaaaaceeeeiiinoooouuu')`;
-}
 
 function buildDisabledCondition(isDisabled: boolean): SQL {
   return isDisabled ? isNotNull(employees.disabledAt) : isNull(employees.disabledAt);

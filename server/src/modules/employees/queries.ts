@@ -34,6 +34,13 @@ export async function selectEmployeePage(
   condition: SQL | undefined,
   query: PageQuery,
 ): Promise<Page<EmployeeDetailRow>> {
+  // Selecting only IDs lets a search read the name index without the table.
+  const pageIds = executor
+    .select({ id: employees.id })
+    .from(employees)
+    .where(and(condition, buildCursorCondition(EMPLOYEE_ORDER, query.cursor)))
+    .orderBy(...buildOrderBy(EMPLOYEE_ORDER))
+    .limit(query.limit + 1);
   const rows = await executor
     .select({
       ...getTableColumns(employees),
@@ -44,10 +51,7 @@ export async function selectEmployeePage(
     .from(employees)
     .innerJoin(vendors, eq(vendors.id, employees.vendorId))
     .leftJoin(groups, eq(groups.id, employees.groupId))
-    .leftJoin(portraits, eq(portraits.id, employees.portraitId))
-    .where(and(condition, buildCursorCondition(EMPLOYEE_ORDER, query.cursor)))
-    .orderBy(...buildOrderBy(EMPLOYEE_ORDER))
-    .limit(query.limit + 1);
+    .leftJoin(portraits, eq(portraits.id, employees.portraitId)).where(inArray(employees.id, pageIds)).orderBy(...buildOrderBy(EMPLOYEE_ORDER));
   return buildPage(rows, query, (row) => row.fullName);
 }
 

@@ -1,17 +1,6 @@
-import {
-  and,
-  between,
-  count,
-  eq,
-  inArray,
-  isNotNull,
-  isNull,
-  not,
-  or,
-  type SQL,
-  sql,
-} from "drizzle-orm";
+import { and, between, eq, inArray, isNotNull, isNull, not, or, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { countUpToLimit } from "../../db/countUpToLimit.js";
 import {
   buildCursorCondition,
   buildOrderBy,
@@ -19,7 +8,6 @@ import {
   type Page,
   type PageOrder,
 } from "../../db/pagination.js";
-import { getSingleRow } from "../../db/getSingleRow.js";
 import { documentReviews, facilityEmployees } from "../../db/schema/approvals.js";
 import { documents } from "../../db/schema/documents.js";
 import { employees } from "../../db/schema/employees.js";
@@ -81,19 +69,18 @@ export async function listExpiringDocuments(
 }
 
 /** `today` is the facility's date. */
-export async function countExpiringDocuments(
+export function countExpiringDocuments(
   executor: QueryExecutor,
   facilityId: string,
   today: string,
 ): Promise<number> {
-  const rows = await executor
-    .select({ documentCount: count() })
+  const query = executor.select({ id: documents.id })
     .from(documents)
     .innerJoin(documentReviews, eq(documentReviews.documentId, documents.id))
     .leftJoin(employees, eq(employees.id, documents.ownerId))
     .leftJoin(facilityEmployees, OWNER_SUBMISSION_JOIN)
-    .where(buildExpiringCondition(facilityId, today));
-  return getSingleRow(rows).documentCount;
+    .where(buildExpiringCondition(facilityId, today)).orderBy(...buildOrderBy(EXPIRY_ORDER));
+  return countUpToLimit(executor, query);
 }
 
 function buildExpiringCondition(facilityId: string, today: string): SQL | undefined {

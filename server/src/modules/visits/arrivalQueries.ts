@@ -1,13 +1,13 @@
-import { and, eq, lt, sql } from "drizzle-orm";
+import { and, eq, inArray, lt, or, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { documentReviews } from "../../db/schema/approvals.js";
 import { documents } from "../../db/schema/documents.js";
 import { type LocationRow, locations } from "../../db/schema/locations.js";
-import { IS_OPEN_OR_ALARM, visits } from "../../db/schema/visits.js";
+import { visits } from "../../db/schema/visits.js";
 import { NotFoundError } from "../../errors.js";
 import { type NamedVisitRow, selectVisits } from "./queries.js";
-import { isOpen } from "./visitStates.js";
+import { isOpen, OPEN_STATES } from "./visitStates.js";
 
 export interface CurrentVisits {
   /** The employee's open visit at any location of the facility. */
@@ -38,7 +38,11 @@ const lockUnfinishedVisits = definePreparedQuery("lock_unfinished_visits", (exec
     and(
       eq(visits.employeeId, sql.placeholder("employeeId")),
       eq(visits.facilityId, sql.placeholder("facilityId")),
-      IS_OPEN_OR_ALARM,
+      // A cached plan can use a partial index only when the state is a literal.
+      or(
+        inArray(visits.state, OPEN_STATES).inlineParams(),
+        and(eq(visits.state, "alarm").inlineParams(), eq(visits.locationId, sql.placeholder("locationId"))),
+      ),
     ),
   ).for("update", { of: visits }),
 );
@@ -48,12 +52,9 @@ export async function lockCurrentVisits(
   employeeId: string,
   location: LocationRow,
 ): Promise<CurrentVisits> {
-  const { facilityId } = location;
-  const rows = await lockUnfinishedVisits(transaction, { employeeId, facilityId });
-  return {
-    openVisit: rows.find(isOpen),
-    alarm: rows.find(({ state, locationId }) => state === "alarm" && locationId === location.id),
-  };
+  const { facilityId, id: locationId } = location;
+  const rows = await lockUnfinishedVisits(transaction, { employeeId, facilityId, locationId });
+  return { openVisit: rows.find(isOpen), alarm: rows.find(({ state }) => state === "alarm") };
 }
 
 const selectNewlyExpiredDocuments = definePreparedQuery("select_newly_expired", (executor) =>

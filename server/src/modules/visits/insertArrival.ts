@@ -67,12 +67,12 @@ export async function insertArrival(
     requestedAt: currentTime,
   });
   return {
-    ...getSingleRow(rows),
     facilityName: facts.facilityName,
     timezone: facts.timezone,
     locationName: location.name,
     vendorName: facts.vendorName,
     employeeName: facts.employeeName,
     groupName: isEmployeeKnown ? facts.groupName : null,
+    ...getSingleRow(rows),
   };
 }

@@ -1,6 +1,7 @@
-import { and, eq, getTableColumns, inArray, not, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, not, type Placeholder, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import type { QueryExecutor } from "../../db/client.js";
-import type { PreparableQuery } from "../../db/definePreparedQuery.js";
+import { definePreparedQuery, type PreparableQuery } from "../../db/definePreparedQuery.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import {
   buildCursorCondition,
@@ -15,8 +16,8 @@ import { locations } from "../../db/schema/locations.js";
 import { vendors } from "../../db/schema/vendors.js";
 import { type VisitRow, visits } from "../../db/schema/visits.js";
 import { NotFoundError } from "../../errors.js";
-import type { Actor } from "../auth/actor.js";
-import { buildLocationLimit } from "../auth/locationLimit.js";
+import { type Actor, type FacilityActor, isFacilityActor } from "../auth/actor.js";
+import { buildLocationLimit, hasLocationLimit } from "../auth/locationLimit.js";
 import type { VisitQuery } from "./schemas.js";
 
 export interface NamedVisitRow extends VisitRow {
@@ -29,9 +30,20 @@ export interface NamedVisitRow extends VisitRow {
 }
 
 interface NamedVisitSelect extends PromiseLike<NamedVisitRow[]> {
-  limit: (rowCount: number) => PreparableQuery<NamedVisitRow[]>;
+  limit: (rowCount: number | Placeholder) => PreparableQuery<NamedVisitRow[]>;
   for: (strength: "update", config: { of: typeof visits }) => PreparableQuery<NamedVisitRow[]>;
 }
+
+// Planning five joins would take PostgreSQL longer than running these subqueries for a whole page.
+const NAMED_VISIT_COLUMNS = {
+  ...getTableColumns(visits),
+  facilityName: buildLookup(facilities.name, visits.facilityId),
+  timezone: buildLookup(facilities.timezone, visits.facilityId),
+  locationName: buildLookup(locations.name, visits.locationId),
+  vendorName: buildLookup(vendors.name, visits.vendorId),
+  employeeName: buildLookup(employees.fullName, visits.employeeId),
+  groupName: buildLookup<string | null>(groups.name, visits.groupId),
+};
 
 const VISIT_ORDER: PageOrder = {
   sortColumn: visits.requestedAt,
@@ -49,15 +61,34 @@ export function buildVisitScope(actor: Actor): SQL | undefined {
   return and(eq(visits.facilityId, actor.facilityId), buildLocationLimit(actor, visits.locationId));
 }
 
+const selectLiveBoard = definePreparedQuery("select_live_board", (executor) =>
+  selectVisits(
+    executor,
+    and(eq(visits.facilityId, sql.placeholder("facilityId")), eq(visits.state, "granted").inlineParams()),
+  ).limit(sql.placeholder("rowCount")),
+);
+
 export async function selectVisitPage(
   executor: QueryExecutor,
   actor: Actor,
   query: VisitQuery,
 ): Promise<Page<NamedVisitRow>> {
+  const rowCount = query.limit + 1;
+  const rows = isFacilityActor(actor) && isWholeLiveBoard(actor, query)
+    ? await selectLiveBoard(executor, { facilityId: actor.facilityId, rowCount })
+    : await selectVisits(executor, buildVisitFilter(actor, query)).limit(rowCount);
+  return buildPage(rows, query, (row) => row.requestedAt);
+}
+
+/** Every visit event in the facility refetches this page, so it has a prepared query. */
+function isWholeLiveBoard(actor: FacilityActor, query: VisitQuery): boolean {
+  const hasOtherFilter = Object.keys(query).some((name) => name !== "state" && name !== "limit");
+  return query.state === "granted" && !hasOtherFilter && !hasLocationLimit(actor);
+}
+
+function buildVisitFilter(actor: Actor, query: VisitQuery): SQL | undefined {
   const { state, locationId, employeeId, hasFailures } = query;
-  const rows = await selectVisits(
-    executor,
-    and(
+  return and(
       buildVisitScope(actor),
       state ? inArray(visits.state, [state].flat()) : undefined,
       locationId ? eq(visits.locationId, locationId) : undefined,
@@ -65,9 +96,7 @@ export async function selectVisitPage(
       hasFailures === true ? HAS_FAILURES : undefined,
       hasFailures === false ? not(HAS_FAILURES) : undefined,
       buildCursorCondition(VISIT_ORDER, query.cursor),
-    ),
-  ).limit(query.limit + 1);
-  return buildPage(rows, query, (row) => row.requestedAt);
+    );
 }
 
 export async function getVisitRow(
@@ -115,21 +144,15 @@ export function selectVisits(
   condition: SQL | undefined,
 ): NamedVisitSelect {
   return executor
-    .select({
-      ...getTableColumns(visits),
-      facilityName: facilities.name,
-      timezone: facilities.timezone,
-      locationName: locations.name,
-      vendorName: vendors.name,
-      employeeName: employees.fullName,
-      groupName: groups.name,
-    })
+    .select(NAMED_VISIT_COLUMNS)
     .from(visits)
-    .innerJoin(facilities, eq(facilities.id, visits.facilityId))
-    .innerJoin(locations, eq(locations.id, visits.locationId))
-    .innerJoin(vendors, eq(vendors.id, visits.vendorId))
-    .innerJoin(employees, eq(employees.id, visits.employeeId))
-    .leftJoin(groups, eq(groups.id, visits.groupId))
     .where(condition)
     .orderBy(...buildOrderBy(VISIT_ORDER));
+}
+
+/** The value of `column` in the row that `foreignKey` references. */
+function buildLookup<Value = string>(column: PgColumn, foreignKey: PgColumn): SQL<Value> {
+  // Drizzle omits the table names of a single-table select's columns, unless they are nested.
+  const subquery = sql`select ${column} from ${column.table} where id = ${foreignKey}`;
+  return sql`(${subquery})`;
 }

@@ -15,6 +15,7 @@ import { Touchable } from "../../../components/Touchable";
 import { WrapRow } from "../../../components/WrapRow";
 import type { Tone } from "../../../theme/palettes";
 import { spacing } from "../../../theme/tokens";
+import { formatCount } from "../../../utils/formatCount";
 
 type StatTilesProps = Record<"pendingCount" | "expiringCount" | "alarmCount", number>;
 
@@ -61,11 +62,11 @@ interface StatTileProps extends ButtonAction {
 
 function StatTile({ icon, tone, count, label, onPress }: StatTileProps): ReactElement {
   return (
-    <Touchable aria-label={`${count} ${label}`} onPress={onPress} style={styles.touchable}>
+    <Touchable aria-label={`${formatCount(count)} ${label}`} onPress={onPress} style={styles.touchable}>
       <Card style={styles.card}>
         <WrapRow style={styles.figure}>
           <IconTile icon={icon} tone={count > 0 ? tone : "neutral"} size={32} />
-          <AppText variant="name">{count}</AppText>
+          <AppText variant="name">{formatCount(count)}</AppText>
         </WrapRow>
         <AppText variant="secondaryStrong" color="textSecondary">
           {label}
