@@ -422,7 +422,7 @@ CREATE INDEX "documents_vendor_id_created_at_id_index" ON "documents" USING btre
 CREATE INDEX "documents_created_at_id_index" ON "documents" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_expires_on_id_index" ON "documents" USING btree ("expires_on","id");--> statement-breakpoint
 CREATE INDEX "employees_vendor_id_full_name_id_index" ON "employees" USING btree ("vendor_id","full_name","id");--> statement-breakpoint
-CREATE INDEX "employees_full_name_id_index" ON "employees" USING btree ("full_name","id");--> statement-breakpoint
+CREATE INDEX "employees_full_name_id_search_name_index" ON "employees" USING btree ("full_name","id","search_name");--> statement-breakpoint
 CREATE INDEX "employees_group_id_index" ON "employees" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "employees_portrait_id_index" ON "employees" USING btree ("portrait_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_user_vendor_unique" ON "employees" USING btree ("user_id","vendor_id");--> statement-breakpoint
@@ -487,7 +487,8 @@ CREATE VIEW "public"."review_items" AS (
   left join employees on employees.id = coalesce(owner_id, item.id)
   left join facility_employees as submission
     on submission.facility_id = item.facility_id and submission.employee_id = employees.id
-  where is_pending and disabled_at is null and submission.employee_id is not distinct from employees.id
+  where is_pending and disabled_at is null
+    and (employees.id is null or submission.employee_id is not null)
 );--> statement-breakpoint
 CREATE VIEW "public"."memberships" AS (
   select id, user_id, role::text, facility_id as organization_id, location_ids from facility_users

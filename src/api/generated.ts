@@ -2468,7 +2468,9 @@ export type ReviewItem = {
   submittedAt: string;
 };
 export type ReviewCounts = {
+  /** 100 means 100 or more */
   pendingCount: number;
+  /** 100 means 100 or more */
   expiringCount: number;
 };
 export type QueuePosition = {

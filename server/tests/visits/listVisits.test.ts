@@ -41,6 +41,23 @@ it("hides other locations' visits from a limited admin", async () => {
   expect(await listVisitIds(limitedAdmin)).toEqual([]);
 });
 
+it("lists no visit of another facility on the Live board", async () => {
+  const [tenant, otherTenant] = await Promise.all([createTenant(), createTenant()]);
+  const visit = await createGrantedVisit(tenant.employee, tenant.location);
+  await createGrantedVisit(otherTenant.employee, otherTenant.location);
+
+  expect(await listVisitIds(tenant.admin, "state=granted")).toEqual([visit.id]);
+});
+
+it("hides other locations on the Live board of a limited officer", async () => {
+  const { employee, facility, location } = await createTenant();
+  const lobby = await createLocation(facility);
+  const officer = await createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
+  await createGrantedVisit(employee, location);
+
+  expect(await listVisitIds(officer, "state=granted")).toEqual([]);
+});
+
 it("lists the visits in any of several states, newest first", async () => {
   const { employee, location, security } = await createTenant();
   const alarm = await createAlarm(employee, location);

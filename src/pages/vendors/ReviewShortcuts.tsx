@@ -21,7 +21,10 @@ export function ReviewShortcuts(): ReactElement | null {
     <RowGroup>
       {pendingCount > 0 && (
         <Row
-          title={t("approvals.queue.itemCount", { count: pendingCount, countText: formatCount(pendingCount) })}
+          title={t("approvals.queue.itemCount", {
+            count: pendingCount,
+            countText: formatCount(pendingCount),
+          })}
           subtitle={t("approvals.queue.subtitle")}
           leading={<IconTile icon={DocumentText} size={sizes.touchTarget} />}
           onPress={() => navigation.navigate("ReviewQueue")}
@@ -29,7 +32,10 @@ export function ReviewShortcuts(): ReactElement | null {
       )}
       {expiringCount > 0 && (
         <Row
-          title={t("approvals.expiring.documentCount", { count: expiringCount, countText: formatCount(expiringCount) })}
+          title={t("approvals.expiring.documentCount", {
+            count: expiringCount,
+            countText: formatCount(expiringCount),
+          })}
           subtitle={t("approvals.expiring.subtitle")}
           leading={<IconTile icon={Clock} tone="warning" size={sizes.touchTarget} />}
           onPress={() => navigation.navigate("ExpiringDocuments")}

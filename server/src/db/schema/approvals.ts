@@ -59,7 +59,9 @@ export const facilityVendors = pgTable(
   (table) => [
     primaryKey({ columns: [table.facilityId, table.vendorId] }),
     index().on(table.vendorId),
-    index("facility_vendors_queue_index").on(table.facilityId, buildQueueKey("vendor"), table.vendorId).where(sql`status = 'pending'`),
+    index("facility_vendors_queue_index")
+      .on(table.facilityId, buildQueueKey("vendor"), table.vendorId)
+      .where(sql`status = 'pending'`),
   ],
 );
 
@@ -81,7 +83,9 @@ export const facilityEmployees = pgTable(
     primaryKey({ columns: [table.facilityId, table.employeeId] }),
     index().on(table.employeeId),
     index().on(table.facilityId, table.status),
-    index("facility_employees_queue_index").on(table.facilityId, buildQueueKey("employee"), table.employeeId).where(sql`status = 'pending'`),
+    index("facility_employees_queue_index")
+      .on(table.facilityId, buildQueueKey("employee"), table.employeeId)
+      .where(sql`status = 'pending'`),
   ],
 );
 
@@ -103,7 +107,9 @@ export const documentReviews = pgTable(
   (table) => [
     primaryKey({ columns: [table.documentId, table.facilityId] }),
     index().on(table.facilityId, table.status),
-    index("document_reviews_queue_index").on(table.facilityId, buildQueueKey("document"), table.documentId).where(sql`status = 'submitted'`),
+    index("document_reviews_queue_index")
+      .on(table.facilityId, buildQueueKey("document"), table.documentId)
+      .where(sql`status = 'submitted'`),
   ],
 );
 

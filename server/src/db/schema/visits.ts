@@ -148,7 +148,9 @@ export const visits = pgTable(
     uniqueIndex("visits_one_open_per_employee")
       .on(table.employeeId, table.facilityId)
       .where(sql`${table.state} in ('requested', 'granted')`),
-    index("visits_alarm_index").on(table.employeeId).where(sql`${table.state} = 'alarm'`),
+    index("visits_alarm_index")
+      .on(table.employeeId)
+      .where(sql`${table.state} = 'alarm'`),
     index().on(table.facilityId, table.state, table.requestedAt, table.id),
     index().on(table.facilityId, table.requestedAt, table.id),
     index().on(table.facilityId, table.checkOutAt),

@@ -47,7 +47,10 @@ export async function selectReviewItemPage(
 }
 
 export function countReviewItems(executor: QueryExecutor, actor: FacilityActor): Promise<number> {
-  return countUpToLimit(executor, executor.select({ id: reviewItems.id }).from(reviewItems).where(buildQueueScope(actor)));
+  return countUpToLimit(
+    executor,
+    executor.select({ id: reviewItems.id }).from(reviewItems).where(buildQueueScope(actor)),
+  );
 }
 
 /** The last item is followed by the first, so that a reviewer who starts midway reaches them all. */

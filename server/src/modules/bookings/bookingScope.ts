@@ -13,7 +13,10 @@ import { buildLocationScope } from "../locations/queries.js";
 export function buildBookingScope(actor: Actor): SQL | undefined {
   if (isFacilityActor(actor)) return buildLocationScope(actor);
   if (actor.role === "vendor_admin") {
-    return or(sql`${bookings.employeeId} = any(${buildIdArray(employees, actor.vendorId)})`, sql`${bookings.groupId} = any(${buildIdArray(groups, actor.vendorId)})`);
+    return or(
+      sql`${bookings.employeeId} = any(${buildIdArray(employees, actor.vendorId)})`,
+      sql`${bookings.groupId} = any(${buildIdArray(groups, actor.vendorId)})`,
+    );
   }
   return and(
     buildEmployeeFacilityCondition(actor, locations.facilityId),

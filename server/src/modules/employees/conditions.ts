@@ -48,7 +48,6 @@ function buildSearchCondition(search: string): SQL | undefined {
   return and(...patterns.map((pattern) => like(employees.searchName, foldCaseAndAccents(pattern))));
 }
 
-
 function buildDisabledCondition(isDisabled: boolean): SQL {
   return isDisabled ? isNotNull(employees.disabledAt) : isNull(employees.disabledAt);
 }

@@ -51,7 +51,9 @@ export async function selectEmployeePage(
     .from(employees)
     .innerJoin(vendors, eq(vendors.id, employees.vendorId))
     .leftJoin(groups, eq(groups.id, employees.groupId))
-    .leftJoin(portraits, eq(portraits.id, employees.portraitId)).where(inArray(employees.id, pageIds)).orderBy(...buildOrderBy(EMPLOYEE_ORDER));
+    .leftJoin(portraits, eq(portraits.id, employees.portraitId))
+    .where(inArray(employees.id, pageIds))
+    .orderBy(...buildOrderBy(EMPLOYEE_ORDER));
   return buildPage(rows, query, (row) => row.fullName);
 }
 

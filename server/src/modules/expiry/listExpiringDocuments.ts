@@ -74,12 +74,14 @@ export function countExpiringDocuments(
   facilityId: string,
   today: string,
 ): Promise<number> {
-  const query = executor.select({ id: documents.id })
+  const query = executor
+    .select({ id: documents.id })
     .from(documents)
     .innerJoin(documentReviews, eq(documentReviews.documentId, documents.id))
     .leftJoin(employees, eq(employees.id, documents.ownerId))
     .leftJoin(facilityEmployees, OWNER_SUBMISSION_JOIN)
-    .where(buildExpiringCondition(facilityId, today)).orderBy(...buildOrderBy(EXPIRY_ORDER));
+    .where(buildExpiringCondition(facilityId, today))
+    .orderBy(...buildOrderBy(EXPIRY_ORDER));
   return countUpToLimit(executor, query);
 }
 

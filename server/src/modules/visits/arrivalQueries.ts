@@ -41,7 +41,10 @@ const lockUnfinishedVisits = definePreparedQuery("lock_unfinished_visits", (exec
       // A cached plan can use a partial index only when the state is a literal.
       or(
         inArray(visits.state, OPEN_STATES).inlineParams(),
-        and(eq(visits.state, "alarm").inlineParams(), eq(visits.locationId, sql.placeholder("locationId"))),
+        and(
+          eq(visits.state, "alarm").inlineParams(),
+          eq(visits.locationId, sql.placeholder("locationId")),
+        ),
       ),
     ),
   ).for("update", { of: visits }),

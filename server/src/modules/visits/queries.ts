@@ -1,4 +1,13 @@
-import { and, eq, getTableColumns, inArray, not, type Placeholder, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  not,
+  type Placeholder,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { QueryExecutor } from "../../db/client.js";
 import { definePreparedQuery, type PreparableQuery } from "../../db/definePreparedQuery.js";
@@ -64,7 +73,10 @@ export function buildVisitScope(actor: Actor): SQL | undefined {
 const selectLiveBoard = definePreparedQuery("select_live_board", (executor) =>
   selectVisits(
     executor,
-    and(eq(visits.facilityId, sql.placeholder("facilityId")), eq(visits.state, "granted").inlineParams()),
+    and(
+      eq(visits.facilityId, sql.placeholder("facilityId")),
+      eq(visits.state, "granted").inlineParams(),
+    ),
   ).limit(sql.placeholder("rowCount")),
 );
 
@@ -74,9 +86,10 @@ export async function selectVisitPage(
   query: VisitQuery,
 ): Promise<Page<NamedVisitRow>> {
   const rowCount = query.limit + 1;
-  const rows = isFacilityActor(actor) && isWholeLiveBoard(actor, query)
-    ? await selectLiveBoard(executor, { facilityId: actor.facilityId, rowCount })
-    : await selectVisits(executor, buildVisitFilter(actor, query)).limit(rowCount);
+  const rows =
+    isFacilityActor(actor) && isWholeLiveBoard(actor, query)
+      ? await selectLiveBoard(executor, { facilityId: actor.facilityId, rowCount })
+      : await selectVisits(executor, buildVisitFilter(actor, query)).limit(rowCount);
   return buildPage(rows, query, (row) => row.requestedAt);
 }
 
@@ -89,14 +102,14 @@ function isWholeLiveBoard(actor: FacilityActor, query: VisitQuery): boolean {
 function buildVisitFilter(actor: Actor, query: VisitQuery): SQL | undefined {
   const { state, locationId, employeeId, hasFailures } = query;
   return and(
-      buildVisitScope(actor),
-      state ? inArray(visits.state, [state].flat()) : undefined,
-      locationId ? eq(visits.locationId, locationId) : undefined,
-      employeeId ? eq(visits.employeeId, employeeId) : undefined,
-      hasFailures === true ? HAS_FAILURES : undefined,
-      hasFailures === false ? not(HAS_FAILURES) : undefined,
-      buildCursorCondition(VISIT_ORDER, query.cursor),
-    );
+    buildVisitScope(actor),
+    state ? inArray(visits.state, [state].flat()) : undefined,
+    locationId ? eq(visits.locationId, locationId) : undefined,
+    employeeId ? eq(visits.employeeId, employeeId) : undefined,
+    hasFailures === true ? HAS_FAILURES : undefined,
+    hasFailures === false ? not(HAS_FAILURES) : undefined,
+    buildCursorCondition(VISIT_ORDER, query.cursor),
+  );
 }
 
 export async function getVisitRow(

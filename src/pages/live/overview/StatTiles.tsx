@@ -62,7 +62,11 @@ interface StatTileProps extends ButtonAction {
 
 function StatTile({ icon, tone, count, label, onPress }: StatTileProps): ReactElement {
   return (
-    <Touchable aria-label={`${formatCount(count)} ${label}`} onPress={onPress} style={styles.touchable}>
+    <Touchable
+      aria-label={`${formatCount(count)} ${label}`}
+      onPress={onPress}
+      style={styles.touchable}
+    >
       <Card style={styles.card}>
         <WrapRow style={styles.figure}>
           <IconTile icon={icon} tone={count > 0 ? tone : "neutral"} size={32} />
