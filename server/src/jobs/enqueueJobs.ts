@@ -6,7 +6,7 @@ export interface JobType<Payload> {
   name: string;
   /** Lower values run first. Default: 0. */
   priority?: number;
-  /** Default: 25, which with exponential backoff spans about 3 days. */
+  /** Default: 25, which with exponential backoff spans about 4 days. */
   maxAttempts?: number;
   /** Never set: it binds `Payload` to the job type for the type checker. */
   payloadType?: Payload;

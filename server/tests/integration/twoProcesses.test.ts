@@ -54,6 +54,19 @@ it("sends a scan's push once", async () => {
   expect(relay.subjectIds).toEqual([visit.id]);
 });
 
+it("leaves a slow job with the process that is running it", async () => {
+  const relay = await startPushRelay("hanging");
+  const servers = await startTwoProcesses({ PUSH_RELAY_URL: relay.url });
+  const { employee, location, security } = await createConnectedTenant(servers[0]);
+  await registerDevice(security);
+
+  await scanLocation(employee, location);
+
+  const readLogs = () => servers.flatMap(({ outputLines }) => outputLines).join();
+  await expect.poll(readLogs).toContain("Failed task");
+  expect(relay.requestCount).toBe(1);
+});
+
 it("sends each of 40 emails once", async () => {
   const servers = await startTwoProcesses();
   const { admin } = await createConnectedTenant(servers[0]);
