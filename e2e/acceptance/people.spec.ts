@@ -51,3 +51,15 @@ test("a vendor admin finds what keeps an employee out and opens its fix", async 
 
   await expect(page).toHaveURL(new RegExp(`document-upload.*ownerId=${id}.*type=photo_id`));
 });
+
+test("a sheet with typed text asks before it is dismissed", async ({ openApp }) => {
+  const { vendorAdmin } = await createVendor();
+  const page = await openApp(vendorAdmin, { path: "/people/groups" });
+  await page.getByRole("button", { name: "Add group" }).first().click();
+  await page.getByLabel("Group name").fill("Weekend crew");
+
+  await page.getByRole("button", { name: "Close" }).click({ position: { x: 20, y: 200 } });
+
+  await expect(page.getByText("Discard your changes?")).toBeVisible();
+  await expect(page.getByLabel("Group name")).toHaveValue("Weekend crew");
+});

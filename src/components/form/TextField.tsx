@@ -1,8 +1,9 @@
 import type { Icon } from "iconsax-react-nativejs";
 import Sms from "iconsax-react-nativejs/dist/esm/Sms";
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 import type { TextInputProps } from "react-native";
 import type { FieldBinding } from "../../hooks/useForm";
+import { SheetEditContext } from "../sheets/SheetEditContext";
 import { FieldFrame, type FieldLabelProps } from "./FieldFrame";
 import { TextBox } from "./TextBox";
 
@@ -18,12 +19,19 @@ export function TextField({
   onChange,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const markSheetEdited = useContext(SheetEditContext);
+
+  function handleChange(text: string): void {
+    markSheetEdited?.();
+    onChange(text);
+  }
+
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <TextBox
         aria-label={label}
         hasError={Boolean(error)}
-        onChangeText={onChange}
+        onChangeText={handleChange}
         {...inputProps}
       />
     </FieldFrame>

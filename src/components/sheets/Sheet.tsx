@@ -1,11 +1,17 @@
 import {
-  BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from "react";
+import Trash from "iconsax-react-nativejs/dist/esm/Trash";
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   BackHandler,
@@ -17,10 +23,13 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MembershipContext } from "../../hooks/useMembership";
-import { useTheme } from "../../theme/theme";
-import { radius, spacing } from "../../theme/tokens";
+import { spacing } from "../../theme/tokens";
 import { AppText } from "../AppText";
+import { Banner } from "../Banner";
 import { IsInSheetContext } from "./IsInSheetContext";
+import { SheetEditContext } from "./SheetEditContext";
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts";
+import { useDiscardGuard } from "./useDiscardGuard";
 
 const MAX_WIDTH = 560;
 
@@ -40,6 +49,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Once text has been typed into it, dismissing it asks first. */
 export function Sheet({
   control,
   title,
@@ -48,6 +58,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { isOpen, close } = control;
+  const { t } = useTranslation();
+  const { isEdited, isConfirming, markEdited, requestConfirmation } = useDiscardGuard(isOpen);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
@@ -66,11 +78,19 @@ export function Sheet({
   useEffect(() => {
     if (!isOpen || Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      close();
+      if (isEdited) requestConfirmation();
+      else close();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, close]);
+  }, [isOpen, isEdited, requestConfirmation, close]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} onPress={isEdited ? requestConfirmation : undefined} />
+    ),
+    [isEdited, requestConfirmation],
+  );
 
   function handleDismiss(): void {
     isPresentedRef.current = false;
@@ -83,13 +103,14 @@ export function Sheet({
       onDismiss={handleDismiss}
       stackBehavior="push"
       enableContentPanningGesture={isContentDraggable}
+      enablePanDownToClose={!isEdited}
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.large}
       // By default screen readers see the whole sheet as one slider.
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      backdropComponent={SheetBackdrop}
+      backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
@@ -107,8 +128,19 @@ export function Sheet({
             </AppText>
             {subtitle ? <AppText color="textSecondary">{subtitle}</AppText> : null}
           </View>
+          {isConfirming && (
+            <Banner
+              tone="warning"
+              icon={Trash}
+              title={t("common.discardTitle")}
+              message={t("common.discardMessage")}
+              action={{ label: t("common.discard"), onPress: close }}
+            />
+          )}
           <MembershipContext value={membership}>
-            <IsInSheetContext value>{children}</IsInSheetContext>
+            <IsInSheetContext value>
+              <SheetEditContext value={markEdited}>{children}</SheetEditContext>
+            </IsInSheetContext>
           </MembershipContext>
         </View>
       </BottomSheetScrollView>
@@ -116,41 +148,7 @@ export function Sheet({
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t("common.close")}
-    />
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  const { colors } = useTheme();
-  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
-}
-
-function SheetHandle(): ReactElement {
-  const { colors } = useTheme();
-  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
-}
-
 const styles = StyleSheet.create({
-  background: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    pointerEvents: "none",
-  },
-  handle: {
-    alignSelf: "center",
-    width: 40,
-    height: 5,
-    marginVertical: spacing.gap,
-    borderRadius: radius.round,
-  },
   content: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingTop: spacing.tight },
   header: { gap: spacing.tight },
 });

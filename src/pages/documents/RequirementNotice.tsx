@@ -23,7 +23,7 @@ export function RequirementNotice({ facility, type }: RequirementNoticeProps): R
   if (requirement?.status === "rejected") {
     return (
       <Banner
-        tone="warning"
+        tone="danger"
         title={t("documents.upload.lastRejected", { facilityName })}
         message={requirement.document?.reason}
       />
