@@ -152,42 +152,6 @@ const injectedRtkApi = api
         query: () => ({ url: `/me`, method: "DELETE" }),
         invalidatesTags: [],
       }),
-      listVendors: build.query<ListVendorsApiResponse, ListVendorsApiArg>({
-        query: (queryArg) => ({
-          url: `/vendors`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ["employee", "vendor"],
-      }),
-      createVendor: build.mutation<CreateVendorApiResponse, CreateVendorApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/vendors`,
-            method: "POST",
-            body: queryArg.body,
-          }),
-          invalidatesTags: ["account"],
-        },
-      ),
-      getVendor: build.query<GetVendorApiResponse, GetVendorApiArg>({
-        query: (queryArg) => ({
-          url: `/vendors/${encodeURIComponent(String(queryArg.id))}`,
-        }),
-        providesTags: ["document", "employee", "facility", "vendor"],
-      }),
-      updateVendor: build.mutation<UpdateVendorApiResponse, UpdateVendorApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/vendors/${encodeURIComponent(String(queryArg.id))}`,
-            method: "PATCH",
-            body: queryArg.body,
-          }),
-          invalidatesTags: ["vendor", "account"],
-        },
-      ),
       decideVendorAccess: build.mutation<
         DecideVendorAccessApiResponse,
         DecideVendorAccessApiArg
@@ -1313,6 +1277,42 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["staff", "account"],
       }),
+      listVendors: build.query<ListVendorsApiResponse, ListVendorsApiArg>({
+        query: (queryArg) => ({
+          url: `/vendors`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["employee", "vendor"],
+      }),
+      createVendor: build.mutation<CreateVendorApiResponse, CreateVendorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vendors`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["account"],
+        },
+      ),
+      getVendor: build.query<GetVendorApiResponse, GetVendorApiArg>({
+        query: (queryArg) => ({
+          url: `/vendors/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["document", "employee", "facility", "vendor"],
+      }),
+      updateVendor: build.mutation<UpdateVendorApiResponse, UpdateVendorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vendors/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PATCH",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["vendor", "account"],
+        },
+      ),
       joinVendor: build.mutation<JoinVendorApiResponse, JoinVendorApiArg>({
         query: (queryArg) => ({
           url: `/vendors/join`,
@@ -1507,33 +1507,6 @@ export type UpdateAccountApiArg = {
 };
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = void;
-export type ListVendorsApiResponse = /** status 200 Success */ {
-  items: VendorSummary[];
-  nextCursor: string | null;
-};
-export type ListVendorsApiArg = {
-  cursor?: string;
-  limit?: number;
-};
-export type CreateVendorApiResponse = /** status 201 Success */ VendorProfile;
-export type CreateVendorApiArg = {
-  body: {
-    name: string;
-    contactEmail: string;
-  };
-};
-export type GetVendorApiResponse = /** status 200 Success */ Vendor;
-export type GetVendorApiArg = {
-  id: string;
-};
-export type UpdateVendorApiResponse = /** status 200 Success */ VendorProfile;
-export type UpdateVendorApiArg = {
-  id: string;
-  body: {
-    name?: string;
-    contactEmail?: string;
-  };
-};
 export type DecideVendorAccessApiResponse = /** status 200 Success */ Vendor;
 export type DecideVendorAccessApiArg = {
   id: string;
@@ -2252,6 +2225,33 @@ export type RemoveStaffMemberApiResponse = unknown;
 export type RemoveStaffMemberApiArg = {
   id: string;
 };
+export type ListVendorsApiResponse = /** status 200 Success */ {
+  items: VendorSummary[];
+  nextCursor: string | null;
+};
+export type ListVendorsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateVendorApiResponse = /** status 201 Success */ VendorProfile;
+export type CreateVendorApiArg = {
+  body: {
+    name: string;
+    contactEmail: string;
+  };
+};
+export type GetVendorApiResponse = /** status 200 Success */ Vendor;
+export type GetVendorApiArg = {
+  id: string;
+};
+export type UpdateVendorApiResponse = /** status 200 Success */ VendorProfile;
+export type UpdateVendorApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    contactEmail?: string;
+  };
+};
 export type JoinVendorApiResponse = /** status 200 Success */ Employee;
 export type JoinVendorApiArg = {
   body: {
@@ -2392,20 +2392,6 @@ export type Account = {
 };
 export type VendorStatus =
   "pending" | "approved" | "denied" | "suspended" | "locked";
-export type VendorSummary = {
-  id: string;
-  name: string;
-  /** Enabled employees; for a facility, only those submitted to it */
-  employeeCount: number;
-  /** Sent to facility admins only */
-  status?: VendorStatus;
-};
-export type VendorProfile = {
-  id: string;
-  name: string;
-  contactEmail: string;
-  inviteCode: string;
-};
 export type DocumentType =
   | "general_liability"
   | "workers_compensation"
@@ -3244,6 +3230,20 @@ export type StaffMember = {
   locationIds: string[];
 };
 export type FacilityRole = "admin" | "security";
+export type VendorSummary = {
+  id: string;
+  name: string;
+  /** Enabled employees; for a facility, only those submitted to it */
+  employeeCount: number;
+  /** Sent to facility admins only */
+  status?: VendorStatus;
+};
+export type VendorProfile = {
+  id: string;
+  name: string;
+  contactEmail: string;
+  inviteCode: string;
+};
 export const {
   useListAccessOverridesQuery,
   useLazyListAccessOverridesQuery,
@@ -3261,12 +3261,6 @@ export const {
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
   useDeleteAccountMutation,
-  useListVendorsQuery,
-  useLazyListVendorsQuery,
-  useCreateVendorMutation,
-  useGetVendorQuery,
-  useLazyGetVendorQuery,
-  useUpdateVendorMutation,
   useDecideVendorAccessMutation,
   useListReviewItemsQuery,
   useLazyListReviewItemsQuery,
@@ -3414,6 +3408,12 @@ export const {
   useLazyGetStaffMemberQuery,
   useUpdateStaffMemberMutation,
   useRemoveStaffMemberMutation,
+  useListVendorsQuery,
+  useLazyListVendorsQuery,
+  useCreateVendorMutation,
+  useGetVendorQuery,
+  useLazyGetVendorQuery,
+  useUpdateVendorMutation,
   useJoinVendorMutation,
   useRegenerateVendorInviteCodeMutation,
   useListVisitsQuery,

@@ -1,7 +1,12 @@
 import { expect, it } from "vitest";
 import { accessOverrides } from "../../src/db/schema/accessOverrides.js";
 import { HOUR_MS, MINUTE_MS } from "../../src/utils/durations.js";
-import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
+import {
+  createLobbyStaffMember,
+  createLocation,
+  createStaffMember,
+} from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { buildOverrideInput, grantVisit, scanLocation } from "../support/fixtures/visits.js";
 import { listAuditEvents, listRows } from "../support/rows.js";
@@ -107,11 +112,7 @@ it("lists running and upcoming overrides, but not ended or revoked ones", async 
 
 it("hides other locations' overrides from a limited admin", async () => {
   const tenant = await createTenantWithoutHours();
-  const lobby = await createLocation(tenant.facility);
-  const limitedAdmin = await createStaffMember(tenant.facility, {
-    role: "admin",
-    locationIds: [lobby.id],
-  });
+  const limitedAdmin = await createLobbyStaffMember(tenant.facility, "admin");
   await createOverride(tenant);
 
   expect((await limitedAdmin.api.get("/access-overrides")).body.items).toEqual([]);
@@ -147,9 +148,6 @@ it.each([
 ])("names %s and stores nothing when it is %j", async (field, value) => {
   const response = await createOverride(await createTenantWithoutHours(), { [field]: value });
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
   expect(await listRows(accessOverrides)).toEqual([]);
 });

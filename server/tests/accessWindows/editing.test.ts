@@ -1,11 +1,12 @@
 import { expect, it } from "vitest";
 import { accessWindows } from "../../src/db/schema/schedule.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
 import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { buildAccessWindowBody } from "../support/fixtures/schedule.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGroup, createVendor, linkVendor } from "../support/fixtures/vendors.js";
 import { listAuditEvents, listRows } from "../support/rows.js";
 import { connectSocket } from "../support/socketClient.js";
-import { buildAccessWindowBody } from "./buildAccessWindowBody.js";
 
 function postAccessWindow(tenant, values) {
   return tenant.admin.api.post("/access-windows").send(buildAccessWindowBody(tenant, values));
@@ -36,10 +37,7 @@ it.each([
 ])("returns 400 naming %s for %j", async (field, values) => {
   const response = await postAccessWindow(await createTenant(), values);
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
 });
 
 it("returns 400 for a group of another linked vendor", async () => {
@@ -50,10 +48,7 @@ it("returns 400 for a group of another linked vendor", async () => {
 
   const response = await postAccessWindow(tenant, { groupId: group.id });
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { groupId: expect.any(String) } },
-  });
+  expectInvalidField(response, "groupId");
 });
 
 it("saves one window to several locations", async () => {
@@ -98,7 +93,7 @@ it("returns 400 when a new toDate precedes the stored fromDate", async () => {
     .patch(`/access-windows/${accessWindow.id}`)
     .send({ toDate: "2027-01-09" });
 
-  expect(response).toMatchObject({ status: 400, body: { fields: { toDate: expect.any(String) } } });
+  expectInvalidField(response, "toDate");
 });
 
 it("deletes a window", async () => {

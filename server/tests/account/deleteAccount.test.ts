@@ -5,13 +5,14 @@ import { portraits } from "../../src/db/schema/employees.js";
 import { invitations } from "../../src/db/schema/invitations.js";
 import { vendors } from "../../src/db/schema/vendors.js";
 import { visits } from "../../src/db/schema/visits.js";
+import { createTenantLockedByPhotoId } from "../support/fixtures/approvals.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { createFacility } from "../support/fixtures/facilities.js";
 import { endRollCall, markEntry, startRollCall } from "../support/fixtures/rollCalls.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createUser } from "../support/fixtures/users.js";
 import { createVendor, createVendorAdmin } from "../support/fixtures/vendors.js";
-import { createGrantedVisit, createVisit } from "../support/fixtures/visits.js";
+import { createGrantedVisit, createVisit, fetchVisit } from "../support/fixtures/visits.js";
 import { listRows } from "../support/rows.js";
 import { connectSocket } from "../support/socketClient.js";
 import { clock, database, fileGateway, runPendingJobs } from "../support/testServer.js";
@@ -75,7 +76,7 @@ it("keeps the name and times in the facility's visit log", async () => {
 
   await employee.api.delete("/me").expect(204);
 
-  expect((await admin.api.get(`/visits/${visit.id}`)).body).toMatchObject({
+  expect(await fetchVisit(admin, visit)).toMatchObject({
     employeeName: "Marisol Vega",
     decidedAt: visit.decidedAt.toISOString(),
     checkOutAt: checkOutAt.toISOString(),
@@ -94,11 +95,7 @@ it("flags the visit of an employee who is on site", async () => {
 });
 
 it("lifts a lock that the employee's expired ID caused", async () => {
-  const { employee } = await createTenant({
-    facility: { lockoutOnExpiry: true },
-    photoId: { expiresOn: "2027-01-10" },
-    facilityVendor: { status: "locked" },
-  });
+  const { employee } = await createTenantLockedByPhotoId();
 
   await employee.api.delete("/me");
 

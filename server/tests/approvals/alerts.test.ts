@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { runInTransaction } from "../../src/db/unitOfWork.js";
 import { notifyRecipients } from "../../src/modules/notifications/notifyRecipients.js";
-import { listNotificationsByKind } from "../support/fixtures/approvals.js";
+import { listNotificationsByKind } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { dependencies } from "../support/testServer.js";
 

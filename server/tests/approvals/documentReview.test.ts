@@ -1,7 +1,9 @@
 import { expect, it } from "vitest";
-import { getVendorStatus, listNotificationsByKind } from "../support/fixtures/approvals.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
+import { getVendorStatus } from "../support/fixtures/approvals.js";
 import { linkDocument } from "../support/fixtures/documents.js";
 import { createFacility, createStaffMember } from "../support/fixtures/facilities.js";
+import { listNotificationsByKind } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { linkVendor } from "../support/fixtures/vendors.js";
 import { listAuditEvents } from "../support/rows.js";
@@ -26,7 +28,7 @@ it("requires a reason for a rejection", async () => {
 
   const response = await reviewDocument(admin, insurance, { status: "rejected" });
 
-  expect(response).toMatchObject({ status: 400, body: { fields: { reason: expect.any(String) } } });
+  expectInvalidField(response, "reason");
 });
 
 it.each(["vendorAdmin", "employee"])("tells the %s why an ID was rejected", async (member) => {

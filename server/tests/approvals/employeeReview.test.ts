@@ -1,11 +1,11 @@
 import { expect, it } from "vitest";
-import { listNotificationsByKind } from "../support/fixtures/approvals.js";
-import { linkEmployee } from "../support/fixtures/employees.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
+import { linkEmployee, uploadPortrait } from "../support/fixtures/employees.js";
 import { createFacility, createStaffMember } from "../support/fixtures/facilities.js";
-import { SAMPLE_JPEG } from "../support/fixtures/images.js";
+import { listNotificationsByKind } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { linkVendor } from "../support/fixtures/vendors.js";
-import { createGrantedVisit } from "../support/fixtures/visits.js";
+import { createGrantedVisit, fetchVisit } from "../support/fixtures/visits.js";
 import { listAuditEvents } from "../support/rows.js";
 
 const PENDING = { facilityEmployee: { status: "pending" } };
@@ -15,13 +15,6 @@ function reviewEmployee({ admin, employee }, decision) {
   return admin.api
     .patch(`/employees/${employee.id}/review`)
     .send({ portraitId: employee.portraitId, ...decision });
-}
-
-async function replacePortrait(employee) {
-  await employee.api
-    .put(`/employees/${employee.id}/portrait`)
-    .attach("file", SAMPLE_JPEG, "portrait.jpg")
-    .expect(200);
 }
 
 it("approves a pending employee", async () => {
@@ -46,15 +39,12 @@ it.each([
 ])("names %s when the decision lacks it", async (field, decision) => {
   const response = await reviewEmployee(await createTenant(PENDING), decision);
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
 });
 
 it("returns 409 when the portrait changed after the reviewer viewed it", async () => {
   const tenant = await createTenant(PENDING);
-  await replacePortrait(tenant.employee);
+  await uploadPortrait(tenant.employee).expect(200);
 
   const response = await reviewEmployee(tenant, { status: "approved" });
 
@@ -86,14 +76,13 @@ it("flags the open visit of a rejected employee", async () => {
 
   await reviewEmployee(tenant, REJECTION);
 
-  const response = await tenant.security.api.get(`/visits/${visit.id}`);
-  expect(response.body.flag).toBe("employee_rejected");
+  expect((await fetchVisit(tenant.security, visit)).flag).toBe("employee_rejected");
 });
 
 it("shows the reviewer the earlier rejection after a new portrait", async () => {
   const tenant = await createTenant(PENDING);
   await reviewEmployee(tenant, REJECTION);
-  await replacePortrait(tenant.employee);
+  await uploadPortrait(tenant.employee).expect(200);
 
   const response = await tenant.admin.api.get(`/employees/${tenant.employee.id}/review`);
 

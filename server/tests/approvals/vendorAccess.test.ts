@@ -1,13 +1,11 @@
 import { expect, it } from "vitest";
-import {
-  createLockedTenant,
-  getVendorStatus,
-  listNotificationsByKind,
-} from "../support/fixtures/approvals.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
+import { createLockedTenant, getVendorStatus } from "../support/fixtures/approvals.js";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { listNotificationsByKind } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { linkVendor } from "../support/fixtures/vendors.js";
-import { createGrantedVisit } from "../support/fixtures/visits.js";
+import { createGrantedVisit, fetchVisit } from "../support/fixtures/visits.js";
 import { listAuditEvents } from "../support/rows.js";
 import { connectSocket } from "../support/socketClient.js";
 
@@ -29,13 +27,13 @@ it("approves a pending vendor", async () => {
 it.each(["denied", "suspended"])("requires a reason for status %s", async (status) => {
   const response = await decideAccess(await createTenant(), { status });
 
-  expect(response).toMatchObject({ status: 400, body: { fields: { reason: expect.any(String) } } });
+  expectInvalidField(response, "reason");
 });
 
 it.each(["pending", "locked"])("refuses status %s as a decision", async (status) => {
   const response = await decideAccess(await createTenant(), { status, reason: "By hand" });
 
-  expect(response).toMatchObject({ status: 400, body: { fields: { status: expect.any(String) } } });
+  expectInvalidField(response, "status");
 });
 
 it("tells the vendor admin the reason for a suspension", async () => {
@@ -91,8 +89,7 @@ it("flags the open visit of a suspended vendor's employee", async () => {
 
   await decideAccess(tenant, SUSPENSION);
 
-  const response = await tenant.security.api.get(`/visits/${visit.id}`);
-  expect(response.body.flag).toBe("vendor_suspended");
+  expect((await fetchVisit(tenant.security, visit)).flag).toBe("vendor_suspended");
 });
 
 it("clears the flag when the vendor is reinstated", async () => {
@@ -102,8 +99,7 @@ it("clears the flag when the vendor is reinstated", async () => {
 
   await decideAccess(tenant, APPROVAL);
 
-  const response = await tenant.security.api.get(`/visits/${visit.id}`);
-  expect(response.body.flag).toBeNull();
+  expect((await fetchVisit(tenant.security, visit)).flag).toBeNull();
 });
 
 it("does not lift a lock by approving the vendor", async () => {

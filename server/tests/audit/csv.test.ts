@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
-import { parseCsv } from "../reports/support.js";
+import { createAuditEvents } from "../support/fixtures/audit.js";
 import { createFacility } from "../support/fixtures/facilities.js";
-import { createAuditEvents } from "./auditFixtures.js";
+import { parseCsv } from "../support/parseCsv.js";
 
 async function downloadRecords(admin, query = {}) {
   const response = await admin.api

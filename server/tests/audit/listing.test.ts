@@ -1,11 +1,11 @@
 import { expect, it } from "vitest";
 import openApi from "../../openapi.json" with { type: "json" };
+import { createAuditEvents, fetchAuditEvents } from "../support/fixtures/audit.js";
 import {
   createFacility,
   createLocation,
   createStaffMember,
 } from "../support/fixtures/facilities.js";
-import { createAuditEvents, fetchAuditEvents } from "./auditFixtures.js";
 
 async function listSubjectNames(admin, query?) {
   return (await fetchAuditEvents(admin, query)).map(({ subjectName }) => subjectName);

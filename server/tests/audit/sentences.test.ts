@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
+import { createAuditEvents, fetchAuditEvents } from "../support/fixtures/audit.js";
 import { createStaffMember } from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createVisit, grantVisit, scanLocation } from "../support/fixtures/visits.js";
-import { createAuditEvents, fetchAuditEvents } from "./auditFixtures.js";
 
 it("says who rejected a document and why", async () => {
   const { admin, photoId } = await createTenant({ photoIdReview: { status: "submitted" } });

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { createLobbyStaffMember } from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { connectSocket } from "../support/socketClient.js";
 
@@ -38,11 +38,7 @@ it.each(["admin", "security", "vendorAdmin", "employee"])(
 
 it("emits nothing to staff limited to another location", async () => {
   const { facility, admin, location } = await createTenant();
-  const lobby = await createLocation(facility, { name: "Lobby" });
-  const lobbyOfficer = await createStaffMember(facility, {
-    role: "security",
-    locationIds: [lobby.id],
-  });
+  const lobbyOfficer = await createLobbyStaffMember(facility, "security");
   const socket = await connectSocket(lobbyOfficer);
 
   await admin.api.patch(`/locations/${location.id}`).send({ name: "North dock" });

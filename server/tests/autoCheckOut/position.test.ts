@@ -2,7 +2,8 @@ import { describe, expect, it } from "vitest";
 import { notifications } from "../../src/db/schema/notifications.js";
 import { visits } from "../../src/db/schema/visits.js";
 import { createEmployee } from "../support/fixtures/employees.js";
-import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { createLobbyStaffMember } from "../support/fixtures/facilities.js";
+import { fetchNotifications } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGrantedVisit } from "../support/fixtures/visits.js";
 import { listAuditEvents, listRows } from "../support/rows.js";
@@ -41,8 +42,9 @@ it("acceptance check 7: two fixes 500 m away check the employee out and notify t
   const { state } = await sendFixes({ lat: 40.0045, lng: -74 }, { lat: 40.0045, lng: -74 });
 
   expect(state).toBe("auto_checked_out");
-  const response = await admin.api.get("/notifications");
-  expect(response.body.items).toMatchObject([{ kind: "auto_check_out", visitId: visit.id }]);
+  expect(await fetchNotifications(admin)).toMatchObject([
+    { kind: "auto_check_out", visitId: visit.id },
+  ]);
 });
 
 describe("the visit stays granted after", () => {
@@ -105,20 +107,18 @@ describe("an automatic check-out", () => {
 
     await sendFixes(OUTSIDE, OUTSIDE);
 
-    const response = await employee.api.get("/notifications");
-    expect(response.body.items).toMatchObject([
+    expect(await fetchNotifications(employee)).toMatchObject([
       { kind: "auto_check_out", body: "You left Loading dock, so we checked you out." },
     ]);
   });
 
   it("does not notify an admin who is limited to another location", async () => {
     const { facility, sendFixes } = await createOnSiteEmployee();
-    const lobby = await createLocation(facility, { name: "Lobby" });
-    const admin = await createStaffMember(facility, { role: "admin", locationIds: [lobby.id] });
+    const admin = await createLobbyStaffMember(facility, "admin");
 
     await sendFixes(OUTSIDE, OUTSIDE);
 
-    expect((await admin.api.get("/notifications")).body.items).toEqual([]);
+    expect(await fetchNotifications(admin)).toEqual([]);
   });
 
   it("updates the Live board", async () => {

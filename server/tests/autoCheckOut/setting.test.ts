@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createGrantedVisit, createVisit } from "../support/fixtures/visits.js";
+import { createGrantedVisit, createVisit, fetchVisit } from "../support/fixtures/visits.js";
 import { listAuditEvents } from "../support/rows.js";
 
 function setAutoCheckOut(employee, visit, isEnabled) {
@@ -13,7 +13,7 @@ it("shows security that a waiting employee's phone is tracking", async () => {
 
   await setAutoCheckOut(employee, visit, true);
 
-  expect((await security.api.get(`/visits/${visit.id}`)).body.isAutoCheckOutEnabled).toBe(true);
+  expect((await fetchVisit(security, visit)).isAutoCheckOutEnabled).toBe(true);
 });
 
 it("returns a visit to manual check-out", async () => {

@@ -1,15 +1,12 @@
 import { expect, it } from "vitest";
+import { expectInvalidField } from "../support/expectInvalidField.js";
+import { createTenantWithElevator, postBooking } from "../support/fixtures/bookings.js";
 import { createEmployee } from "../support/fixtures/employees.js";
-import {
-  createLocation,
-  createResource,
-  createStaffMember,
-} from "../support/fixtures/facilities.js";
+import { createLobbyStaffMember, createResource } from "../support/fixtures/facilities.js";
 import { createBooking } from "../support/fixtures/schedule.js";
 import { createGroup } from "../support/fixtures/vendors.js";
 import { listAuditEvents } from "../support/rows.js";
 import { connectSocket } from "../support/socketClient.js";
-import { createTenantWithElevator, postBooking } from "./bookingRequests.js";
 
 it.each([
   ["standard time", "2027-01-11", "09:00", "2027-01-11T14:00:00.000Z"],
@@ -41,10 +38,7 @@ it.each([
 ])("returns 400 naming %s for %j", async (field, values) => {
   const response = await postBooking(await createTenantWithElevator(), values);
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
 });
 
 it("returns 400 for both an employee and a group", async () => {
@@ -53,10 +47,7 @@ it("returns 400 for both an employee and a group", async () => {
 
   const response = await postBooking(tenant, { employeeId: tenant.employee.id, groupId: group.id });
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { groupId: expect.any(String) } },
-  });
+  expectInvalidField(response, "groupId");
 });
 
 it("names the group and its vendor", async () => {
@@ -100,8 +91,7 @@ it("returns 409 for a disabled resource", async () => {
 
 it("returns 404 to an admin limited to another location", async () => {
   const { facility, elevator } = await createTenantWithElevator();
-  const lobby = await createLocation(facility, { name: "Lobby" });
-  const admin = await createStaffMember(facility, { role: "admin", locationIds: [lobby.id] });
+  const admin = await createLobbyStaffMember(facility, "admin");
 
   const response = await postBooking({ admin, elevator });
 

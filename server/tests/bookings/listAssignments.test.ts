@@ -1,11 +1,11 @@
 import { expect, it } from "vitest";
 import { listAssignments } from "../../src/modules/bookings/listAssignments.js";
+import { createTenantWithElevator, postBooking } from "../support/fixtures/bookings.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { createFacility, createLocation, createResource } from "../support/fixtures/facilities.js";
 import { createBooking } from "../support/fixtures/schedule.js";
 import { createGroup } from "../support/fixtures/vendors.js";
 import { clock, database } from "../support/testServer.js";
-import { createTenantWithElevator, postBooking } from "./bookingRequests.js";
 
 function listEmployeeAssignments(facility, employees) {
   const subjects = employees.map(({ id, groupId }) => ({

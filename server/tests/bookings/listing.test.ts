@@ -1,21 +1,21 @@
 import { expect, it } from "vitest";
+import { createTenantWithElevator, postBooking } from "../support/fixtures/bookings.js";
 import { createEmployee, linkEmployee } from "../support/fixtures/employees.js";
 import {
+  createLobbyStaffMember,
   createLocation,
   createResource,
-  createStaffMember,
 } from "../support/fixtures/facilities.js";
 import { createBooking } from "../support/fixtures/schedule.js";
 import { createGroup, createVendor } from "../support/fixtures/vendors.js";
 import { clock } from "../support/testServer.js";
-import { createTenantWithElevator, postBooking } from "./bookingRequests.js";
 
 async function listBookings(member, query = {}) {
   const response = await member.api.get("/bookings").query(query);
   return response.body.items;
 }
 
-async function bookNewDock(location, values) {
+async function createDockBooking(location, values) {
   return createBooking(await createResource(location), values);
 }
 
@@ -44,7 +44,7 @@ it("lists the bookings that have not ended when no date is given", async () => {
 it("filters by location", async () => {
   const { facility, admin, elevator } = await createTenantWithElevator();
   const lobby = await createLocation(facility, { name: "Lobby" });
-  const { id } = await bookNewDock(lobby);
+  const { id } = await createDockBooking(lobby);
   await createBooking(elevator);
 
   expect(await listBookings(admin, { locationId: lobby.id })).toMatchObject([{ id }]);
@@ -52,16 +52,15 @@ it("filters by location", async () => {
 
 it("omits the facility's holds with hasAssignee", async () => {
   const { location, security, employee } = await createTenantWithElevator();
-  const { id } = await bookNewDock(location, { employeeId: employee.id });
-  await bookNewDock(location);
+  const { id } = await createDockBooking(location, { employeeId: employee.id });
+  await createDockBooking(location);
 
   expect(await listBookings(security, { hasAssignee: true })).toMatchObject([{ id }]);
 });
 
 it("hides the bookings outside a location limit", async () => {
   const { facility, elevator } = await createTenantWithElevator();
-  const lobby = await createLocation(facility, { name: "Lobby" });
-  const officer = await createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
+  const officer = await createLobbyStaffMember(facility, "security");
   await createBooking(elevator);
 
   expect(await listBookings(officer)).toEqual([]);
@@ -71,9 +70,9 @@ it("shows a vendor admin only the vendor's own bookings", async () => {
   const { location, vendorAdmin, employee } = await createTenantWithElevator();
   const { vendor: otherVendor } = await createVendor();
   const otherGroup = await createGroup(otherVendor);
-  const { id } = await bookNewDock(location, { employeeId: employee.id });
-  await bookNewDock(location, { groupId: otherGroup.id });
-  await bookNewDock(location);
+  const { id } = await createDockBooking(location, { employeeId: employee.id });
+  await createDockBooking(location, { groupId: otherGroup.id });
+  await createDockBooking(location);
 
   expect(await listBookings(vendorAdmin)).toMatchObject([{ id }]);
 });
@@ -83,8 +82,8 @@ it("shows an employee their group's booking and not a colleague's", async () => 
   const group = await createGroup(vendor);
   const employee = await createEmployee(vendor, { groupId: group.id });
   await linkEmployee(facility, employee);
-  const { id } = await bookNewDock(location, { groupId: group.id });
-  await bookNewDock(location, { employeeId: colleague.id });
+  const { id } = await createDockBooking(location, { groupId: group.id });
+  await createDockBooking(location, { employeeId: colleague.id });
 
   expect(await listBookings(employee)).toMatchObject([{ id }]);
 });

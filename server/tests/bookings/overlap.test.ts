@@ -1,9 +1,9 @@
 import { expect, it } from "vitest";
 import { bookings } from "../../src/db/schema/schedule.js";
+import { createTenantWithElevator, postBooking } from "../support/fixtures/bookings.js";
 import { createResource } from "../support/fixtures/facilities.js";
 import { createBooking } from "../support/fixtures/schedule.js";
 import { listRows } from "../support/rows.js";
-import { createTenantWithElevator, postBooking } from "./bookingRequests.js";
 
 it("names the conflicting times when a booking overlaps another on the same elevator", async () => {
   const tenant = await createTenantWithElevator();
@@ -29,7 +29,7 @@ it.each([
   ["12:59", "14:00", 409],
   ["10:00", "11:00", 409],
   ["08:00", "14:00", 409],
-])("with 09:00–13:00 booked, answers %s–%s with %i", async (startTime, endTime, status) => {
+])("with 09:00–13:00 booked, a booking of %s–%s returns %i", async (startTime, endTime, status) => {
   const tenant = await createTenantWithElevator();
   await postBooking(tenant, { startTime: "09:00", endTime: "13:00" });
 

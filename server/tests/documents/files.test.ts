@@ -1,13 +1,10 @@
 import { degrees, rgb } from "pdf-lib";
 import sharp from "sharp";
 import { expect, it, vi } from "vitest";
+import { uploadCertificate } from "../support/fixtures/documents.js";
+import { createImage } from "../support/fixtures/images.js";
+import { createPasswordProtectedPdf, createPdf } from "../support/fixtures/pdfs.js";
 import { createVendor } from "../support/fixtures/vendors.js";
-import {
-  createImage,
-  createPasswordProtectedPdf,
-  createPdf,
-  uploadCertificate,
-} from "./support.js";
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
 

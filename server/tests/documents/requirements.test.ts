@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { createTenant } from "../support/fixtures/tenant.js";
+import { joinSecondFacility } from "../support/fixtures/vendors.js";
 import { clock } from "../support/testServer.js";
-import { joinSecondFacility } from "./support.js";
 
 async function listCompanyRequirements({ vendor, vendorAdmin }) {
   const response = await vendorAdmin.api

@@ -6,9 +6,10 @@ import {
 } from "../../src/modules/documents/shareDocuments.js";
 import { createEmployeeDocument, createVendorDocument } from "../support/fixtures/documents.js";
 import { linkEmployee } from "../support/fixtures/employees.js";
+import { fetchNotifications } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
+import { joinSecondFacility } from "../support/fixtures/vendors.js";
 import { dependencies } from "../support/testServer.js";
-import { joinSecondFacility } from "./support.js";
 
 function shareDocument(user, document, facility) {
   return user.api.post(`/documents/${document.id}/share`).send({ facilityId: facility.id });
@@ -34,7 +35,7 @@ it("notifies the admins once when a document is shared twice", async () => {
   await shareDocument(vendorAdmin, insurance, facility);
   await shareDocument(vendorAdmin, insurance, facility);
 
-  expect((await admin.api.get("/notifications")).body.items).toHaveLength(1);
+  expect(await fetchNotifications(admin)).toHaveLength(1);
 });
 
 it("keeps a rejection when the document is shared again", async () => {

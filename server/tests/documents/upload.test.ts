@@ -2,14 +2,17 @@ import { randomUUID } from "node:crypto";
 import { expect, it, vi } from "vitest";
 import { documents } from "../../src/db/schema/documents.js";
 import { UnavailableError } from "../../src/errors.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
+import { uploadCertificate } from "../support/fixtures/documents.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { SAMPLE_JPEG } from "../support/fixtures/images.js";
+import { fetchNotifications } from "../support/fixtures/notifications.js";
+import { createPdf } from "../support/fixtures/pdfs.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createVendor } from "../support/fixtures/vendors.js";
+import { createVendor, joinSecondFacility } from "../support/fixtures/vendors.js";
 import { listAuditEvents, listRows } from "../support/rows.js";
 import { connectSocket } from "../support/socketClient.js";
 import { fileGateway } from "../support/testServer.js";
-import { createPdf, joinSecondFacility, uploadCertificate } from "./support.js";
 
 function uploadAsEmployee(employee, owner = { ownerType: "employee", ownerId: employee.id }) {
   return employee.api
@@ -38,10 +41,7 @@ it("requires facilityIds when the owner has several facilities", async () => {
 
   const response = await uploadCertificate(tenant);
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { facilityIds: expect.any(String) } },
-  });
+  expectInvalidField(response, "facilityIds");
 });
 
 it("submits an upload only to the facilities in facilityIds", async () => {
@@ -99,10 +99,7 @@ it.each([
 
   const response = await uploadCertificate(await createVendor(), values);
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
   expect(writeFile).not.toHaveBeenCalled();
 });
 
@@ -144,7 +141,7 @@ it("notifies the facility's admins", async () => {
 
   const { body: document } = await uploadCertificate(tenant);
 
-  expect((await tenant.admin.api.get("/notifications")).body.items).toMatchObject([
+  expect(await fetchNotifications(tenant.admin)).toMatchObject([
     { kind: "document_submitted", subjectId: document.id },
   ]);
 });

@@ -4,9 +4,9 @@ import { HOUR_MS } from "../../src/utils/durations.js";
 import { createVendorDocument, linkDocument } from "../support/fixtures/documents.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { createTenant } from "../support/fixtures/tenant.js";
+import { joinSecondFacility } from "../support/fixtures/vendors.js";
 import { listAuditEvents } from "../support/rows.js";
 import { clock, database } from "../support/testServer.js";
-import { joinSecondFacility } from "./support.js";
 
 async function listDocumentIds(user, query = {}) {
   const response = await user.api.get("/documents").query(query);

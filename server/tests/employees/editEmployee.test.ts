@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { invitations } from "../../src/db/schema/invitations.js";
 import { linkEmployee } from "../support/fixtures/employees.js";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { fetchNotifications } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGroup, createVendor } from "../support/fixtures/vendors.js";
 import { listAuditEvents, listRows } from "../support/rows.js";
@@ -83,9 +84,9 @@ describe("changing the name", () => {
     const tenant = await createTenant();
     await updateEmployee(tenant.employee, tenant.employee, { fullName: "Marisol Ortiz" });
 
-    const response = await tenant[memberName].api.get("/notifications");
-
-    expect(response.body.items).toMatchObject([{ kind: "employee_identity_changed" }]);
+    expect(await fetchNotifications(tenant[memberName])).toMatchObject([
+      { kind: "employee_identity_changed" },
+    ]);
   });
 
   it("shows the reviewer an earlier rejection", async () => {

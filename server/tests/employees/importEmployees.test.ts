@@ -1,10 +1,10 @@
 import { expect, it } from "vitest";
 import { employees } from "../../src/db/schema/employees.js";
 import { invitations } from "../../src/db/schema/invitations.js";
+import { importFile } from "../support/fixtures/employeeImport.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { createGroup, createVendor } from "../support/fixtures/vendors.js";
 import { listAuditEvents, listRows } from "../support/rows.js";
-import { importFile } from "./importHelpers.js";
 
 const CREW_CSV = "Name,Email,Group\nNoah Kim,noah@example.com,Day crew\nIvy Chen,,Night crew\n";
 

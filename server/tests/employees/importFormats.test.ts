@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { buildWorkbook, previewFile } from "./importHelpers.js";
+import { buildWorkbook, previewFile } from "../support/fixtures/employeeImport.js";
 
 const CLEAN_CSV = "Name,Email,Group\nJosé Núñez,jose@example.com,Day crew\n";
 const EMPLOYEE_SHEET = {

@@ -1,22 +1,14 @@
 import { describe, expect, it } from "vitest";
 import { facilityVendors } from "../../src/db/schema/approvals.js";
+import { createTenantLockedByPhotoId } from "../support/fixtures/approvals.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createGrantedVisit } from "../support/fixtures/visits.js";
+import { createGrantedVisit, fetchVisit } from "../support/fixtures/visits.js";
 import { listRows } from "../support/rows.js";
 
 function postAction({ vendorAdmin, employee, facility }, action) {
   return vendorAdmin.api
     .post(`/employees/${employee.id}/${action}`)
     .send({ facilityId: facility.id });
-}
-
-/** The employee's expired photo ID has locked the vendor. */
-function createLockedTenant() {
-  return createTenant({
-    facility: { lockoutOnExpiry: true },
-    facilityVendor: { status: "locked" },
-    photoId: { expiresOn: "2020-01-01" },
-  });
 }
 
 describe.each([
@@ -28,13 +20,11 @@ describe.each([
     const visit = await createGrantedVisit(tenant.employee, tenant.location);
     await postAction(tenant, action);
 
-    const response = await tenant.security.api.get(`/visits/${visit.id}`);
-
-    expect(response.body.flag).toBe(expectedFlag);
+    expect((await fetchVisit(tenant.security, visit)).flag).toBe(expectedFlag);
   });
 
   it("lifts a lock that the employee's document caused", async () => {
-    const tenant = await createLockedTenant();
+    const tenant = await createTenantLockedByPhotoId();
 
     await postAction(tenant, action);
 
@@ -43,7 +33,7 @@ describe.each([
 });
 
 it("lifts the lock when a name change returns the employee to pending", async () => {
-  const { employee } = await createLockedTenant();
+  const { employee } = await createTenantLockedByPhotoId();
 
   await employee.api.patch(`/employees/${employee.id}`).send({ fullName: "Marisol Ortiz" });
 
@@ -83,13 +73,11 @@ describe("enable", () => {
     await postAction(tenant, "disable");
     await postAction(tenant, "enable");
 
-    const response = await tenant.security.api.get(`/visits/${visit.id}`);
-
-    expect(response.body.flag).toBeNull();
+    expect((await fetchVisit(tenant.security, visit)).flag).toBeNull();
   });
 
   it("locks the vendor again while the employee's document is expired", async () => {
-    const tenant = await createLockedTenant();
+    const tenant = await createTenantLockedByPhotoId();
     await postAction(tenant, "disable");
 
     await postAction(tenant, "enable");

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createEmployeeDocument } from "../support/fixtures/documents.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { fetchNotifications } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createVendor, linkVendor } from "../support/fixtures/vendors.js";
 import { connectSocket } from "../support/socketClient.js";
@@ -118,9 +119,7 @@ describe("a crew", () => {
       await createEmployee(fixture.vendor),
     ]);
 
-    const response = await fixture.admin.api.get("/notifications");
-
-    expect(response.body.items).toMatchObject([
+    expect(await fetchNotifications(fixture.admin)).toMatchObject([
       { body: "Brightline Cleaning submitted 2 employees for approval." },
     ]);
   });

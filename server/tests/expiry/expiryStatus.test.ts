@@ -1,5 +1,9 @@
 import { expect, it } from "vitest";
-import { createLockedTenant, createRenewal } from "../support/fixtures/approvals.js";
+import {
+  createLockedTenant,
+  createRenewal,
+  createTenantLockedByPhotoId,
+} from "../support/fixtures/approvals.js";
 import { createEmployee, linkEmployee } from "../support/fixtures/employees.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 
@@ -55,10 +59,7 @@ it("shows a locked vendor which document caused the lock", async () => {
 });
 
 it("does not show an employee the coworker's document that caused a lock", async () => {
-  const { facility, vendor } = await createLockedTenant({
-    insurance: {},
-    photoId: { expiresOn: "2027-01-10" },
-  });
+  const { facility, vendor } = await createTenantLockedByPhotoId();
   const coworker = await createEmployee(vendor);
   await linkEmployee(facility, coworker);
 

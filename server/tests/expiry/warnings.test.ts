@@ -1,11 +1,8 @@
 import { expect, it } from "vitest";
-import {
-  createRenewal,
-  listNotificationsByKind,
-  triggerExpiryJob,
-} from "../support/fixtures/approvals.js";
+import { createRenewal, triggerExpiryJob } from "../support/fixtures/approvals.js";
 import { createVendorDocument, linkDocument } from "../support/fixtures/documents.js";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { listNotificationsByKind } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createVendor, linkVendor } from "../support/fixtures/vendors.js";
 import { mailGateway, pushGateway, runPendingJobs } from "../support/testServer.js";

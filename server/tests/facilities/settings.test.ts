@@ -1,6 +1,8 @@
 import { expect, it } from "vitest";
 import { facilityVendors } from "../../src/db/schema/approvals.js";
 import { facilities } from "../../src/db/schema/facilities.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
+import { createLockedTenant } from "../support/fixtures/approvals.js";
 import { createFacility, createStaffMember } from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createUser } from "../support/fixtures/users.js";
@@ -68,10 +70,7 @@ it.each([
 
   const response = await admin.api.patch(`/facilities/${facility.id}`).send({ [field]: value });
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
   expect(await listRows(facilities)).toEqual([facility]);
 });
 
@@ -118,11 +117,7 @@ it("locks a vendor with expired insurance when lockout is turned on", async () =
 it.each([{ lockoutOnExpiry: false }, { requiredVendorDocumentTypes: [] }])(
   "lifts a lock on the change %j",
   async (changes) => {
-    const { admin, facility } = await createTenant({
-      facility: { lockoutOnExpiry: true },
-      insurance: { expiresOn: "2027-01-10" },
-      facilityVendor: { status: "locked" },
-    });
+    const { admin, facility } = await createLockedTenant();
 
     await admin.api.patch(`/facilities/${facility.id}`).send(changes);
 

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 import { commitPendingFile, writePendingFile } from "../../src/modules/files/pendingFiles.js";
-import { uploadCertificate } from "../documents/support.js";
+import { uploadCertificate } from "../support/fixtures/documents.js";
+import { uploadPortrait } from "../support/fixtures/employees.js";
 import { SAMPLE_JPEG } from "../support/fixtures/images.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { database, dependencies, fileGateway, runPendingJobs } from "../support/testServer.js";
@@ -12,13 +13,6 @@ beforeEach(async () => {
   tenant = await createTenant();
   vi.spyOn(fileGateway, "writeFile");
 });
-
-function uploadPortrait({ employee }, fields = {}) {
-  return employee.api
-    .put(`/employees/${employee.id}/portrait`)
-    .field(fields)
-    .attach("file", SAMPLE_JPEG, "portrait.jpg");
-}
 
 /** Makes every transaction that writes an audit event fail, until the test ends. */
 async function rejectAuditEvents() {
@@ -44,7 +38,11 @@ async function countRemainingFiles() {
 
 describe.each([
   { kind: "document", uploadFile: uploadCertificate, fileCount: 1 },
-  { kind: "portrait", uploadFile: uploadPortrait, fileCount: 2 },
+  {
+    kind: "portrait",
+    uploadFile: ({ employee }, fields) => uploadPortrait(employee, fields),
+    fileCount: 2,
+  },
 ])("a $kind upload", ({ uploadFile, fileCount }) => {
   it("keeps its files once it has committed", async () => {
     await uploadFile(tenant);

@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { expectInvalidField } from "../support/expectInvalidField.js";
 import { createFacility, createLocation } from "../support/fixtures/facilities.js";
 
 it("returns each row once across pages, also with equal sort values", async () => {
@@ -24,8 +25,5 @@ it.each([
 
   const response = await admin.api.get("/locations").query({ [field]: value });
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
 });

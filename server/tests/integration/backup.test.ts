@@ -5,8 +5,10 @@ import { beforeEach, expect, it } from "vitest";
 import { socketIoAttachments } from "../../src/db/schema/infrastructure.js";
 import { isBackupRunning } from "../../src/modules/backup/queries.js";
 import { deleteStoredFile } from "../../src/modules/files/deleteStoredFile.js";
-import { createPdf, uploadCertificate } from "../documents/support.js";
+import { uploadCertificate } from "../support/fixtures/documents.js";
+import { uploadPortrait } from "../support/fixtures/employees.js";
 import { SAMPLE_JPEG } from "../support/fixtures/images.js";
+import { createPdf } from "../support/fixtures/pdfs.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { scanLocation } from "../support/fixtures/visits.js";
 import { insertRow } from "../support/rows.js";
@@ -33,10 +35,7 @@ async function createActiveTenant() {
   const { employee, location } = tenant;
   await scanLocation(employee, location).expect(200);
   await uploadCertificate(tenant, { content: await createPdf() }).expect(201);
-  await employee.api
-    .put(`/employees/${employee.id}/portrait`)
-    .attach("file", SAMPLE_JPEG, "portrait.jpg")
-    .expect(200);
+  await uploadPortrait(employee).expect(200);
   return tenant;
 }
 

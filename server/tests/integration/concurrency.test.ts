@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { bookings } from "../../src/db/schema/schedule.js";
 import { visits } from "../../src/db/schema/visits.js";
-import { postBooking } from "../bookings/bookingRequests.js";
+import { postBooking } from "../support/fixtures/bookings.js";
 import { createResource } from "../support/fixtures/facilities.js";
 import { createVisit, scanLocation } from "../support/fixtures/visits.js";
 import { listAuditEvents, listRows } from "../support/rows.js";

@@ -2,11 +2,12 @@ import { expect, it } from "vitest";
 import { documents } from "../../src/db/schema/documents.js";
 import { notifications } from "../../src/db/schema/notifications.js";
 import { visits } from "../../src/db/schema/visits.js";
-import { uploadCertificate } from "../documents/support.js";
+import { uploadCertificate } from "../support/fixtures/documents.js";
+import { inviteOfficer } from "../support/fixtures/invitations.js";
 import { grantVisit, scanLocation } from "../support/fixtures/visits.js";
 import { listAuditEvents, listRows } from "../support/rows.js";
 import { fileGateway } from "../support/testServer.js";
-import { createConnectedTenant, inviteOfficer } from "./support/fixtures.js";
+import { createConnectedTenant } from "./support/fixtures.js";
 import { registerDevice, startPushRelay } from "./support/pushRelay.js";
 import { startServerProcess } from "./support/serverProcess.js";
 

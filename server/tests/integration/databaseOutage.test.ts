@@ -2,8 +2,9 @@ import { setTimeout } from "node:timers/promises";
 import { beforeEach, expect, it, onTestFinished } from "vitest";
 import { createDatabase } from "../../src/db/client.js";
 import { createLogger } from "../../src/logger.js";
+import { inviteOfficer } from "../support/fixtures/invitations.js";
 import { scanLocation } from "../support/fixtures/visits.js";
-import { createConnectedTenant, inviteOfficer } from "./support/fixtures.js";
+import { createConnectedTenant } from "./support/fixtures.js";
 import { databaseUrl, openSocket, startServerProcess } from "./support/serverProcess.js";
 import { startTcpProxy } from "./support/tcpProxy.js";
 

@@ -4,9 +4,10 @@ import { request as createRequest } from "node:http";
 import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
 import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished } from "vitest";
-import { createImage, createPdf, uploadCertificate } from "../documents/support.js";
-import { buildWorkbook, importFile } from "../employees/importHelpers.js";
-import { SAMPLE_JPEG } from "../support/fixtures/images.js";
+import { uploadCertificate } from "../support/fixtures/documents.js";
+import { buildWorkbook, importFile } from "../support/fixtures/employeeImport.js";
+import { createImage, SAMPLE_JPEG } from "../support/fixtures/images.js";
+import { createPdf } from "../support/fixtures/pdfs.js";
 import { createConnectedTenant } from "./support/fixtures.js";
 import { spawnServerProcess } from "./support/serverProcess.js";
 

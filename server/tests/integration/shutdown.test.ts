@@ -1,8 +1,9 @@
 import { Agent } from "node:http";
 import { expect, it } from "vitest";
-import { uploadCertificate } from "../documents/support.js";
+import { uploadCertificate } from "../support/fixtures/documents.js";
+import { inviteOfficer } from "../support/fixtures/invitations.js";
 import { database } from "../support/testServer.js";
-import { createConnectedTenant, inviteOfficer } from "./support/fixtures.js";
+import { createConnectedTenant } from "./support/fixtures.js";
 import { startS3Server } from "./support/s3Server.js";
 import { openSocket, startServerProcess } from "./support/serverProcess.js";
 

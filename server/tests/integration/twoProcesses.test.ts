@@ -1,16 +1,12 @@
 import { expect, it } from "vitest";
 import { addMilliseconds, DAY_MS } from "../../src/utils/durations.js";
-import { createReport } from "../reports/support.js";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { inviteOfficer } from "../support/fixtures/invitations.js";
+import { createReport } from "../support/fixtures/reports.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { scanLocation } from "../support/fixtures/visits.js";
 import { clock } from "../support/testServer.js";
-import {
-  createConnectedTenant,
-  inviteOfficer,
-  listMessages,
-  waitForEmptyJobQueue,
-} from "./support/fixtures.js";
+import { createConnectedTenant, listMessages, waitForEmptyJobQueue } from "./support/fixtures.js";
 import { registerDevice, startPushRelay } from "./support/pushRelay.js";
 import { connectMember, openSocket, startServerProcess } from "./support/serverProcess.js";
 

@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { expectInvalidField } from "../support/expectInvalidField.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { createFacility } from "../support/fixtures/facilities.js";
 import { createStaffInvitation } from "../support/fixtures/invitations.js";
@@ -97,5 +98,5 @@ it("names email when no employee is enrolled with it", async () => {
     .post("/invitations")
     .send({ ...OFFICER, role: "employee" });
 
-  expect(response).toMatchObject({ status: 400, body: { fields: { email: expect.any(String) } } });
+  expectInvalidField(response, "email");
 });

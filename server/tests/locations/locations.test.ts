@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { locations } from "../../src/db/schema/locations.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
 import {
   createFacility,
   createLocation,
@@ -41,10 +42,7 @@ it.each([
 
   const response = await admin.api.post("/locations").send({ ...LOBBY, [field]: value });
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
   expect(await listRows(locations)).toEqual([location]);
 });
 

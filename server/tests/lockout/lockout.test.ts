@@ -3,11 +3,11 @@ import {
   createLockedTenant,
   createRenewal,
   getVendorStatus,
-  listNotificationsByKind,
   triggerExpiryJob,
 } from "../support/fixtures/approvals.js";
+import { listNotificationsByKind } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createGrantedVisit } from "../support/fixtures/visits.js";
+import { createGrantedVisit, fetchVisit, scanLocation } from "../support/fixtures/visits.js";
 
 const LOCKOUT = { lockoutOnExpiry: true };
 const EXPIRED = { expiresOn: "2027-01-10" };
@@ -22,9 +22,7 @@ it.each(["insurance", "photoId"])(
   async (documentName) => {
     const tenant = await createTenant({ facility: LOCKOUT, [documentName]: EXPIRED });
 
-    const response = await tenant.employee.api
-      .post("/visits/scan")
-      .send({ qrToken: tenant.location.qrToken });
+    const response = await scanLocation(tenant.employee, tenant.location);
 
     expect(response.body).toMatchObject({
       state: "alarm",
@@ -72,8 +70,7 @@ it("flags the open visit of a locked vendor's employee", async () => {
 
   await triggerExpiryJob();
 
-  const response = await security.api.get(`/visits/${visit.id}`);
-  expect(response.body.flag).toBe("vendor_locked");
+  expect((await fetchVisit(security, visit)).flag).toBe("vendor_locked");
 });
 
 it("lifts the lock when a renewal is approved", async () => {

@@ -3,7 +3,11 @@ import { runInTransaction } from "../../src/db/unitOfWork.js";
 import { notifyRecipients } from "../../src/modules/notifications/notifyRecipients.js";
 import { MINUTE_MS } from "../../src/utils/durations.js";
 import { createFacility } from "../support/fixtures/facilities.js";
-import { buildEntryRequest, createNotification } from "../support/fixtures/notifications.js";
+import {
+  buildEntryRequest,
+  createNotification,
+  fetchNotifications,
+} from "../support/fixtures/notifications.js";
 import { createVendor, createVendorAdmin } from "../support/fixtures/vendors.js";
 import { connectSocket } from "../support/socketClient.js";
 import { clock, dependencies, pushGateway, runPendingJobs } from "../support/testServer.js";
@@ -32,9 +36,7 @@ it("renders a stored notification in the user's current locale", async () => {
   await createNotification(security);
   await security.api.patch("/me").send({ locale: "es" });
 
-  const response = await security.api.get("/notifications");
-
-  expect(response.body.items).toMatchObject([{ title: "Solicitud de entrada" }]);
+  expect(await fetchNotifications(security)).toMatchObject([{ title: "Solicitud de entrada" }]);
 });
 
 it("lowers the unread count when one notification is read", async () => {

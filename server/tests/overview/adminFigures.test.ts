@@ -1,11 +1,11 @@
 import { expect, it } from "vitest";
 import { createFacility, createStaffMember } from "../support/fixtures/facilities.js";
 import { createEmployee } from "../support/fixtures/employees.js";
+import { fetchOverview } from "../support/fixtures/overview.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createUser } from "../support/fixtures/users.js";
 import { createVendor } from "../support/fixtures/vendors.js";
 import { createGrantedVisit } from "../support/fixtures/visits.js";
-import { fetchOverview } from "./fetchOverview.js";
 
 async function createNewFacilityAdmin() {
   const user = await createUser();

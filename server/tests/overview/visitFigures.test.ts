@@ -1,10 +1,10 @@
 import { expect, it } from "vitest";
 import { createEmployee } from "../support/fixtures/employees.js";
-import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { createLobbyStaffMember, createLocation } from "../support/fixtures/facilities.js";
+import { fetchOverview } from "../support/fixtures/overview.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGrantedVisit, createVisit } from "../support/fixtures/visits.js";
 import { clock } from "../support/testServer.js";
-import { fetchOverview } from "./fetchOverview.js";
 
 const ALARM = { state: "alarm", failures: [{ code: "outside_access_window" }] };
 
@@ -74,8 +74,7 @@ it("samples at the full hours of the facility's time zone", async () => {
 
 it("omits the visits outside a location limit", async () => {
   const { facility, location, employee } = await createTenant();
-  const lobby = await createLocation(facility, { name: "Lobby" });
-  const officer = await createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
+  const officer = await createLobbyStaffMember(facility, "security");
   await createGrantedVisit(employee, location);
   await createVisit(employee, location, ALARM);
 
@@ -115,8 +114,7 @@ it("narrows the on-site figures and the alarm count to locationId", async () => 
 
 it("returns 404 for a locationId outside the reader's location limit", async () => {
   const { facility, location } = await createTenant();
-  const lobby = await createLocation(facility, { name: "Lobby" });
-  const officer = await createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
+  const officer = await createLobbyStaffMember(facility, "security");
 
   const response = await officer.api.get("/overview").query({ locationId: location.id });
 

@@ -2,20 +2,13 @@ import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { portraits } from "../../src/db/schema/employees.js";
-import { createEmployee } from "../support/fixtures/employees.js";
-import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { createEmployee, uploadPortrait } from "../support/fixtures/employees.js";
+import { createLobbyStaffMember } from "../support/fixtures/facilities.js";
 import { SAMPLE_JPEG } from "../support/fixtures/images.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createVisit } from "../support/fixtures/visits.js";
 import { listRows } from "../support/rows.js";
 import { fileGateway, runPendingJobs } from "../support/testServer.js";
-
-function uploadPortrait(employee, { content = SAMPLE_JPEG, ...fields } = {}) {
-  return employee.api
-    .put(`/employees/${employee.id}/portrait`)
-    .field(fields)
-    .attach("file", content, "portrait.jpg");
-}
 
 async function readServedMetadata(member, portraitId, size) {
   const response = await member.api.get(`/portraits/${portraitId}`).query({ size });
@@ -106,11 +99,7 @@ describe("serving", () => {
 
   it("hides the portrait on an alarm from an officer limited to another location", async () => {
     const { facility, vendor, location } = await createTenant();
-    const lobby = await createLocation(facility, { name: "Lobby" });
-    const officer = await createStaffMember(facility, {
-      role: "security",
-      locationIds: [lobby.id],
-    });
+    const officer = await createLobbyStaffMember(facility, "security");
     const visit = await createVisit(await createEmployee(vendor), location, { state: "alarm" });
 
     const response = await officer.api.get(`/portraits/${visit.portraitId}`);

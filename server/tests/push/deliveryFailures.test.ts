@@ -1,13 +1,10 @@
 import { describe, expect, it, onTestFinished, vi } from "vitest";
-import { createNotification } from "../support/fixtures/notifications.js";
+import { inviteOfficer } from "../support/fixtures/invitations.js";
+import { createNotification, fetchNotifications } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import {
-  database,
-  dependencies,
-  mailGateway,
-  pushGateway,
-  runPendingJobs,
-} from "../support/testServer.js";
+import { scanLocation } from "../support/fixtures/visits.js";
+import { retryFailedJobs } from "../support/retryFailedJobs.js";
+import { dependencies, mailGateway, pushGateway, runPendingJobs } from "../support/testServer.js";
 
 const WAIT_TIMEOUT_MS = 10_000;
 
@@ -32,28 +29,13 @@ async function blockDeliveries(gateway, methodName) {
   await vi.waitFor(() => expect(delivery).toHaveBeenCalled(), WAIT_TIMEOUT_MS);
 }
 
-async function retryJobsWithoutBackoff() {
-  // The worker unlocks a failed job asynchronously, and a locked job is not rescheduled.
-  await vi.waitFor(async () => {
-    const { rowCount } = await database.$client.query(
-      "select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())",
-    );
-    expect(rowCount).toBe(1);
-  }, WAIT_TIMEOUT_MS);
-  await runPendingJobs();
-}
-
-function inviteOfficer(admin, email) {
-  return admin.api.post("/invitations").send({ email, role: "security" });
-}
-
 describe("a push gateway that is down", () => {
   it("does not delay a scan", async () => {
     const { employee, location, security } = await createTenant();
     await createNotification(security);
     await blockDeliveries(pushGateway, "send");
 
-    const response = await employee.api.post("/visits/scan").send({ qrToken: location.qrToken });
+    const response = await scanLocation(employee, location);
 
     expect(response.body.state).toBe("requested");
   });
@@ -64,7 +46,7 @@ describe("a push gateway that is down", () => {
 
     await failNextDelivery(pushGateway, "send");
 
-    expect((await security.api.get("/notifications")).body.items).toEqual([notification]);
+    expect(await fetchNotifications(security)).toEqual([notification]);
   });
 
   it("receives the push once it has recovered", async () => {
@@ -72,7 +54,7 @@ describe("a push gateway that is down", () => {
     const notification = await createNotification(security);
     await failNextDelivery(pushGateway, "send");
 
-    await retryJobsWithoutBackoff();
+    await retryFailedJobs();
 
     expect(pushGateway.messages).toMatchObject([{ data: { notificationId: notification.id } }]);
   });
@@ -94,7 +76,7 @@ describe("an SMTP server that is down", () => {
     await inviteOfficer(admin, "omar@example.com");
     await failNextDelivery(mailGateway, "sendMail");
 
-    await retryJobsWithoutBackoff();
+    await retryFailedJobs();
 
     expect(mailGateway.messages).toMatchObject([{ to: "omar@example.com" }]);
   });

@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { expectInvalidField } from "../support/expectInvalidField.js";
 import { createUser } from "../support/fixtures/users.js";
 import { pushGateway } from "../support/testServer.js";
 
@@ -22,8 +23,5 @@ it.each([
 
   const response = await api.put("/me/push-token").send({ ...DEVICE, [field]: value });
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
 });

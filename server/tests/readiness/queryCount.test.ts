@@ -14,7 +14,7 @@ async function countQueries(request) {
 }
 
 /** Submits 10 further employees to the tenant's facility and to 3 further facilities. */
-async function enlargeTenant({ facility, vendor }) {
+async function addEmployeesAndFacilities({ facility, vendor }) {
   const facilities = [facility];
   for (let index = 0; index < 3; index += 1) {
     const { facility: otherFacility } = await createFacility({ lockoutOnExpiry: true });
@@ -39,7 +39,7 @@ it.each([
   const initialQueryCount = await countQueries(buildRequest(tenant));
   expect(initialQueryCount).toBeGreaterThan(0);
 
-  await enlargeTenant(tenant);
+  await addEmployeesAndFacilities(tenant);
 
   expect(await countQueries(buildRequest(tenant))).toBe(initialQueryCount);
 });

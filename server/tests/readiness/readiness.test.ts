@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { expectInvalidField } from "../support/expectInvalidField.js";
 import { createEmployeeDocument, linkDocument } from "../support/fixtures/documents.js";
 import { createEmployee, linkEmployee } from "../support/fixtures/employees.js";
 import { createFacility, createLocation, createResource } from "../support/fixtures/facilities.js";
@@ -156,5 +157,5 @@ it("returns 400 naming date for February 30", async () => {
 
   const response = await employee.api.get("/readiness").query({ date: "2027-02-30" });
 
-  expect(response).toMatchObject({ status: 400, body: { fields: { date: expect.any(String) } } });
+  expectInvalidField(response, "date");
 });

@@ -3,6 +3,7 @@ import { expect, it } from "vitest";
 import { createEmployeeDocument, linkDocument } from "../support/fixtures/documents.js";
 import { createEmployee, linkEmployee } from "../support/fixtures/employees.js";
 import { createTenant } from "../support/fixtures/tenant.js";
+import { scanLocation } from "../support/fixtures/visits.js";
 import { clock } from "../support/testServer.js";
 
 const TEST_TIMEOUT_MS = 120_000;
@@ -58,7 +59,7 @@ async function createScenario({ instant, colleagueIdExpiresOn, ...tenantValues }
   return tenant;
 }
 
-/** Readiness judges the schedule by day and a scan by instant; `canEnterNow` covers the latter. */
+/** Readiness evaluates the schedule by day and a scan by instant; `canEnterNow` covers the latter. */
 function omitWindowFailure(failures) {
   return failures.filter(({ code }) => code !== "outside_access_window");
 }
@@ -71,9 +72,7 @@ it("agrees with a real scan at the same instant", { timeout: TEST_TIMEOUT_MS }, 
       const { employee, location } = await createScenario(scenario);
 
       const [readiness] = (await employee.api.get("/readiness")).body.items;
-      const { body: visit } = await employee.api
-        .post("/visits/scan")
-        .send({ qrToken: location.qrToken });
+      const { body: visit } = await scanLocation(employee, location);
 
       observedStates.add(visit.state);
       expect(visit.state).toBe(readiness.canEnterNow ? "requested" : "alarm");

@@ -1,10 +1,6 @@
 import { expect, it } from "vitest";
 import { createEmployee, linkEmployee } from "../support/fixtures/employees.js";
-import {
-  createFacility,
-  createLocation,
-  createStaffMember,
-} from "../support/fixtures/facilities.js";
+import { createFacility, createLobbyStaffMember } from "../support/fixtures/facilities.js";
 import { createAccessWindow } from "../support/fixtures/schedule.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGroup, createVendor, linkVendor } from "../support/fixtures/vendors.js";
@@ -69,8 +65,7 @@ it("lists an employee outside the only group that has access hours", async () =>
 
 it("ignores windows outside a limited admin's locations", async () => {
   const { facility, vendor } = await createTenant();
-  const lobby = await createLocation(facility, { name: "Lobby" });
-  const admin = await createStaffMember(facility, { role: "admin", locationIds: [lobby.id] });
+  const admin = await createLobbyStaffMember(facility, "admin");
 
   expect(await getVendorReadiness({ admin, vendor })).toMatchObject({ hasAccessHours: false });
 });

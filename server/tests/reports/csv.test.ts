@@ -1,9 +1,14 @@
 import { buffer } from "node:stream/consumers";
 import { expect, it, vi } from "vitest";
 import { streamCsv } from "../../src/db/streamCsv.js";
+import {
+  createCompletedVisit,
+  createManyVisits,
+  createReport,
+} from "../support/fixtures/reports.js";
 import { createTenant } from "../support/fixtures/tenant.js";
+import { parseCsv } from "../support/parseCsv.js";
 import { database, serverUrl } from "../support/testServer.js";
-import { createCompletedVisit, createManyVisits, createReport, parseCsv } from "./support.js";
 
 async function downloadCsv(admin, values = {}) {
   const report = await createReport(admin, values);

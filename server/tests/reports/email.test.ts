@@ -1,17 +1,17 @@
 import { describe, expect, it } from "vitest";
-import { createTenant } from "../support/fixtures/tenant.js";
-import { createUser } from "../support/fixtures/users.js";
-import { runPendingJobs } from "../support/testServer.js";
 import {
   createCompletedVisit,
   createManyVisits,
   createReport,
   fetchReport,
-  parseCsv,
-  retryFailedJobs,
   runScheduler,
-  startSmtpServer,
-} from "./support.js";
+} from "../support/fixtures/reports.js";
+import { createTenant } from "../support/fixtures/tenant.js";
+import { createUser } from "../support/fixtures/users.js";
+import { parseCsv } from "../support/parseCsv.js";
+import { retryFailedJobs } from "../support/retryFailedJobs.js";
+import { startSmtpServer } from "../support/smtpServer.js";
+import { runPendingJobs } from "../support/testServer.js";
 
 const RECIPIENT = "billing@example.com";
 const DUE_TIME = "2027-01-18T11:00:00.000Z";

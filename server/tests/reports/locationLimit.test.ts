@@ -1,15 +1,15 @@
 import { expect, it } from "vitest";
 import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
-import { createTenant } from "../support/fixtures/tenant.js";
 import {
   createCompletedVisit,
   createReport,
   listCells,
-  parseCsv,
   runPreview,
   runScheduler,
-  startSmtpServer,
-} from "./support.js";
+} from "../support/fixtures/reports.js";
+import { createTenant } from "../support/fixtures/tenant.js";
+import { parseCsv } from "../support/parseCsv.js";
+import { startSmtpServer } from "../support/smtpServer.js";
 
 const recipients = ["billing@example.com"];
 

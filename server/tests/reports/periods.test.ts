@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
+import { createCompletedVisit, listCells, runPreview } from "../support/fixtures/reports.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGrantedVisit, createVisit } from "../support/fixtures/visits.js";
 import { clock } from "../support/testServer.js";
-import { createCompletedVisit, listCells, runPreview } from "./support.js";
 
 async function createVisitIds(tenant, grantTimes) {
   const visits = await Promise.all(grantTimes.map((time) => createCompletedVisit(tenant, time)));

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
+import { createManyVisits } from "../support/fixtures/reports.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createManyVisits } from "./support.js";
 
 function printPreview(admin, query = {}) {
   return admin.api.get("/report-preview/print").query({ period: "weekly", ...query });

@@ -1,11 +1,16 @@
 import { describe, expect, it } from "vitest";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { createFacility, createLocation, createResource } from "../support/fixtures/facilities.js";
+import {
+  createCompletedVisit,
+  createManyVisits,
+  listCells,
+  runPreview,
+} from "../support/fixtures/reports.js";
 import { createBooking } from "../support/fixtures/schedule.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGroup, createVendor, linkVendor } from "../support/fixtures/vendors.js";
 import { createAlarm, createGrantedVisit, createVisit } from "../support/fixtures/visits.js";
-import { createCompletedVisit, createManyVisits, listCells, runPreview } from "./support.js";
 
 async function createNorthwindEmployee(facility) {
   const { vendor } = await createVendor({ name: "Northwind HVAC" });

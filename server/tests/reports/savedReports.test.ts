@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { createReport } from "../support/fixtures/reports.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { listAuditEvents } from "../support/rows.js";
-import { createReport } from "./support.js";
 
 const TOO_MANY_RECIPIENTS = Array.from(
   { length: 21 },

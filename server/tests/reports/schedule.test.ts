@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 import { enqueueDueReports } from "../../src/modules/reports/enqueueDueReports.js";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { createReport, fetchReport, runScheduler } from "../support/fixtures/reports.js";
 import { clock, dependencies, mailGateway, runPendingJobs } from "../support/testServer.js";
-import { createReport, fetchReport, runScheduler } from "./support.js";
 
 const recipients = ["billing@example.com"];
 

@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 import { createFacility, createStaffMember } from "../support/fixtures/facilities.js";
+import { createReport, fetchReport, runScheduler } from "../support/fixtures/reports.js";
 import { createUser } from "../support/fixtures/users.js";
 import { mailGateway } from "../support/testServer.js";
-import { createReport, fetchReport, runScheduler } from "./support.js";
 
 const BILLING_EMAIL = "billing@example.com";
 

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { createLobbyStaffMember } from "../support/fixtures/facilities.js";
 import { endRollCall, markEntry, startRollCall } from "../support/fixtures/rollCalls.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGrantedVisit } from "../support/fixtures/visits.js";
@@ -7,8 +7,7 @@ import { createGrantedVisit } from "../support/fixtures/visits.js";
 /** An officer limited to the lobby starts a roll call whose only entry is at the loading dock. */
 async function createLimitedRollCall() {
   const { admin, facility, location, employee } = await createTenant();
-  const lobby = await createLocation(facility, { name: "Lobby" });
-  const officer = await createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
+  const officer = await createLobbyStaffMember(facility, "security");
   await createGrantedVisit(employee, location);
   const rollCall = await startRollCall(officer);
   const [entry] = (await admin.api.get(`/roll-calls/${rollCall.id}`)).body.entries;

@@ -16,7 +16,7 @@ it.each([
   expect(response.body).toMatchObject({ isSafe: true, markedByName });
 });
 
-it.each(["admin", "employee"])("announces a mark to the %s's socket", async (role) => {
+it.each(["admin", "employee"])("emits a mark to the %s's socket", async (role) => {
   const fixture = await createRollCall();
   const socket = await connectSocket(fixture[role]);
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { sweepUnansweredRequests } from "../../src/modules/unansweredRequests/sweepUnansweredRequests.js";
 import { MINUTE_MS } from "../../src/utils/durations.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createVisit } from "../support/fixtures/visits.js";
+import { createVisit, fetchVisit } from "../support/fixtures/visits.js";
 import { listAuditEvents } from "../support/rows.js";
 import { clock, dependencies } from "../support/testServer.js";
 
@@ -62,7 +62,7 @@ describe("timeout", () => {
 
     await runSweep();
 
-    expect((await employee.api.get(`/visits/${visit.id}`)).body.state).toBe("requested");
+    expect((await fetchVisit(employee, visit)).state).toBe("requested");
   });
 
   it("cancels the request after 15 minutes", async () => {
@@ -70,8 +70,10 @@ describe("timeout", () => {
 
     await runSweep();
 
-    const response = await employee.api.get(`/visits/${visit.id}`);
-    expect(response.body).toMatchObject({ state: "cancelled", cancelReason: "timeout" });
+    expect(await fetchVisit(employee, visit)).toMatchObject({
+      state: "cancelled",
+      cancelReason: "timeout",
+    });
   });
 
   it("notifies the employee once when three sweeps run concurrently", async () => {

@@ -19,12 +19,19 @@ async function enrollUser(vendorAdmin, { email }) {
   return response.body;
 }
 
-it("creates an employee who is submitted to no facility", async () => {
-  const { vendor, admin } = await createTenant();
+it("creates an employee with status invited", async () => {
+  const { vendor } = await createVendor();
 
   const { body: employee } = await joinVendor(await createUser(), vendor);
 
   expect(employee).toMatchObject({ vendorId: vendor.id, fullName: "Ana Ruiz", status: "invited" });
+});
+
+it("hides the new employee from the vendor's facility", async () => {
+  const { vendor, admin } = await createTenant();
+
+  const { body: employee } = await joinVendor(await createUser(), vendor);
+
   expect((await admin.api.get(`/employees/${employee.id}`)).status).toBe(404);
 });
 

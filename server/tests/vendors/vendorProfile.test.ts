@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { vendors } from "../../src/db/schema/vendors.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createUser } from "../support/fixtures/users.js";
 import { createVendor } from "../support/fixtures/vendors.js";
@@ -37,10 +38,7 @@ it.each([
 
   const response = await user.api.post("/vendors").send({ ...NEW_VENDOR, [field]: value });
 
-  expect(response).toMatchObject({
-    status: 400,
-    body: { fields: { [field]: expect.any(String) } },
-  });
+  expectInvalidField(response, field);
   expect(await listRows(vendors)).toEqual([]);
 });
 

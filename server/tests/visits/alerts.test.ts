@@ -3,21 +3,13 @@ import { expect, it } from "vitest";
 import { facilityUsers } from "../../src/db/schema/facilities.js";
 import { notifications } from "../../src/db/schema/notifications.js";
 import { createEmployee } from "../support/fixtures/employees.js";
-import {
-  createFacility,
-  createLocation,
-  createStaffMember,
-} from "../support/fixtures/facilities.js";
+import { createFacility, createLobbyStaffMember } from "../support/fixtures/facilities.js";
+import { fetchNotifications } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createAlarm, createVisit, grantVisit, scanLocation } from "../support/fixtures/visits.js";
 import { listRows } from "../support/rows.js";
 import { connectSocket } from "../support/socketClient.js";
 import { database } from "../support/testServer.js";
-
-async function createLobbyOfficer(facility) {
-  const lobby = await createLocation(facility, { name: "Lobby" });
-  return createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
-}
 
 it.each([
   ["entry_request", "approved"],
@@ -26,7 +18,7 @@ it.each([
   const { employee, facility, location, security } = await createTenant({
     facilityVendor: { status },
   });
-  await createLobbyOfficer(facility);
+  await createLobbyStaffMember(facility, "security");
 
   const { body: visit } = await scanLocation(employee, location);
 
@@ -37,7 +29,7 @@ it.each([
 
 it("alerts the admins of a location that has no security officer", async () => {
   const { admin, employee, facility, location, security } = await createTenant();
-  await createLobbyOfficer(facility);
+  await createLobbyStaffMember(facility, "security");
   await database.delete(facilityUsers).where(eq(facilityUsers.id, security.membershipId));
 
   await scanLocation(employee, location);
@@ -66,7 +58,7 @@ it.each(["admin", "security", "vendorAdmin", "employee"])("emits a scan to %s", 
 });
 
 it.each([
-  ["another location's officer", ({ facility }) => createLobbyOfficer(facility)],
+  ["another location's officer", ({ facility }) => createLobbyStaffMember(facility, "security")],
   ["another facility's admin", async () => (await createFacility()).admin],
   ["a coworker", ({ vendor }) => createEmployee(vendor)],
 ])("does not emit a scan to %s", async (_title, createListener) => {
@@ -85,7 +77,7 @@ it("notifies the admins once when security asks about an alarm twice", async () 
   await security.api.post(`/visits/${alarm.id}/ask-admin`).expect(200);
   await security.api.post(`/visits/${alarm.id}/ask-admin`).expect(200);
 
-  expect((await admin.api.get("/notifications")).body.items).toMatchObject([
+  expect(await fetchNotifications(admin)).toMatchObject([
     { kind: "admin_asked", visitId: alarm.id },
   ]);
 });

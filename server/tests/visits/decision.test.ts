@@ -1,8 +1,9 @@
 import { expect, it } from "vitest";
 import { MINUTE_MS } from "../../src/utils/durations.js";
-import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { expectInvalidField } from "../support/expectInvalidField.js";
+import { createLobbyStaffMember, createStaffMember } from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createAlarm, createVisit, grantVisit } from "../support/fixtures/visits.js";
+import { createAlarm, createVisit, fetchVisit, grantVisit } from "../support/fixtures/visits.js";
 import { listAuditEvents } from "../support/rows.js";
 import { clock } from "../support/testServer.js";
 
@@ -37,8 +38,7 @@ it.each([
 
   await denyVisit(security, visit, reasonInput);
 
-  const response = await employee.api.get(`/visits/${visit.id}`);
-  expect(response.body).toMatchObject({ state: "denied", ...expectedReason });
+  expect(await fetchVisit(employee, visit)).toMatchObject({ state: "denied", ...expectedReason });
 });
 
 it("requires a reason to deny", async () => {
@@ -46,7 +46,7 @@ it("requires a reason to deny", async () => {
 
   const response = await denyVisit(security, visit, {});
 
-  expect(response).toMatchObject({ status: 400, body: { fields: { reason: expect.any(String) } } });
+  expectInvalidField(response, "reason");
 });
 
 it("makes the visit an alarm when the check fails at the grant", async () => {
@@ -69,8 +69,7 @@ it("gives a pass to a request that was made just before its window ended", async
 
   await grantVisit(security, visit);
 
-  const response = await employee.api.get(`/visits/${visit.id}`);
-  expect(response.body).toMatchObject({ state: "granted", noPassReason: null });
+  expect(await fetchVisit(employee, visit)).toMatchObject({ state: "granted", noPassReason: null });
 });
 
 it("never grants an alarm, even when the check would now pass", async () => {
@@ -145,8 +144,7 @@ it("returns 403 to an officer who decides their own visit", async () => {
 
 it("returns 404 to an officer limited to another location", async () => {
   const { facility, visit } = await createRequest();
-  const lobby = await createLocation(facility);
-  const officer = await createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
+  const officer = await createLobbyStaffMember(facility, "security");
 
   expect((await grantVisit(officer, visit)).status).toBe(404);
 });

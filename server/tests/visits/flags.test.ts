@@ -2,8 +2,9 @@ import { expect, it } from "vitest";
 import { runInTransaction } from "../../src/db/unitOfWork.js";
 import { clearVisitFlags, flagOpenVisits } from "../../src/modules/visits/flagOpenVisits.js";
 import { createFacility } from "../support/fixtures/facilities.js";
+import { fetchNotifications } from "../support/fixtures/notifications.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createGrantedVisit, createVisit } from "../support/fixtures/visits.js";
+import { createGrantedVisit, createVisit, fetchVisit } from "../support/fixtures/visits.js";
 import { dependencies } from "../support/testServer.js";
 
 function addFlag(input) {
@@ -14,10 +15,6 @@ function clearFlag(input) {
   return runInTransaction(dependencies, (unitOfWork) => clearVisitFlags(unitOfWork, input));
 }
 
-async function getFlag(user, visit) {
-  return (await user.api.get(`/visits/${visit.id}`)).body.flag;
-}
-
 it("flags the vendor's visit at that facility only", async () => {
   const { employee, facility, location, vendor } = await createTenant();
   const visit = await createGrantedVisit(employee, location);
@@ -25,8 +22,8 @@ it("flags the vendor's visit at that facility only", async () => {
 
   await addFlag({ facilityId: facility.id, vendorId: vendor.id, flag: "vendor_suspended" });
 
-  expect(await getFlag(employee, visit)).toBe("vendor_suspended");
-  expect(await getFlag(employee, otherVisit)).toBeNull();
+  expect((await fetchVisit(employee, visit)).flag).toBe("vendor_suspended");
+  expect((await fetchVisit(employee, otherVisit)).flag).toBeNull();
 });
 
 it.each(["requested", "checked_out"])("does not flag a visit in state %s", async (state) => {
@@ -35,7 +32,7 @@ it.each(["requested", "checked_out"])("does not flag a visit in state %s", async
 
   await addFlag({ employeeId: employee.id, flag: "employee_disabled" });
 
-  expect(await getFlag(employee, visit)).toBeNull();
+  expect((await fetchVisit(employee, visit)).flag).toBeNull();
 });
 
 it("alerts security once for a repeated flag", async () => {
@@ -45,7 +42,7 @@ it("alerts security once for a repeated flag", async () => {
   await addFlag({ employeeId: employee.id, flag: "employee_disabled" });
   await addFlag({ employeeId: employee.id, flag: "employee_disabled" });
 
-  expect((await security.api.get("/notifications")).body.items).toMatchObject([
+  expect(await fetchNotifications(security)).toMatchObject([
     { kind: "visit_flagged", body: expect.stringContaining("their company disabled them") },
   ]);
 });
@@ -58,5 +55,5 @@ it("keeps an earlier flag when a later one is cleared", async () => {
 
   await clearFlag({ vendorId: vendor.id, flag: "vendor_locked" });
 
-  expect(await getFlag(employee, visit)).toBe("employee_disabled");
+  expect((await fetchVisit(employee, visit)).flag).toBe("employee_disabled");
 });

@@ -1,9 +1,14 @@
 import { expect, it, vi } from "vitest";
 import { MINUTE_MS } from "../../src/utils/durations.js";
 import { createEmployee } from "../support/fixtures/employees.js";
-import { createLocation, createStaffMember } from "../support/fixtures/facilities.js";
+import { createLobbyStaffMember, createLocation } from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createAlarm, createGrantedVisit, createVisit } from "../support/fixtures/visits.js";
+import {
+  createAlarm,
+  createGrantedVisit,
+  createVisit,
+  fetchVisit,
+} from "../support/fixtures/visits.js";
 import { clock, database } from "../support/testServer.js";
 
 async function listVisitIds(user, queryString = "") {
@@ -31,11 +36,7 @@ it("hides a coworker's visit from an employee", async () => {
 
 it("hides other locations' visits from a limited admin", async () => {
   const { employee, facility, location } = await createTenant();
-  const lobby = await createLocation(facility);
-  const limitedAdmin = await createStaffMember(facility, {
-    role: "admin",
-    locationIds: [lobby.id],
-  });
+  const limitedAdmin = await createLobbyStaffMember(facility, "admin");
   await createVisit(employee, location);
 
   expect(await listVisitIds(limitedAdmin)).toEqual([]);
@@ -51,8 +52,7 @@ it("lists no visit of another facility on the Live board", async () => {
 
 it("hides other locations on the Live board of a limited officer", async () => {
   const { employee, facility, location } = await createTenant();
-  const lobby = await createLocation(facility);
-  const officer = await createStaffMember(facility, { role: "security", locationIds: [lobby.id] });
+  const officer = await createLobbyStaffMember(facility, "security");
   await createGrantedVisit(employee, location);
 
   expect(await listVisitIds(officer, "state=granted")).toEqual([]);
@@ -125,7 +125,5 @@ it("tells the employee that a visit gives no pass once a credential has expired"
   const { employee, location } = await createTenant({ photoId: { expiresOn: "2027-01-10" } });
   const visit = await createGrantedVisit(employee, location);
 
-  const response = await employee.api.get(`/visits/${visit.id}`);
-
-  expect(response.body.noPassReason).toBe("check_failed");
+  expect((await fetchVisit(employee, visit)).noPassReason).toBe("check_failed");
 });

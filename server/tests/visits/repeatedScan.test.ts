@@ -4,7 +4,12 @@ import { visits } from "../../src/db/schema/visits.js";
 import { MINUTE_MS } from "../../src/utils/durations.js";
 import { createLocation } from "../support/fixtures/facilities.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { createAlarm, createGrantedVisit, scanLocation } from "../support/fixtures/visits.js";
+import {
+  createAlarm,
+  createGrantedVisit,
+  fetchVisit,
+  scanLocation,
+} from "../support/fixtures/visits.js";
 import { listRows } from "../support/rows.js";
 import { clock } from "../support/testServer.js";
 
@@ -112,7 +117,7 @@ describe("with an undecided alarm", () => {
 
     const { body: successor } = await scanLocation(employee, location);
 
-    expect((await employee.api.get(`/visits/${alarm.id}`)).body).toMatchObject({
+    expect(await fetchVisit(employee, alarm)).toMatchObject({
       state: "cancelled",
       cancelReason: "superseded",
       successorId: successor.id,
@@ -125,6 +130,6 @@ describe("with an undecided alarm", () => {
 
     await scanLocation(employee, location);
 
-    expect((await employee.api.get(`/visits/${alarm.id}`)).body.state).toBe("alarm");
+    expect((await fetchVisit(employee, alarm)).state).toBe("alarm");
   });
 });

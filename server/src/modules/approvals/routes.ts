@@ -3,9 +3,7 @@ import { defineRoute } from "../../http/defineRoute.js";
 import { createPageSchema, idParamsSchema, pageQuerySchema } from "../../schemas.js";
 import { documentSchema } from "../documents/schemas.js";
 import { employeeSchema } from "../employees/schemas.js";
-import { getVendor } from "../vendors/getVendor.js";
-import { listVendors } from "../vendors/listVendors.js";
-import { vendorSchema, vendorSummarySchema } from "../vendors/schemas.js";
+import { vendorSchema } from "../vendors/schemas.js";
 import { decideVendorAccess } from "./decideVendorAccess.js";
 import { getDocumentReviewContext } from "./getDocumentReviewContext.js";
 import { getEmployeeReviewContext } from "./getEmployeeReviewContext.js";
@@ -24,34 +22,6 @@ import {
 } from "./schemas.js";
 
 export const approvalRouter = Router();
-
-defineRoute(
-  approvalRouter,
-  {
-    operationId: "listVendors",
-    method: "get",
-    path: "/vendors",
-    roles: ["admin", "vendor_admin"],
-    entityTypes: ["employee", "vendor"],
-    query: pageQuerySchema,
-    response: createPageSchema(vendorSummarySchema),
-  },
-  ({ context, query }) => listVendors(context, query),
-);
-
-defineRoute(
-  approvalRouter,
-  {
-    operationId: "getVendor",
-    method: "get",
-    path: "/vendors/:id",
-    roles: ["admin", "vendor_admin"],
-    entityTypes: ["document", "employee", "facility", "vendor"],
-    params: idParamsSchema,
-    response: vendorSchema,
-  },
-  ({ context, params }) => getVendor(context, params.id),
-);
 
 defineRoute(
   approvalRouter,

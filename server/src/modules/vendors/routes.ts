@@ -1,9 +1,11 @@
 import { Router } from "express";
 import { defineRoute } from "../../http/defineRoute.js";
-import { idParamsSchema } from "../../schemas.js";
+import { createPageSchema, idParamsSchema, pageQuerySchema } from "../../schemas.js";
 import { employeeSchema } from "../employees/schemas.js";
 import { createVendor } from "./createVendor.js";
+import { getVendor } from "./getVendor.js";
 import { joinVendor } from "./joinVendor.js";
+import { listVendors } from "./listVendors.js";
 import {
   newVendorSchema,
   vendorChangesSchema,
@@ -11,9 +13,38 @@ import {
   vendorProfileSchema,
 } from "./profileSchemas.js";
 import { regenerateVendorInviteCode } from "./regenerateVendorInviteCode.js";
+import { vendorSchema, vendorSummarySchema } from "./schemas.js";
 import { updateVendor } from "./updateVendor.js";
 
 export const vendorRouter = Router();
+
+defineRoute(
+  vendorRouter,
+  {
+    operationId: "listVendors",
+    method: "get",
+    path: "/vendors",
+    roles: ["admin", "vendor_admin"],
+    entityTypes: ["employee", "vendor"],
+    query: pageQuerySchema,
+    response: createPageSchema(vendorSummarySchema),
+  },
+  ({ context, query }) => listVendors(context, query),
+);
+
+defineRoute(
+  vendorRouter,
+  {
+    operationId: "getVendor",
+    method: "get",
+    path: "/vendors/:id",
+    roles: ["admin", "vendor_admin"],
+    entityTypes: ["document", "employee", "facility", "vendor"],
+    params: idParamsSchema,
+    response: vendorSchema,
+  },
+  ({ context, params }) => getVendor(context, params.id),
+);
 
 defineRoute(
   vendorRouter,

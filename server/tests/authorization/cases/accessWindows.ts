@@ -1,4 +1,4 @@
-import { buildAccessWindowBody } from "../../accessWindows/buildAccessWindowBody.js";
+import { buildAccessWindowBody } from "../../support/fixtures/schedule.js";
 import { createGroup } from "../../support/fixtures/vendors.js";
 
 const foreignWindow = { accessWindow: (_own, foreign) => ({ params: foreign.accessWindow }) };

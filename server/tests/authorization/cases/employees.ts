@@ -1,7 +1,7 @@
+import { ROLES } from "../../../src/db/schema/memberships.js";
 import { SAMPLE_JPEG } from "../../support/fixtures/images.js";
 import { createGroup } from "../../support/fixtures/vendors.js";
 
-const ALL_ROLES = ["admin", "security", "vendor_admin", "employee"];
 const VENDOR_ROLES = ["vendor_admin", "employee"];
 
 const foreignEmployee = { employee: (_own, foreign) => ({ params: foreign.employee }) };
@@ -42,7 +42,7 @@ export const cases = {
       }),
     },
   },
-  "GET /employees/{id}": { roles: ALL_ROLES, foreignRequests: foreignEmployee },
+  "GET /employees/{id}": { roles: ROLES, foreignRequests: foreignEmployee },
   "PATCH /employees/{id}": { roles: VENDOR_ROLES, foreignRequests: foreignEmployee },
   "POST /employees/{id}/disable": { roles: ["vendor_admin"], foreignRequests: foreignEmployee },
   "POST /employees/{id}/enable": { roles: ["vendor_admin"], foreignRequests: foreignEmployee },
@@ -74,7 +74,7 @@ export const cases = {
   },
   "DELETE /employees/{id}/portrait": { roles: VENDOR_ROLES, foreignRequests: foreignEmployee },
   "GET /portraits/{id}": {
-    roles: ALL_ROLES,
+    roles: ROLES,
     foreignRequests: {
       portrait: (_own, foreign) => ({ params: { id: foreign.employee.portraitId } }),
     },

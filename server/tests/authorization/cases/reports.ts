@@ -1,4 +1,4 @@
-import { createReport } from "../../reports/support.js";
+import { createReport } from "../../support/fixtures/reports.js";
 
 const roles = ["admin"];
 const body = { recipients: ["billing@example.com"] };

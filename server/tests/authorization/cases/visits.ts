@@ -1,6 +1,5 @@
+import { ROLES } from "../../../src/db/schema/memberships.js";
 import { createVisit } from "../../support/fixtures/visits.js";
-
-const ALL_ROLES = ["admin", "security", "vendor_admin", "employee"];
 
 const foreignVisit = {
   visit: async (_own, foreign) => ({
@@ -11,7 +10,7 @@ const foreignVisit = {
 
 export const cases = {
   "GET /visits": {
-    roles: ALL_ROLES,
+    roles: ROLES,
     foreignRequests: {
       location: (_own, foreign) => ({ query: { locationId: foreign.location.id } }),
       employee: (_own, foreign) => ({ query: { employeeId: foreign.employee.id } }),
@@ -29,7 +28,7 @@ export const cases = {
     },
   },
   "POST /visits/scan": { roles: ["employee"] },
-  "GET /visits/{id}": { roles: ALL_ROLES, foreignRequests: foreignVisit },
+  "GET /visits/{id}": { roles: ROLES, foreignRequests: foreignVisit },
   "POST /visits/{id}/decision": { roles: ["admin", "security"], foreignRequests: foreignVisit },
   "POST /visits/{id}/ask-admin": { roles: ["security"], foreignRequests: foreignVisit },
   "POST /visits/{id}/cancel": { roles: ["employee"], foreignRequests: foreignVisit },

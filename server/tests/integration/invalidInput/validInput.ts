@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { createReport } from "../../reports/support.js";
 import { createResource } from "../../support/fixtures/facilities.js";
 import { SAMPLE_JPEG } from "../../support/fixtures/images.js";
+import { createReport } from "../../support/fixtures/reports.js";
 import { startRollCall } from "../../support/fixtures/rollCalls.js";
 import { createBooking } from "../../support/fixtures/schedule.js";
 import { createGroup } from "../../support/fixtures/vendors.js";

@@ -12,11 +12,6 @@ export async function createConnectedTenant(server) {
   return tenant;
 }
 
-/** Enqueues one email to `email`. */
-export function inviteOfficer(admin, email) {
-  return admin.api.post("/invitations").send({ email, role: "security" }).expect(201);
-}
-
 /** Returns the code that any of `servers` mails to `email`. */
 export async function requestSignInCode(servers, email) {
   await servers[0].api.post("/auth/request-code").send({ email });
