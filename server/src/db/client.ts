@@ -9,7 +9,7 @@ const CONNECTION_TIMEOUT_MS = 5_000;
 const KEEPALIVE_DELAY_MS = 10_000;
 
 /** PostgreSQL's defaults assume spinning disks and long analytical queries, and prefer table scans. */
-const PLANNER_OPTIONS = "-c random_page_cost=1.1 -c jit=off";
+export const PLANNER_SETTINGS = "set random_page_cost = 1.1; set jit = off";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -17,21 +17,21 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  // An `error` event without a listener ends the process. The pool listens on idle clients only.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ error }, "Database connection failed");
+
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    options: PLANNER_OPTIONS,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // A listening connection sends nothing, so only TCP keepalive detects that its peer is gone.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+    // The pool awaits the result, although its type declares none.
+    onConnect: (client): unknown => client.on("error", logConnectionError).query(PLANNER_SETTINGS),
   });
-
-  // An `error` event without a listener ends the process. The pool listens on idle clients only.
-  const logConnectionError = (error: Error): void =>
-    logger.warn({ error }, "Database connection failed");
   pool.on("error", logConnectionError);
-  pool.on("connect", (client) => client.on("error", logConnectionError));
   releaseDisconnectedClients(pool);
 
   return drizzle({ client: pool, casing: "snake_case" });
