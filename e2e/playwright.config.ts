@@ -19,6 +19,8 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       args: [
+        // Software rendering is cheaper than the emulated GPU of a machine that has none.
+        "--disable-gpu",
         "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
         "--use-fake-device-for-media-stream",
         `--use-file-for-fake-video-capture=${CAMERA_VIDEO_PATH}`,

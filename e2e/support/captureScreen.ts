@@ -1,5 +1,5 @@
 import path from "node:path";
-import { AxeBuilder } from "@axe-core/playwright";
+import { source as axeSource } from "axe-core";
 import { ROOT_DIRECTORY } from "./environment";
 import { expect } from "./test";
 
@@ -15,18 +15,17 @@ export async function saveScreenshot(page, fileName: string) {
 
 /** Saves the page in both themes, and fails the test on a serious or critical axe violation. */
 export async function captureBothThemes(page, fileName: string) {
+  await page.evaluate(axeSource);
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${fileName}.${colorScheme}`);
-    expect.soft(await listAxeViolations(page), `${fileName}.${colorScheme}`).toEqual([]);
+    expect.soft(await page.evaluate(listAxeViolations), `${fileName}.${colorScheme}`).toEqual([]);
   }
 }
 
-async function listAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"], preload: false })
-    .analyze();
+/** Runs in the page, so that only the summary of a large result is transferred. */
+async function listAxeViolations() {
+  const { violations } = await window.axe.run({ resultTypes: ["violations"], preload: false });
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) =>
