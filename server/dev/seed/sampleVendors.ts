@@ -10,6 +10,7 @@ export interface SampleEmployee {
   /** Default: `approved`. */
   status?: FacilityEmployeeStatus;
   photoIdDaysLeft?: number;
+  backgroundCheckDaysLeft?: number;
 }
 
 export interface SampleVendor {
@@ -17,6 +18,7 @@ export interface SampleVendor {
   status: FacilityVendorStatus;
   reason?: string;
   insuranceDaysLeft: number;
+  compensationDaysLeft?: number;
   groupName: string;
   accessHours?: Pick<AccessWindowRow, "days" | "startTime" | "endTime">;
   employees: SampleEmployee[];
@@ -25,15 +27,19 @@ export interface SampleVendor {
 const WEEKDAYS = [1, 2, 3, 4, 5];
 const AROUND_THE_CLOCK = { days: [0, ...WEEKDAYS, 6], startTime: "00:00", endTime: "00:00" };
 
-/** The test logins' vendor. It may enter at any hour, so a check-in can be tried at once. */
+/**
+ * The test logins' vendor. It may enter at any hour, and the documents that show its expiry warnings
+ * are not required, so their expiry never blocks a check-in.
+ */
 export const TEST_VENDOR: SampleVendor = {
   name: "Brightline Cleaning",
   status: "approved",
-  insuranceDaysLeft: 7,
+  insuranceDaysLeft: 360,
+  compensationDaysLeft: 7,
   groupName: "Day crew",
   accessHours: AROUND_THE_CLOCK,
   employees: [
-    { fullName: TEST_LOGINS.employee.fullName, photoIdDaysLeft: 21 },
+    { fullName: TEST_LOGINS.employee.fullName, backgroundCheckDaysLeft: 21 },
     { fullName: "Jonas Weber" },
     { fullName: "Aisha Bello" },
     { fullName: "María de los Ángeles Fernández-Castellanos" },

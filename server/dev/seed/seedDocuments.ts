@@ -1,61 +1,86 @@
+import { PDFDocument } from "pdf-lib";
 import { documentReviews, type DocumentReviewStatus } from "../../src/db/schema/approvals.js";
 import { documents } from "../../src/db/schema/documents.js";
-import { drawCertificate, drawPhotoId } from "./drawDocuments.js";
+import { formatDate } from "../../src/i18n/formatDate.js";
+import {
+  drawBackgroundCheck,
+  drawCompensationCertificate,
+  drawLiabilityCertificate,
+  drawPhotoId,
+} from "./drawDocuments.js";
 import { getRelativeDate, insertRow, type SeedContext, storeFile } from "./SeedContext.js";
 
 const DOCUMENT_TEMPLATES = {
-  vendor: {
-    drawFile: drawCertificate,
+  general_liability: {
+    drawPages: drawLiabilityCertificate,
     validDayCount: 365,
     values: {
-      type: "general_liability",
+      ownerType: "vendor",
       fileName: "liability-certificate.pdf",
-      pageCount: 2,
       eachOccurrenceAmount: 2_000_000,
     },
   },
-  employee: {
-    drawFile: drawPhotoId,
+  workers_compensation: {
+    drawPages: drawCompensationCertificate,
+    validDayCount: 365,
+    values: { ownerType: "vendor", fileName: "workers-compensation.pdf" },
+  },
+  photo_id: {
+    drawPages: drawPhotoId,
     validDayCount: 5 * 365,
-    values: { type: "photo_id", fileName: "id-card.pdf", pageCount: 1 },
+    values: { ownerType: "employee", fileName: "id-card.pdf" },
+  },
+  criminal_record: {
+    drawPages: drawBackgroundCheck,
+    validDayCount: 3 * 365,
+    values: { ownerType: "employee", fileName: "background-check.pdf" },
   },
 } as const;
 
 interface SampleDocumentOptions {
   facilityId: string;
   vendorId: string;
-  ownerType: keyof typeof DOCUMENT_TEMPLATES;
   ownerId: string;
   ownerName: string;
+  type: keyof typeof DOCUMENT_TEMPLATES;
   daysLeft: number;
   status: DocumentReviewStatus;
 }
 
-/** Stores a vendor's liability certificate or an employee's photo ID, with the facility's review. */
+/** Draws and stores a PDF of `type`, with the facility's review. */
 export async function seedDocument(
   context: SeedContext,
-  options: SampleDocumentOptions,
+  { facilityId, vendorId, ownerId, ownerName, type, daysLeft, status }: SampleDocumentOptions,
 ): Promise<void> {
-  const { facilityId, ownerName, daysLeft, status, ...owner } = options;
-  const { drawFile, validDayCount, values } = DOCUMENT_TEMPLATES[owner.ownerType];
-  const dates = {
-    issuedOn: getRelativeDate(context, daysLeft - validDayCount),
-    expiresOn: getRelativeDate(context, daysLeft),
-  };
+  const { drawPages, validDayCount, values } = DOCUMENT_TEMPLATES[type];
+  const issuedOn = getRelativeDate(context, daysLeft - validDayCount);
+  const expiresOn = getRelativeDate(context, daysLeft);
+  const createdAt = status === "approved" ? new Date(issuedOn) : context.currentTime;
+
+  const pdf = await PDFDocument.create();
+  await drawPages(pdf, {
+    ownerName,
+    issuedOn: formatDate(issuedOn, "en"),
+    expiresOn: formatDate(expiresOn, "en"),
+  });
 
   const document = await insertRow(context, documents, {
-    ...owner,
     ...values,
-    ...dates,
+    vendorId,
+    ownerId,
+    type,
+    issuedOn,
+    expiresOn,
     mimeType: "application/pdf",
-    filePath: await storeFile(context, await drawFile({ ownerName, ...dates })),
-    createdAt: context.currentTime,
+    pageCount: pdf.getPageCount(),
+    filePath: await storeFile(context, Buffer.from(await pdf.save())),
+    createdAt,
   });
   await insertRow(context, documentReviews, {
     facilityId,
     documentId: document.id,
     status: daysLeft < 0 ? "expired" : status,
     reason: status === "rejected" ? "The scan is too blurry to read" : null,
-    updatedAt: context.currentTime,
+    updatedAt: createdAt,
   });
 }

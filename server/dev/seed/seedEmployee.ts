@@ -19,7 +19,7 @@ export async function seedEmployee(
   group: GroupRow,
   sample: SampleEmployee,
 ): Promise<EmployeeRow> {
-  const { fullName, status = "approved", photoIdDaysLeft = 900 } = sample;
+  const { fullName, status = "approved", photoIdDaysLeft = 900, backgroundCheckDaysLeft } = sample;
   const { transaction, currentTime: createdAt } = context;
   const { vendorId } = group;
 
@@ -51,14 +51,20 @@ export async function seedEmployee(
     reason: status === "rejected" ? "We could not match the portrait to the ID" : null,
     updatedAt: createdAt,
   });
+  const owner = { facilityId, vendorId, ownerId: employee.id, ownerName: fullName };
   await seedDocument(context, {
-    facilityId,
-    vendorId,
-    ownerType: "employee",
-    ownerId: employee.id,
-    ownerName: fullName,
+    ...owner,
+    type: "photo_id",
     daysLeft: photoIdDaysLeft,
     status: status === "pending" ? "submitted" : status,
   });
+  if (backgroundCheckDaysLeft) {
+    await seedDocument(context, {
+      ...owner,
+      type: "criminal_record",
+      daysLeft: backgroundCheckDaysLeft,
+      status: "approved",
+    });
+  }
   return { ...employee, portraitId };
 }

@@ -58,25 +58,29 @@ async function seedInsurance(
   context: SeedContext,
   facilityId: string,
   vendor: VendorRow,
-  { status, insuranceDaysLeft }: SampleVendor,
+  { status, insuranceDaysLeft, compensationDaysLeft }: SampleVendor,
 ): Promise<void> {
-  const owner = {
-    facilityId,
-    vendorId: vendor.id,
-    ownerType: "vendor",
-    ownerId: vendor.id,
-    ownerName: vendor.name,
-  } as const;
+  const owner = { facilityId, vendorId: vendor.id, ownerId: vendor.id, ownerName: vendor.name };
   await seedDocument(context, {
     ...owner,
+    type: "general_liability",
     daysLeft: insuranceDaysLeft,
     status: status === "pending" ? "submitted" : "approved",
   });
   if (insuranceDaysLeft < 0) {
     await seedDocument(context, {
       ...owner,
+      type: "general_liability",
       daysLeft: insuranceDaysLeft + 365,
       status: "submitted",
+    });
+  }
+  if (compensationDaysLeft) {
+    await seedDocument(context, {
+      ...owner,
+      type: "workers_compensation",
+      daysLeft: compensationDaysLeft,
+      status: "approved",
     });
   }
 }
