@@ -1,6 +1,7 @@
 import { createPendingVendor, getRelativeDate, uploadCertificate } from "../support/certificates";
-import { createFacility, createSampleJpeg, createVendor } from "../support/tenant";
+import { createFacility, createVendor } from "../support/tenant";
 import { expect, test } from "../support/test";
+import { submitCertificateForm } from "../support/uploads";
 
 function findButton(page, name) {
   return page.getByRole("button", { name, exact: true });
@@ -17,22 +18,11 @@ async function joinFacility(page, inviteCode) {
 
 async function uploadInsurance(page, expiresOn) {
   await page.getByRole("tab", { name: "Documents" }).click();
-  await findButton(page, "Upload document").first().click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await findButton(page, /Choose file/).click();
-  const file = {
-    name: "certificate.jpg",
-    mimeType: "image/jpeg",
-    buffer: await createSampleJpeg(),
-  };
-  await (await fileChooser).setFiles(file);
-  await expect(page.getByText("Ready to upload")).toBeVisible();
-  await page.getByLabel("Expires", { exact: true }).fill(expiresOn);
-  await findButton(page, "Upload").click();
+  await submitCertificateForm(page, { expiresOn });
   await expect(page.getByText("Document uploaded")).toBeVisible();
 }
 
-test("the admin approves the insurance of a vendor that redeemed the invite (acceptance check 2)", async ({
+test("check 2: the admin approves the pending insurance of a vendor that redeemed the invite", async ({
   openApp,
 }) => {
   const { admin, facility } = await createFacility();

@@ -1,7 +1,10 @@
+import { admitEmployee } from "../support/admitEmployee";
 import { createAssignment } from "../support/assignments";
 import { CAMERA_ALLOWED, setCameraImage, setCameraQrCode } from "../support/camera";
 import { createTenant } from "../support/tenant";
 import { expect, test } from "../support/test";
+
+const SAMPLE_PORTRAIT_WIDTH = 600;
 
 test("check 3: security sees the portrait within 5 seconds of a scan, and granting shows the dock", async ({
   openApp,
@@ -26,9 +29,12 @@ test("check 3: security sees the portrait within 5 seconds of a scan, and granti
   await employeePage.getByRole("button", { name: "Check in" }).click();
   await scanRequest;
 
-  await expect(securityPage.getByRole("img", { name: "Portrait of Marisol Vega" })).toBeVisible({
-    timeout: 5000,
-  });
+  const portrait = securityPage.getByRole("img", { name: "Portrait of Marisol Vega" });
+  await expect(portrait.filter({ visible: true })).toHaveJSProperty(
+    "naturalWidth",
+    SAMPLE_PORTRAIT_WIDTH,
+    { timeout: 5000 },
+  );
   await expect(employeePage.getByRole("button", { name: "Cancel request" })).toBeVisible();
 
   await securityPage.getByRole("button", { name: "Grant" }).click();
@@ -57,7 +63,8 @@ test("check 11: Check in without a connection says so and creates no visit", asy
 });
 
 test("one button closes a visit at another location and checks in again", async ({ openApp }) => {
-  const { admin, employee, location, security, vendor } = await createTenant();
+  const tenant = await createTenant();
+  const { admin, employee, vendor } = tenant;
   const lobby = await admin.api.post("/locations", {
     name: "Lobby",
     lat: 40,
@@ -74,8 +81,7 @@ test("one button closes a visit at another location and checks in again", async 
     endTime,
     fromDate,
   });
-  const visit = await employee.api.post("/visits/scan", { qrToken: location.qrToken });
-  await security.api.post(`/visits/${visit.id}/decision`, { decision: "grant" });
+  await admitEmployee(tenant, employee);
   await setCameraQrCode(lobby.qrToken);
   const page = await openApp(employee, CAMERA_ALLOWED);
   await page.getByRole("button", { name: "Scan another code" }).click();

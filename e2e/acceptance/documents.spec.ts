@@ -1,13 +1,13 @@
 import { createEmployee, createSampleJpeg, createVendor } from "../support/tenant";
 import { expect, test } from "../support/test";
-import { chooseFile, uploadCertificate } from "../support/uploads";
+import { chooseFile, submitCertificateForm } from "../support/uploads";
 
 test("an upload queued offline arrives once after a reload", async ({ openApp }) => {
   const { vendorAdmin } = await createVendor();
   const page = await openApp(vendorAdmin, { path: "/documents" });
   await expect(page.getByText("No documents yet")).toBeVisible();
   await page.context().setOffline(true);
-  await uploadCertificate(page);
+  await submitCertificateForm(page);
   await expect(page.getByRole("heading", { name: "Uploads" })).toBeVisible();
 
   await page.goto("about:blank");

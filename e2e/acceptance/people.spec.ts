@@ -1,6 +1,6 @@
-import { chooseCsvFile } from "../support/chooseCsvFile";
 import { buildUploadForm, createFacility, createTenant, createVendor } from "../support/tenant";
 import { expect, test } from "../support/test";
+import { buildCsvFile, chooseFile } from "../support/uploads";
 
 test("a vendor admin enrolls an employee and submits them to a facility", async ({ openApp }) => {
   const { admin, facility } = await createFacility();
@@ -24,13 +24,15 @@ test("a vendor admin enrolls an employee and submits them to a facility", async 
 });
 
 test("a vendor admin corrects a CSV file after its preview and imports it", async ({ openApp }) => {
+  const invalidFile = buildCsvFile("Name;Email\r\nJosé Núñez;jose.example.com\r\nIvy Chen;\r\n");
+  const correctedFile = buildCsvFile("Name;Email\r\nJosé Núñez;jose@example.com\r\nIvy Chen;\r\n");
   const { vendorAdmin } = await createVendor();
   const page = await openApp(vendorAdmin, { path: "/people" });
   await page.getByRole("button", { name: /Import people/ }).click();
 
-  await chooseCsvFile(page, "Name;Email\r\nJosé Núñez;jose.example.com\r\nIvy Chen;\r\n");
+  await chooseFile(page, "Choose a file", invalidFile);
   await expect(page.getByText("Row 2")).toBeVisible();
-  await chooseCsvFile(page, "Name;Email\r\nJosé Núñez;jose@example.com\r\nIvy Chen;\r\n");
+  await chooseFile(page, "Choose another file", correctedFile);
   await page.getByRole("button", { name: "Import 2 employees" }).click();
 
   await expect(page.getByRole("button", { name: /José Núñez/ })).toBeVisible();

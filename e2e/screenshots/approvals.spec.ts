@@ -1,6 +1,8 @@
+import { pressButtons } from "../support/buttons";
 import { createPendingVendor, uploadCertificate } from "../support/certificates";
 import { defineScenes } from "../support/defineScenes";
-import { buildUploadForm, createFacility, createTenant } from "../support/tenant";
+import { createNewAdmin } from "../support/newUsers";
+import { buildUploadForm, createTenant } from "../support/tenant";
 
 function buildVendorPath(namePrefix, screenPath = "vendor-detail") {
   return async (admin) => {
@@ -27,19 +29,9 @@ function buildEmployeePath(fullName) {
   };
 }
 
-function pressButtons(...names) {
-  return async (page) => {
-    for (const name of names) await page.getByRole("button", { name, exact: true }).click();
-  };
-}
-
-async function createNewAdmin() {
-  return (await createFacility()).admin;
-}
-
-async function createInsuredVendor() {
+async function createInsuredVendor(certificateOptions) {
   const tenant = await createPendingVendor();
-  const { id } = await uploadCertificate(tenant);
+  const { id } = await uploadCertificate(tenant, certificateOptions);
   await tenant.admin.api.patch(`/documents/${id}/review`, { status: "approved" });
   return tenant;
 }
@@ -163,7 +155,14 @@ defineScenes("approvals", [
     },
     path: buildEmployeePath("Marisol Vega"),
   },
-  { name: "home-warnings", user: "vendor" },
+  {
+    name: "home-warnings",
+    user: async () => {
+      const { admin, vendorAdmin, vendor } = await createInsuredVendor({ daysLeft: 7 });
+      await admin.api.patch(`/vendors/${vendor.id}/access`, { status: "approved" });
+      return vendorAdmin;
+    },
+  },
   {
     name: "home-locked",
     user: async () => {

@@ -2,14 +2,9 @@ import { createAssignment } from "../support/assignments";
 import { CAMERA_ALLOWED, setCameraImage, setCameraQrCode } from "../support/camera";
 import { defineScenes } from "../support/defineScenes";
 import { API_URL } from "../support/environment";
-import {
-  createEmployee,
-  createFacility,
-  createLocation,
-  createSampleJpeg,
-  createTenant,
-  createVendor,
-} from "../support/tenant";
+import { downloadPortrait } from "../support/images";
+import { createNewEmployee } from "../support/newUsers";
+import { createFacility, createLocation, createSampleJpeg, createTenant } from "../support/tenant";
 
 const SCANNER_PATH = "/employee-home/scanner";
 const PAST_WINDOW = { accessWindow: { toDate: "2020-12-31" } };
@@ -18,7 +13,9 @@ const PAST_WINDOW = { accessWindow: { toDate: "2020-12-31" } };
 async function createSceneEmployee(logins, tenantOptions) {
   const tenant = await createTenant(tenantOptions);
   const { admin, employee } = tenant;
-  const form = await downloadPortraitForm(logins.employee);
+  const { buffer, name } = await downloadPortrait(logins.employee);
+  const form = new FormData();
+  form.append("file", new Blob([buffer]), name);
   const { portraitId } = await employee.api.put(`/employees/${employee.id}/portrait`, form);
   await admin.api.patch(`/employees/${employee.id}/review`, { status: "approved", portraitId });
   await createAssignment(tenant, {
@@ -36,16 +33,6 @@ async function createSceneEmployee(logins, tenantOptions) {
   return { ...employee, tenant };
 }
 
-async function downloadPortraitForm({ api, token }) {
-  const [{ portraitId }] = (await api.get("/readiness")).items;
-  const response = await fetch(`${API_URL}/portraits/${portraitId}?size=full`, {
-    headers: { Authorization: `Bearer ${token}` },
-  });
-  const form = new FormData();
-  form.append("file", await response.blob(), "portrait.jpg");
-  return form;
-}
-
 async function createTwoSiteEmployee(logins) {
   const employee = await createSceneEmployee(logins);
   const { vendor, vendorAdmin } = employee.tenant;
@@ -59,10 +46,6 @@ async function createTwoSiteEmployee(logins) {
   await admin.api.patch(`/vendors/${vendor.id}/access`, { status: "approved" });
   await vendorAdmin.api.post(`/employees/${employee.id}/submit`, { facilityId: facility.id });
   return employee;
-}
-
-async function createNewEmployee() {
-  return createEmployee((await createVendor()).vendor);
 }
 
 function requestVisit({ api, tenant }) {

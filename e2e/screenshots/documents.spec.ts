@@ -1,22 +1,13 @@
+import { pressButton, pressButtons } from "../support/buttons";
 import { defineScenes } from "../support/defineScenes";
 import { API_URL } from "../support/environment";
-import { buildUploadForm, createEmployee, createFacility, createVendor } from "../support/tenant";
-import { chooseFile, uploadCertificate } from "../support/uploads";
+import { downloadImage, downloadPortrait } from "../support/images";
+import { createNewEmployee, createNewVendorAdmin } from "../support/newUsers";
+import { buildUploadForm, createFacility, createVendor } from "../support/tenant";
+import { chooseFile, submitCertificateForm } from "../support/uploads";
 
 const TOAST_DURATION_MS = 5500;
 const ZOOM_DURATION_MS = 400;
-
-function pressButton(page, name: string) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
-
-async function createEmptyVendor() {
-  return (await createVendor()).vendorAdmin;
-}
-
-async function createNewEmployee() {
-  return createEmployee((await createVendor()).vendor);
-}
 
 /** Has a submitted, a rejected, a missing and a shareable requirement, at two facilities. */
 async function createVendorWithRequirements() {
@@ -67,34 +58,20 @@ async function buildPortraitPath(user) {
   return `/documents/portrait-capture?employeeId=${(await getMembership(user)).id}`;
 }
 
-async function downloadImage({ token }, path: string) {
-  const response = await fetch(API_URL + path, { headers: { Authorization: `Bearer ${token}` } });
-  return {
-    name: "IMG_2041.jpg",
-    mimeType: "image/jpeg",
-    buffer: Buffer.from(await response.arrayBuffer()),
-  };
-}
-
 async function choosePortrait(page, user) {
-  const { portraitId } = await user.api.get(`/employees/${(await getMembership(user)).id}`);
-  await chooseFile(
-    page,
-    "Choose photo",
-    await downloadImage(user, `/portraits/${portraitId}?size=full`),
-  );
+  await chooseFile(page, "Choose photo", await downloadPortrait(user));
   await page.getByRole("button", { name: "Use this portrait" }).waitFor();
 }
 
 /** Leaves one refused upload, one that is being sent and one that waits. */
 async function fillQueue(page) {
-  await uploadCertificate(page, {
+  await submitCertificateForm(page, {
     file: { name: "policy.pdf", mimeType: "application/pdf", buffer: Buffer.from("%PDF-1.7") },
   });
   await page.getByRole("button", { name: "Choose another file" }).waitFor();
   await page.route(`${API_URL}/documents`, () => undefined);
-  await uploadCertificate(page);
-  await uploadCertificate(page);
+  await submitCertificateForm(page);
+  await submitCertificateForm(page);
   await page.waitForTimeout(TOAST_DURATION_MS);
 }
 
@@ -118,10 +95,10 @@ defineScenes("documents", [
     path: "/documents",
     isMain: true,
   },
-  { name: "list-vendor-empty", user: createEmptyVendor, path: "/documents" },
+  { name: "list-vendor-empty", user: createNewVendorAdmin, path: "/documents" },
   {
     name: "list-crew-empty",
-    user: createEmptyVendor,
+    user: createNewVendorAdmin,
     path: "/documents",
     prepare: (page) => page.getByRole("radio", { name: "Employees" }).click(),
   },
@@ -130,16 +107,22 @@ defineScenes("documents", [
     name: "share-sheet",
     user: createVendorWithRequirements,
     path: "/documents",
-    prepare: (page) => pressButton(page, "Share"),
+    prepare: pressButtons("Share"),
   },
-  { name: "queue", user: createEmptyVendor, path: "/documents", prepare: fillQueue, isMain: true },
+  {
+    name: "queue",
+    user: createNewVendorAdmin,
+    path: "/documents",
+    prepare: fillQueue,
+    isMain: true,
+  },
   {
     name: "queue-remove-sheet",
-    user: createEmptyVendor,
+    user: createNewVendorAdmin,
     path: "/documents",
     prepare: async (page) => {
       await page.context().setOffline(true);
-      await uploadCertificate(page);
+      await submitCertificateForm(page);
       await page.getByRole("heading", { name: "Uploads" }).waitFor();
       await pressButton(page, "Remove");
     },
@@ -162,7 +145,7 @@ defineScenes("documents", [
     },
   },
   { ...uploadScene, name: "upload", hasQuery: true, isMain: true },
-  { ...uploadScene, name: "upload-invalid", prepare: (page) => pressButton(page, "Upload") },
+  { ...uploadScene, name: "upload-invalid", prepare: pressButtons("Upload") },
   {
     ...uploadScene,
     name: "upload-expired",
@@ -176,13 +159,13 @@ defineScenes("documents", [
   {
     ...uploadScene,
     name: "upload-type-sheet",
-    prepare: (page) => pressButton(page, "Document type: General liability"),
+    prepare: pressButtons("Document type: General liability"),
   },
   {
     ...uploadScene,
     name: "upload-facilities-sheet",
     user: createVendorWithRequirements,
-    prepare: (page) => pressButton(page, "Send to: Harbor Tower, Westgate Mall"),
+    prepare: pressButtons("Send to: Harbor Tower, Westgate Mall"),
   },
   { ...portraitScene, name: "portrait", hasQuery: true, isMain: true },
   { ...portraitScene, name: "portrait-empty", user: createNewEmployee },
@@ -198,6 +181,6 @@ defineScenes("documents", [
   {
     ...portraitScene,
     name: "portrait-delete-sheet",
-    prepare: (page) => pressButton(page, "Delete portrait"),
+    prepare: pressButtons("Delete portrait"),
   },
 ]);

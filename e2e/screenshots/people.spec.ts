@@ -1,6 +1,7 @@
-import { chooseCsvFile } from "../support/chooseCsvFile";
+import { pressButtons } from "../support/buttons";
 import { defineScenes } from "../support/defineScenes";
-import { createEmployee, createVendor } from "../support/tenant";
+import { createNewEmployee, createNewVendorAdmin } from "../support/newUsers";
+import { buildCsvFile, chooseFile } from "../support/uploads";
 import { createVendorWithTwoFacilities } from "../support/vendorWithTwoFacilities";
 
 const ROSTER_CSV = `Name,Email,Group
@@ -10,10 +11,6 @@ Amara Diallo,amara@example.com,Night crew
 Wei Zhang,,Day crew
 `;
 
-async function createEmptyVendor() {
-  return (await createVendor()).vendorAdmin;
-}
-
 function buildEmployeePath(search, screenPath = "employee-detail") {
   return async (vendorAdmin) => {
     const { items } = await vendorAdmin.api.get(`/employees?search=${search}`);
@@ -21,15 +18,9 @@ function buildEmployeePath(search, screenPath = "employee-detail") {
   };
 }
 
-function pressButtons(...names) {
-  return async (page) => {
-    for (const name of names) await page.getByRole("button", { name }).last().click();
-  };
-}
-
 function buildImportScene(name, content) {
   async function prepare(page) {
-    await chooseCsvFile(page, content);
+    await chooseFile(page, "Choose a file", buildCsvFile(content));
     await page.getByRole("button", { name: "Choose another file" }).waitFor();
   }
   return { name, user: "vendor", path: "/people/employee-import", prepare };
@@ -37,7 +28,7 @@ function buildImportScene(name, content) {
 
 defineScenes("people", [
   { name: "list", user: "vendor", path: "/people", hasQuery: true, isMain: true },
-  { name: "list-empty", user: createEmptyVendor, path: "/people" },
+  { name: "list-empty", user: createNewVendorAdmin, path: "/people" },
   { name: "list-menu", user: "vendor", path: "/people", prepare: pressButtons("More actions") },
   {
     name: "detail",
@@ -58,7 +49,7 @@ defineScenes("people", [
     name: "detail-disabled",
     user: createVendorWithTwoFacilities,
     path: buildEmployeePath("Marisol"),
-    prepare: pressButtons("More actions", "Disable employee", /^Disable$/),
+    prepare: pressButtons("More actions", /^Disable employee/, "Disable"),
   },
   {
     name: "facility-menu",
@@ -70,13 +61,13 @@ defineScenes("people", [
     name: "withdraw-sheet",
     user: "vendor",
     path: buildEmployeePath("Jonas"),
-    prepare: pressButtons(/^Harbor Tower/, "Withdraw"),
+    prepare: pressButtons(/^Harbor Tower/, /^Withdraw/),
   },
   {
     name: "disable-sheet",
     user: "vendor",
     path: buildEmployeePath("Castellanos"),
-    prepare: pressButtons("More actions", "Disable employee"),
+    prepare: pressButtons("More actions", /^Disable employee/),
   },
   { name: "editor-new", user: "vendor", path: "/people/employee-editor" },
   {
@@ -89,7 +80,7 @@ defineScenes("people", [
     },
   },
   { name: "groups", user: "vendor", path: "/people/groups", hasQuery: true },
-  { name: "groups-empty", user: createEmptyVendor, path: "/people/groups" },
+  { name: "groups-empty", user: createNewVendorAdmin, path: "/people/groups" },
   {
     name: "group-sheet",
     user: "vendor",
@@ -114,7 +105,7 @@ defineScenes("people", [
   { name: "profile", user: "employee", path: "/employee-home/employee-profile", hasQuery: true },
   {
     name: "profile-new",
-    user: async () => createEmployee((await createVendor()).vendor),
+    user: createNewEmployee,
     path: "/employee-home/employee-profile",
   },
   {

@@ -7,8 +7,12 @@ export async function chooseFile(page, buttonName: string, file) {
   await (await fileChooser).setFiles(file);
 }
 
+export function buildCsvFile(content: string | Buffer) {
+  return { name: "January roster.csv", mimeType: "text/csv", buffer: Buffer.from(content) };
+}
+
 /** From the Documents tab, submits the upload form for a general liability certificate. */
-export async function uploadCertificate(page, { expiresOn = "2099-12-31", file } = {}) {
+export async function submitCertificateForm(page, { expiresOn = "2099-12-31", file } = {}) {
   const defaultFile = {
     name: "certificate.jpg",
     mimeType: "image/jpeg",
