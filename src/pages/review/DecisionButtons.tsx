@@ -7,12 +7,18 @@ import { Columns } from "../../components/Columns";
 
 interface DecisionButtonsProps {
   hint?: string;
+  isApproveDisabled: boolean;
   /** A decision without a handler has no button. */
   onApprove?: () => unknown;
   onReject?: () => unknown;
 }
 
-export function DecisionButtons({ hint, onApprove, onReject }: DecisionButtonsProps): ReactElement {
+export function DecisionButtons({
+  hint,
+  isApproveDisabled,
+  onApprove,
+  onReject,
+}: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -31,6 +37,7 @@ export function DecisionButtons({ hint, onApprove, onReject }: DecisionButtonsPr
             label={t("approvals.review.approve")}
             variant="success"
             icon={TickCircle}
+            isDisabled={isApproveDisabled}
             onPress={onApprove}
           />
         )}

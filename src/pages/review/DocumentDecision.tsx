@@ -11,29 +11,31 @@ import { ReasonSheet } from "../../components/sheets/ReasonSheet";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { showSuccessToast } from "../../services/toast";
 import { DecisionButtons } from "./DecisionButtons";
-import { type AfterDecision, useReviewNavigation } from "./useReviewNavigation";
+import { useIsApprovalDelayed } from "./useIsApprovalDelayed";
+import { type ReviewParams, useReviewNavigation } from "./useReviewNavigation";
 
 interface DocumentDecisionProps {
   document: Document;
   context: DocumentReviewContext;
-  afterDecision: AfterDecision;
+  params: ReviewParams;
 }
 
 export function DocumentDecision({
   document,
   context,
-  afterDecision,
+  params,
 }: DocumentDecisionProps): ReactElement | null {
   const { t } = useTranslation();
   const { leaveDecidedItem } = useReviewNavigation();
   const [reviewDocument] = useReviewDocumentMutation();
+  const isApprovalDelayed = useIsApprovalDelayed(params);
   const rejectSheet = useDisclosure();
   const belowMinimumSheet = useDisclosure();
 
   async function saveDecision(decision: ReviewDocumentApiArg["body"]): Promise<void> {
     await reviewDocument({ id: document.id, body: decision }).unwrap();
     showSuccessToast(t(`approvals.document.decided.${decision.status}`));
-    leaveDecidedItem(context.queue, afterDecision);
+    leaveDecidedItem(context.queue, params);
   }
 
   async function handleApprove(): Promise<void> {
@@ -48,6 +50,7 @@ export function DocumentDecision({
     <>
       <DecisionButtons
         hint={context.liftsLock ? t("approvals.document.liftsLock") : undefined}
+        isApproveDisabled={isApprovalDelayed}
         onApprove={document.status === "approved" ? undefined : handleApprove}
         onReject={document.status === "rejected" ? undefined : rejectSheet.open}
       />

@@ -63,7 +63,7 @@ function AmountRow({ amount, comparison }: AmountRowProps): ReactElement {
   const title =
     amount === null
       ? t("approvals.document.noAmount")
-      : t("approvals.document.amount", { amount: formatAmount(amount) });
+      : t("documents.detail.amount", { amount: formatAmount(amount) });
   if (!comparison) return <StatusRow tone="neutral" title={title} />;
 
   return (

@@ -17,13 +17,13 @@ const BELOW_MINIMUM = {
   context: { minimumComparison: { minimumAmount: 1_000_000, isMet: false } },
 };
 
-function renderReview({ document, context, afterDecision } = {}) {
+function renderReview({ document, context, ...params } = {}) {
   server.setResponse("getDocument", buildDocument(document));
   server.setResponse("getDocumentReviewContext", buildDocumentReviewContext(context));
   server.setResponse("reviewDocument", buildDocument());
   return renderScreen(DocumentReviewScreen, {
     role: "admin",
-    params: { documentId: "document-1", afterDecision },
+    params: { documentId: "document-1", ...params },
   });
 }
 
@@ -39,8 +39,19 @@ it("reaches the next item with one press of Approve", async () => {
   await pressButton("Approve");
 
   await waitFor(() =>
-    expect(onNavigate).toHaveBeenCalledWith("DocumentReview", { documentId: "document-2" }),
+    expect(onNavigate).toHaveBeenCalledWith("DocumentReview", {
+      documentId: "document-2",
+      openedBy: "decision",
+    }),
   );
+});
+
+it("enables Approve only a moment after a decision has opened the document", async () => {
+  await renderReview({ openedBy: "decision" });
+
+  await screen.findByRole("button", { name: "Approve", disabled: true });
+
+  expect(await screen.findByRole("button", { name: "Approve", disabled: false })).toBeOnTheScreen();
 });
 
 it("returns to the screen that asked for it after a decision", async () => {

@@ -13,15 +13,15 @@ import { joinDetails } from "../../utils/text";
 import { DocumentDecision } from "./DocumentDecision";
 import { DocumentFacts } from "./DocumentFacts";
 import { DocumentStatusBanner } from "./DocumentStatusBanner";
-import type { AfterDecision } from "./useReviewNavigation";
+import type { ReviewParams } from "./useReviewNavigation";
 
 /** The share of the window's height that the viewer takes. */
 const VIEWER_HEIGHT_RATIOS = { phone: 0.4, wide: 0.85 };
 
 export function DocumentReviewScreen({
   route,
-}: StaticScreenProps<{ documentId: string; afterDecision?: AfterDecision }>): ReactElement {
-  const { documentId: id, afterDecision } = route.params;
+}: StaticScreenProps<{ documentId: string } & ReviewParams>): ReactElement {
+  const { documentId: id } = route.params;
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
   const viewerHeight =
@@ -32,11 +32,7 @@ export function DocumentReviewScreen({
   );
   const [loadedDocument, loadedContext] = getVisibleData(reviewQuery) ?? [];
   const decision = loadedDocument && loadedContext && (
-    <DocumentDecision
-      document={loadedDocument}
-      context={loadedContext}
-      afterDecision={afterDecision}
-    />
+    <DocumentDecision document={loadedDocument} context={loadedContext} params={route.params} />
   );
 
   return (

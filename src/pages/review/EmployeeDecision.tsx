@@ -11,30 +11,32 @@ import { ReasonSheet } from "../../components/sheets/ReasonSheet";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { showSuccessToast } from "../../services/toast";
 import { DecisionButtons } from "./DecisionButtons";
-import { type AfterDecision, useReviewNavigation } from "./useReviewNavigation";
+import { useIsApprovalDelayed } from "./useIsApprovalDelayed";
+import { type ReviewParams, useReviewNavigation } from "./useReviewNavigation";
 
 interface EmployeeDecisionProps {
   employee: Employee;
   context: EmployeeReviewContext;
-  afterDecision: AfterDecision;
+  params: ReviewParams;
 }
 
 export function EmployeeDecision({
   employee,
   context,
-  afterDecision,
+  params,
 }: EmployeeDecisionProps): ReactElement | null {
   const { id, fullName: name, portraitId, status } = employee;
   const { t } = useTranslation();
   const { leaveDecidedItem } = useReviewNavigation();
   const [reviewEmployee] = useReviewEmployeeMutation();
+  const isApprovalDelayed = useIsApprovalDelayed(params);
   const rejectSheet = useDisclosure();
   const canApprove = status !== "approved" && portraitId !== null;
 
   async function saveDecision(decision: ReviewEmployeeApiArg["body"]): Promise<void> {
     await reviewEmployee({ id, body: { ...decision, portraitId } }).unwrap();
     showSuccessToast(t(`approvals.employee.decided.${decision.status}`, { name }));
-    leaveDecidedItem(context.queue, afterDecision);
+    leaveDecidedItem(context.queue, params);
   }
 
   function getHint(): string | undefined {
@@ -52,6 +54,7 @@ export function EmployeeDecision({
     <>
       <DecisionButtons
         hint={getHint()}
+        isApproveDisabled={isApprovalDelayed}
         onApprove={canApprove ? () => saveDecision({ status: "approved" }) : undefined}
         onReject={status === "rejected" ? undefined : rejectSheet.open}
       />

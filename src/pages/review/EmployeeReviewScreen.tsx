@@ -14,12 +14,12 @@ import { joinDetails } from "../../utils/text";
 import { EmployeeDecision } from "./EmployeeDecision";
 import { EmployeeStatusBanner } from "./EmployeeStatusBanner";
 import { IdentityComparison } from "./IdentityComparison";
-import type { AfterDecision } from "./useReviewNavigation";
+import type { ReviewParams } from "./useReviewNavigation";
 
 export function EmployeeReviewScreen({
   route,
-}: StaticScreenProps<{ employeeId: string; afterDecision?: AfterDecision }>): ReactElement {
-  const { employeeId, afterDecision } = route.params;
+}: StaticScreenProps<{ employeeId: string } & ReviewParams>): ReactElement {
+  const { employeeId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const employeeQuery = combineQueries(
@@ -44,7 +44,7 @@ export function EmployeeReviewScreen({
           <EmployeeDecision
             employee={loadedEmployee}
             context={loadedContext}
-            afterDecision={afterDecision}
+            params={route.params}
           />
         )
       }

@@ -6,10 +6,10 @@ import { useReviewItemList } from "../../api/lists/reviews";
 import { AppText } from "../../components/AppText";
 import { documentIcons } from "../../components/documents/documentIcons";
 import { IconTile } from "../../components/IconTile";
+import { ListHeading } from "../../components/ListHeading";
 import { Portrait } from "../../components/Portrait";
 import { RowCard } from "../../components/RowGroup";
 import { ListScreen } from "../../components/screen/ListScreen";
-import { Section } from "../../components/Section";
 import { EmptyState } from "../../components/states/EmptyState";
 import { VendorAvatar } from "../../components/vendors/VendorAvatar";
 import { useFacilityTimezone } from "../../hooks/useMembership";
@@ -23,12 +23,12 @@ export function ReviewQueueScreen(): ReactElement {
   const itemList = useReviewItemList();
 
   function renderItem(item: ReviewItem, index: number): ReactElement {
-    const row = <ReviewItemRow item={item} />;
     const isFirstOfKind = itemList.currentData?.[index - 1]?.kind !== item.kind;
-    return isFirstOfKind ? (
-      <Section title={t(`approvals.queue.kinds.${item.kind}`)}>{row}</Section>
-    ) : (
-      row
+    return (
+      <>
+        {isFirstOfKind && <ListHeading title={t(`approvals.queue.kinds.${item.kind}`)} />}
+        <ReviewItemRow item={item} />
+      </>
     );
   }
 

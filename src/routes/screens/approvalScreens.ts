@@ -2,7 +2,7 @@ import { DocumentReviewScreen } from "../../pages/review/DocumentReviewScreen";
 import { EmployeeReviewScreen } from "../../pages/review/EmployeeReviewScreen";
 import { ExpiringDocumentsScreen } from "../../pages/review/ExpiringDocumentsScreen";
 import { ReviewQueueScreen } from "../../pages/review/ReviewQueueScreen";
-import type { AfterDecision } from "../../pages/review/useReviewNavigation";
+import type { ReviewParams } from "../../pages/review/useReviewNavigation";
 import { VendorDetailScreen } from "../../pages/vendors/VendorDetailScreen";
 import { VendorEmployeesScreen } from "../../pages/vendors/VendorEmployeesScreen";
 import { VendorsScreen } from "../../pages/vendors/VendorsScreen";
@@ -14,8 +14,8 @@ export type ApprovalParamList = {
   VendorEmployees: { vendorId: string };
   ReviewQueue: undefined;
   ExpiringDocuments: undefined;
-  DocumentReview: { documentId: string; afterDecision?: AfterDecision };
-  EmployeeReview: { employeeId: string; afterDecision?: AfterDecision };
+  DocumentReview: { documentId: string } & ReviewParams;
+  EmployeeReview: { employeeId: string } & ReviewParams;
 };
 
 export const approvalScreens: ScreenDefinitions<ApprovalParamList> = {
