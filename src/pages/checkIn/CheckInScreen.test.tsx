@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { buildAssignment } from "../../../dev/records/bookings";
 import { buildPage } from "../../../dev/records/page";
 import { buildAlarmVisit, buildGrantedVisit, buildVisit } from "../../../dev/records/visits";
@@ -20,6 +21,17 @@ it("polls while waiting, and shows the pass once security grants entry", async (
   server.setResponse("getVisit", buildGrantedVisit());
 
   expect(await screen.findByText("Entry granted")).toBeOnTheScreen();
+});
+
+it("announces a denial to a screen reader", async () => {
+  await renderVisit(buildVisit());
+  await screen.findByText("Waiting for security");
+
+  server.setResponse("getVisit", buildVisit({ state: "denied" }));
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Entry denied"),
+  );
 });
 
 it("cancels the request", async () => {

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Visit } from "../../api/generated";
@@ -14,6 +15,8 @@ import { WaitingPortrait } from "./WaitingPortrait";
 export function WaitingView({ visit, banner }: { visit: Visit; banner: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const closeVisit = useCloseVisit();
+  // A browser may refuse the wake lock, and releasing a refused lock rejects.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <StatusLayout

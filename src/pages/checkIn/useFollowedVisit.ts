@@ -1,7 +1,9 @@
 import { useEffect, useRef } from "react";
+import { AccessibilityInfo } from "react-native";
 import { api, useGetVisitQuery, type Visit } from "../../api/generated";
 import type { QueryResult } from "../../api/QueryResult";
 import { useStackNavigation } from "../../hooks/useStackNavigation";
+import { i18n } from "../../i18n/i18n";
 import { playHaptic } from "../../services/haptics";
 
 /** Socket events can be lost, so an undecided visit is polled as well. */
@@ -24,10 +26,17 @@ export function useFollowedVisit(visitId: string): QueryResult<Visit> {
 
   const wasUndecidedRef = useRef(false);
   useEffect(() => {
-    if (wasUndecidedRef.current && state === "granted") playHaptic("success");
-    if (wasUndecidedRef.current && state === "denied") playHaptic("error");
+    const isDecided = state === "granted" || state === "denied";
+    if (wasUndecidedRef.current && isDecided) announceDecision(state);
     wasUndecidedRef.current = isUndecided;
   }, [isUndecided, state]);
 
   return successorId ? { ...visitQuery, currentData: undefined } : visitQuery;
+}
+
+function announceDecision(state: "granted" | "denied"): void {
+  playHaptic(state === "granted" ? "success" : "error");
+  AccessibilityInfo.announceForAccessibility(
+    i18n.t(state === "granted" ? "checkIn.granted" : "checkIn.outcomes.denied.title"),
+  );
 }
