@@ -121,7 +121,6 @@ export const approvals = {
     coverageGap_other: "{{count}} days without coverage",
     previousEnded: "The last certificate ended {{date}}",
     previousEnds: "The last certificate ends {{date}}",
-    amount: "{{amount}} each occurrence",
     noAmount: "No coverage amount entered",
     minimum: "Your minimum is {{amount}}",
     belowMinimum: "Below your minimum of {{amount}}",

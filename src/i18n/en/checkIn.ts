@@ -118,5 +118,3 @@ export const checkIn = {
     vendorEmptyMessage: "A visit appears here after a check-in at a security desk.",
   },
 };
-
-export const checkInErrors = {};

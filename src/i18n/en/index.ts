@@ -3,7 +3,7 @@ import { account, accountErrors } from "./account";
 import { alerts } from "./alerts";
 import { approvals, approvalsErrors } from "./approvals";
 import { audit } from "./audit";
-import { checkIn, checkInErrors } from "./checkIn";
+import { checkIn } from "./checkIn";
 import {
   common,
   commonErrors,
@@ -24,7 +24,7 @@ import { rollCall, rollCallErrors } from "./rollCall";
 import { schedule, scheduleErrors } from "./schedule";
 import { settings, settingsErrors } from "./settings";
 import { signIn, signInErrors } from "./signIn";
-import { vendorHome, vendorHomeErrors } from "./vendorHome";
+import { vendorHome } from "./vendorHome";
 
 export const englishCatalog = {
   access,
@@ -56,7 +56,6 @@ export const englishCatalog = {
     ...accessErrors,
     ...accountErrors,
     ...approvalsErrors,
-    ...checkInErrors,
     ...commonErrors,
     ...deskErrors,
     ...documentsErrors,
@@ -67,7 +66,6 @@ export const englishCatalog = {
     ...scheduleErrors,
     ...settingsErrors,
     ...signInErrors,
-    ...vendorHomeErrors,
   },
 };
 

@@ -84,5 +84,3 @@ export const vendorHome = {
     until: "Until {{date}}",
   },
 };
-
-export const vendorHomeErrors = {};

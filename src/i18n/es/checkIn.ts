@@ -35,7 +35,7 @@ export const checkIn: typeof english.checkIn = {
     photoIdHint: "Sirve una licencia de conducir o un pasaporte",
     uploadPhotoId: "Subir identificación",
     facility: "Pide acceso a una instalación",
-    facilityHint: "Pide al administrador de {{vendorName}} que te presente",
+    facilityHint: "Pide al administrador de {{vendorName}} que envíe tu perfil",
   },
   credentials: {
     title: "Tus credenciales",
@@ -121,5 +121,3 @@ export const checkIn: typeof english.checkIn = {
     vendorEmptyMessage: "Cada visita aparece aquí al registrar la entrada con seguridad.",
   },
 };
-
-export const checkInErrors: typeof english.checkInErrors = {};

@@ -4,7 +4,7 @@ import { account, accountErrors } from "./account";
 import { alerts } from "./alerts";
 import { approvals, approvalsErrors } from "./approvals";
 import { audit } from "./audit";
-import { checkIn, checkInErrors } from "./checkIn";
+import { checkIn } from "./checkIn";
 import {
   common,
   commonErrors,
@@ -25,7 +25,7 @@ import { rollCall, rollCallErrors } from "./rollCall";
 import { schedule, scheduleErrors } from "./schedule";
 import { settings, settingsErrors } from "./settings";
 import { signIn, signInErrors } from "./signIn";
-import { vendorHome, vendorHomeErrors } from "./vendorHome";
+import { vendorHome } from "./vendorHome";
 
 export const spanishCatalog: Catalog = {
   access,
@@ -56,7 +56,6 @@ export const spanishCatalog: Catalog = {
     ...accessErrors,
     ...accountErrors,
     ...approvalsErrors,
-    ...checkInErrors,
     ...commonErrors,
     ...deskErrors,
     ...documentsErrors,
@@ -67,6 +66,5 @@ export const spanishCatalog: Catalog = {
     ...scheduleErrors,
     ...settingsErrors,
     ...signInErrors,
-    ...vendorHomeErrors,
   },
 };

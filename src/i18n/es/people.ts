@@ -94,9 +94,9 @@ export const people: typeof english.people = {
   },
   profile: {
     title: "Tu perfil",
-    facilities: "Tus sitios",
-    noFacilitiesTitle: "Aún no tienes sitios",
-    noFacilitiesMessage: "Pide a tu administrador de {{vendorName}} que te envíe",
+    facilities: "Tus instalaciones",
+    noFacilitiesTitle: "Aún no tienes instalaciones",
+    noFacilitiesMessage: "Pide a tu administrador de {{vendorName}} que envíe tu perfil",
     details: "Tus datos",
     changeName: "Cambiar nombre",
     portrait: "Retrato",

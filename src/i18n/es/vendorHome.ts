@@ -89,5 +89,3 @@ export const vendorHome: typeof english.vendorHome = {
     until: "Hasta el {{date}}",
   },
 };
-
-export const vendorHomeErrors: typeof english.vendorHomeErrors = {};
