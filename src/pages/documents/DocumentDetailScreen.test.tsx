@@ -70,9 +70,9 @@ it("keeps the pages of a personal document out of the image cache", async () => 
   expect(await screen.findByLabelText("Photo ID, page 1")).toHaveProp("cachePolicy", "none");
 });
 
-it("opens the share sheet with the original file", async () => {
+it.each(["policy.pdf", "../policy#?.PDF"])("shares the file %s as policy.pdf", async (fileName) => {
   server.setResponse("getDocumentFile");
-  await renderDocument({ fileName: "policy.pdf" });
+  await renderDocument({ fileName });
 
   await pressButton("Save a copy");
 

@@ -6,6 +6,7 @@ import type { Document } from "../../api/generated";
 import { IconButton } from "../../components/IconButton";
 import { useServices } from "../../hooks/useServices";
 import { shareFile } from "../../services/fileSharing";
+import { buildFileName } from "../../utils/text";
 
 export function SaveCopyButton({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation();
@@ -17,8 +18,14 @@ export function SaveCopyButton({ document }: { document: Document }): ReactEleme
       .catch((error: unknown) => {
         throw createApiError(error);
       });
-    await shareFile(document.fileName, document.mimeType, new Uint8Array(response.data));
+    await shareFile(buildCopyName(document), document.mimeType, new Uint8Array(response.data));
   }
 
   return <IconButton icon={Import} label={t("documents.detail.saveCopy")} onPress={saveCopy} />;
+}
+
+/** `fileName` is the uploader's text, so it may hold characters that a file system refuses. */
+function buildCopyName({ fileName, mimeType }: Document): string {
+  const extension = mimeType.slice(mimeType.indexOf("/") + 1);
+  return buildFileName(fileName.replace(/\.\w+$/, ""), extension);
 }

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGetEmployeeQuery } from "../../api/generated";
+import { api, useGetEmployeeQuery } from "../../api/generated";
 import { useReadinessList } from "../../api/lists/readiness";
 import { useVisitList, type VisitFilter } from "../../api/lists/visits";
 import { combineQueries, getVisibleData } from "../../api/QueryResult";
@@ -14,6 +14,7 @@ import { Skeleton } from "../../components/states/Skeleton";
 import { Touchable } from "../../components/Touchable";
 import { useMembership } from "../../hooks/useMembership";
 import { useOpenVisitList } from "../../hooks/useOpenVisitList";
+import { useAppDispatch } from "../../redux/hooks";
 import { getFirstName, joinDetails } from "../../utils/text";
 import { CheckInButton } from "./CheckInButton";
 import { HomeContent } from "./HomeContent";
@@ -30,6 +31,7 @@ const PAST_VISIT_FILTER: VisitFilter = {
 export function EmployeeHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { id: employeeId, organizationName } = useMembership();
   const pollingInterval = useIsFocused() ? READINESS_POLLING_INTERVAL_MS : 0;
   const employeeQuery = useGetEmployeeQuery({ id: employeeId });
@@ -40,6 +42,12 @@ export function EmployeeHomeScreen(): ReactElement {
   const employee = employeeQuery.currentData;
   const [sites] = getVisibleData(homeQuery) ?? [];
   const openVisits = openVisitList.currentData ?? [];
+  function refreshHome(): unknown {
+    // The visits, credentials and expiry warnings have queries of their own.
+    dispatch(api.util.invalidateTags(["visit", "document"]));
+    return homeQuery.refetch();
+  }
+
   const profileButton = employee && (
     <Touchable
       aria-label={t("checkIn.home.openProfile")}
@@ -58,9 +66,7 @@ export function EmployeeHomeScreen(): ReactElement {
       }
       subtitle={joinDetails(organizationName, employee?.groupName)}
       leading={profileButton}
-      onRefresh={() =>
-        Promise.all([homeQuery.refetch(), openVisitList.refetch(), pastVisitList.refetch()])
-      }
+      onRefresh={refreshHome}
     >
       <OfflineBanner query={homeQuery} />
       <EvacuationNotices />

@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Visit } from "../../api/generated";
 import { useVisitList } from "../../api/lists/visits";
+import { ListHeading } from "../../components/ListHeading";
 import { RowGroup } from "../../components/RowGroup";
 import { ListScreen } from "../../components/screen/ListScreen";
-import { Section } from "../../components/Section";
 import { EmptyState } from "../../components/states/EmptyState";
 import { useMembership } from "../../hooks/useMembership";
 import { formatDate, getLocalDate } from "../../utils/calendarDates";
@@ -30,13 +30,15 @@ export function VisitHistoryScreen({ route }: VisitHistoryScreenProps): ReactEle
   function renderVisit(visit: Visit, index: number): ReactElement {
     const previousVisit = visits[index - 1];
     const month = formatMonth(visit);
-    const row = (
-      <RowGroup>
-        <VisitRow visit={visit} hasEmployeeName={!isEmployee && !employeeId} />
-      </RowGroup>
-    );
     const isFirstInMonth = !previousVisit || formatMonth(previousVisit) !== month;
-    return isFirstInMonth ? <Section title={month}>{row}</Section> : row;
+    return (
+      <>
+        {isFirstInMonth && <ListHeading title={month} />}
+        <RowGroup>
+          <VisitRow visit={visit} hasEmployeeName={!isEmployee && !employeeId} />
+        </RowGroup>
+      </>
+    );
   }
 
   return (

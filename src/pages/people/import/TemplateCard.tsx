@@ -2,15 +2,12 @@ import DocumentDownload from "iconsax-react-nativejs/dist/esm/DocumentDownload";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { createApiError } from "../../../api/ApiError";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { useServices } from "../../../hooks/useServices";
-import { shareFile } from "../../../services/fileSharing";
+import { useCsvExport } from "../../../hooks/useCsvExport";
 import { useTheme } from "../../../theme/theme";
 import { radius, spacing } from "../../../theme/tokens";
-import { buildFileName } from "../../../utils/text";
 
 const COLUMN_WEIGHTS = [3, 5, 3];
 
@@ -18,19 +15,18 @@ const COLUMN_WEIGHTS = [3, 5, 3];
 export function TemplateCard(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { apiClient } = useServices();
+  const exportCsv = useCsvExport();
   const sampleRows = [
     [t("people.fields.name"), t("people.fields.email"), t("people.fields.group")],
     ["Ana Ruiz", "ana@example.com", t("people.import.sampleDayGroup")],
     ["Sam Lee", "", t("people.import.sampleNightGroup")],
   ];
 
-  async function shareTemplate(): Promise<void> {
-    const response = await apiClient
-      .get<ArrayBuffer>("/employees/import/template", { responseType: "arraybuffer" })
-      .catch((error: unknown) => Promise.reject(createApiError(error)));
-    const fileName = buildFileName(t("people.import.templateName"), "csv");
-    await shareFile(fileName, "text/csv", new Uint8Array(response.data));
+  function shareTemplate(): Promise<void> {
+    return exportCsv({
+      path: "/employees/import/template",
+      title: t("people.import.templateName"),
+    });
   }
 
   return (
