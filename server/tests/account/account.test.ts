@@ -3,6 +3,7 @@ import { createEmployee } from "../support/fixtures/employees.js";
 import { createFacility } from "../support/fixtures/facilities.js";
 import { createUser } from "../support/fixtures/users.js";
 import { createVendor } from "../support/fixtures/vendors.js";
+import { connectSocket } from "../support/socketClient.js";
 
 it("lists every membership of the user", async () => {
   const { admin } = await createFacility({ name: "Harbor Tower" });
@@ -28,4 +29,15 @@ it("stores the user's name and locale", async () => {
   await user.api.patch("/me").send({ fullName: " Ana Ruiz ", locale: "es" });
 
   expect((await user.api.get("/me")).body).toMatchObject({ fullName: "Ana Ruiz", locale: "es" });
+});
+
+it("emits an officer's new name to the facility's admins", async () => {
+  const { admin, security } = await createFacility();
+  const socket = await connectSocket(admin);
+
+  await security.api.patch("/me").send({ fullName: "Omar Ruiz" });
+
+  expect(await socket.listChanges()).toEqual([
+    { entityType: "staff", entityId: security.membershipId },
+  ]);
 });

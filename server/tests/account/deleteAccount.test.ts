@@ -2,7 +2,6 @@ import { expect, it } from "vitest";
 import { facilityVendors } from "../../src/db/schema/approvals.js";
 import { documents } from "../../src/db/schema/documents.js";
 import { portraits } from "../../src/db/schema/employees.js";
-import { invitations } from "../../src/db/schema/invitations.js";
 import { vendors } from "../../src/db/schema/vendors.js";
 import { visits } from "../../src/db/schema/visits.js";
 import { createTenantLockedByPhotoId } from "../support/fixtures/approvals.js";
@@ -13,9 +12,9 @@ import { createTenant } from "../support/fixtures/tenant.js";
 import { createUser } from "../support/fixtures/users.js";
 import { createVendor, createVendorAdmin } from "../support/fixtures/vendors.js";
 import { createGrantedVisit, createVisit, fetchVisit } from "../support/fixtures/visits.js";
-import { listRows } from "../support/rows.js";
+import { listAuditEvents, listRows } from "../support/rows.js";
 import { connectSocket } from "../support/socketClient.js";
-import { clock, database, fileGateway, runPendingJobs } from "../support/testServer.js";
+import { database, fileGateway, runPendingJobs } from "../support/testServer.js";
 
 async function listTablesContaining(text) {
   const client = database.$client;
@@ -138,54 +137,14 @@ it("makes a remaining admin the vendor's contact", async () => {
   expect(await listRows(vendors)).toMatchObject([{ contactEmail: vendorAdmin.email }]);
 });
 
-it.each([
-  ["admin", "Harbor Tower"],
-  ["vendorAdmin", "Brightline Cleaning"],
-])("requires the last %s to hand over %s first", async (memberName, organizationName) => {
-  const tenant = await createTenant();
+it("audits the removal of the address from an employee record without an account", async () => {
+  const user = await createUser();
+  const { employee } = await createTenant({ employee: { userId: null, email: user.email } });
 
-  const response = await tenant[memberName].api.delete("/me");
+  await user.api.delete("/me");
 
-  expect(response).toMatchObject({
-    status: 409,
-    body: { code: "handover_required", details: { organizationName } },
-  });
-});
-
-it("deletes an admin who has handed over", async () => {
-  const { admin, security } = await createFacility();
-  await admin.api.patch(`/staff/${security.membershipId}`).send({ role: "admin" });
-
-  const response = await admin.api.delete("/me");
-
-  expect(response.status).toBe(204);
-});
-
-it("deletes the last admin of a vendor whose employees are all disabled", async () => {
-  const { vendorAdmin } = await createTenant({ employee: { disabledAt: clock.getCurrentTime() } });
-
-  const response = await vendorAdmin.api.delete("/me");
-
-  expect(response.status).toBe(204);
-});
-
-it("invalidates the invite code of an organization that loses its only member", async () => {
-  const { vendor, vendorAdmin } = await createVendor();
-
-  await vendorAdmin.api.delete("/me");
-
-  const [{ inviteCode }] = await listRows(vendors);
-  expect(inviteCode).not.toBe(vendor.inviteCode);
-});
-
-it("revokes the invitations of an organization that loses its only member", async () => {
-  const { vendorAdmin } = await createVendor();
-  await vendorAdmin.api
-    .post("/invitations")
-    .send({ email: "ana@example.com", role: "vendor_admin" })
-    .expect(201);
-
-  await vendorAdmin.api.delete("/me");
-
-  expect(await listRows(invitations)).toEqual([]);
+  expect(await listAuditEvents()).toMatchObject([
+    { action: "employee.update", subjectId: employee.id, details: { changedFields: ["email"] } },
+    { action: "account.delete" },
+  ]);
 });

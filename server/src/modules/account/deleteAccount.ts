@@ -7,19 +7,17 @@ import { recordAuditEvent } from "../audit/recordAuditEvent.js";
 import { getDisplayName, type UserActor } from "../auth/actor.js";
 import { deleteSignInCodesByEmail } from "../auth/queries.js";
 import { updateEmployeeRow } from "../employees/queries.js";
+import { recordEmployeeChange } from "../employees/recordEmployeeChange.js";
 import { deleteReceivedInvitations } from "../invitations/queries.js";
 import { recordInvitationChange } from "../invitations/recordInvitationChange.js";
 import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
 import { removeReportRecipient } from "../reports/revokeReportAccess.js";
 import { deletePersonalFiles } from "../retention/deletePersonalFiles.js";
 import { flagOpenVisits } from "../visits/flagOpenVisits.js";
-import {
-  clearEmployeeEmails,
-  replaceDisplayNames,
-  replaceVendorContacts,
-} from "./deletionQueries.js";
+import { clearEmployeeEmails, replaceVendorContacts } from "./deletionQueries.js";
 import { leaveOrganizations } from "./leaveOrganizations.js";
 import { deleteUserRow } from "./queries.js";
+import { replaceDisplayNames } from "./replaceDisplayNames.js";
 
 export async function deleteAccount(context: RequestContext<UserActor>): Promise<void> {
   const { actor, realtimeGateway } = context;
@@ -29,6 +27,10 @@ export async function deleteAccount(context: RequestContext<UserActor>): Promise
     await leaveOrganizations(unitOfWork, actor);
     await removeReportRecipient(unitOfWork, actor.email);
     for (const employee of await clearEmployeeEmails(transaction, actor.email)) {
+      await recordEmployeeChange(unitOfWork, actor, employee, {
+        action: "employee.update",
+        details: { changedFields: ["email"] },
+      });
       if (employee.userId === actor.userId) await closeEmployeeRecord(unitOfWork, actor, employee);
     }
     for (const invitation of await deleteReceivedInvitations(transaction, actor.email)) {

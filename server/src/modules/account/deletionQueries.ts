@@ -1,14 +1,11 @@
 import { and, eq, isNull, ne, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
-import { accessOverrides } from "../../db/schema/accessOverrides.js";
-import { auditEvents } from "../../db/schema/auditEvents.js";
 import { type EmployeeRow, employees } from "../../db/schema/employees.js";
+import { locations } from "../../db/schema/locations.js";
 import { memberships } from "../../db/schema/memberships.js";
 import { users } from "../../db/schema/users.js";
 import { vendors, vendorUsers } from "../../db/schema/vendors.js";
-import { visits } from "../../db/schema/visits.js";
 import type { UserActor } from "../auth/actor.js";
-import { replaceRollCallNames } from "../rollCalls/replaceRollCallNames.js";
 
 /** Employees count only while they are enabled and have an account. */
 export async function hasOtherMembers(
@@ -61,24 +58,25 @@ export async function replaceVendorContacts(
     .where(eq(vendors.contactEmail, email));
 }
 
-/** Covers every column that stores `getDisplayName`, which is the address of a user without a name. */
-export async function replaceDisplayNames(
+/** Returns the employees that were enabled. */
+export function disableAllEmployees(
   executor: QueryExecutor,
-  email: string,
-  name: string,
+  vendorId: string,
+  disabledAt: Date,
+): Promise<EmployeeRow[]> {
+  return executor
+    .update(employees)
+    .set({ disabledAt })
+    .where(and(eq(employees.vendorId, vendorId), isNull(employees.disabledAt)))
+    .returning();
+}
+
+export async function disableAllLocations(
+  executor: QueryExecutor,
+  facilityId: string,
 ): Promise<void> {
   await executor
-    .update(auditEvents)
-    .set({ actorName: name })
-    .where(eq(auditEvents.actorName, email));
-  await executor
-    .update(auditEvents)
-    .set({ subjectName: name })
-    .where(eq(auditEvents.subjectName, email));
-  await executor.update(visits).set({ decidedByName: name }).where(eq(visits.decidedByName, email));
-  await executor
-    .update(accessOverrides)
-    .set({ createdByName: name })
-    .where(eq(accessOverrides.createdByName, email));
-  await replaceRollCallNames(executor, email, name);
+    .update(locations)
+    .set({ active: false })
+    .where(eq(locations.facilityId, facilityId));
 }

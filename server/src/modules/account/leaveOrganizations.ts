@@ -1,29 +1,22 @@
 import type { UnitOfWork } from "../../db/unitOfWork.js";
 import { ConflictError } from "../../errors.js";
-import { generateInviteCode } from "../../utils/secrets.js";
 import { getDisplayName, type UserActor } from "../auth/actor.js";
-import { updateFacilityRow } from "../facilities/queries.js";
-import { deleteSentInvitations } from "../invitations/queries.js";
-import { cancelReportSchedules } from "../reports/recipientQueries.js";
 import { revokeReportAccess } from "../reports/revokeReportAccess.js";
-import { getOrganizationKind, lockOrganization, type Organization } from "../staff/organization.js";
+import { getOrganizationKind, lockOrganization } from "../staff/organization.js";
 import { hasOtherUnlimitedAdmin } from "../staff/queries.js";
 import { recordStaffChange } from "../staff/recordStaffChange.js";
-import { updateVendorRow } from "../vendors/profileQueries.js";
+import { closeOrganization } from "./closeOrganization.js";
 import { hasOtherMembers } from "./deletionQueries.js";
-import { emitInviteeAccountChanges } from "./emitAccountChange.js";
-import { selectMemberships } from "./queries.js";
+import { selectStaffMemberships } from "./queries.js";
 import type { Membership } from "./schemas.js";
 
 /** Prepares the deletion of the user's staff memberships. A last admin must hand over first. */
 export async function leaveOrganizations(unitOfWork: UnitOfWork, actor: UserActor): Promise<void> {
-  const memberships = await selectMemberships(unitOfWork.transaction, actor.userId);
+  const memberships = await selectStaffMemberships(unitOfWork.transaction, actor.userId);
   // A fixed lock order prevents a deadlock between two users who share several organizations.
-  const staffMemberships = memberships
-    .filter(({ role }) => role !== "employee")
-    .sort((first, second) => first.organizationId.localeCompare(second.organizationId));
+  memberships.sort((first, second) => first.organizationId.localeCompare(second.organizationId));
 
-  for (const membership of staffMemberships) await leaveOrganization(unitOfWork, actor, membership);
+  for (const membership of memberships) await leaveOrganization(unitOfWork, actor, membership);
 }
 
 async function leaveOrganization(
@@ -43,7 +36,7 @@ async function leaveOrganization(
       { organizationName },
     );
   }
-  if (isLastAdmin) await closeOrganization(unitOfWork, organization);
+  if (isLastAdmin) await closeOrganization(unitOfWork, actor, organization);
 
   await revokeReportAccess(unitOfWork, organization, { membershipId, email: actor.email });
   await recordStaffChange(unitOfWork, actor, organization, {
@@ -52,19 +45,4 @@ async function leaveOrganization(
     subjectName: getDisplayName(actor),
     details: { role },
   });
-}
-
-/** Invalidates the invitations and the invite code, so nobody joins an organization without admins. */
-async function closeOrganization(
-  unitOfWork: UnitOfWork,
-  organization: Organization,
-): Promise<void> {
-  const { transaction } = unitOfWork;
-  const updateRow = organization.kind === "facility" ? updateFacilityRow : updateVendorRow;
-  await updateRow(transaction, organization.id, { inviteCode: generateInviteCode() });
-  // No admin would remain to stop the emails.
-  if (organization.kind === "facility") await cancelReportSchedules(transaction, organization.id);
-
-  const invitations = await deleteSentInvitations(transaction, organization);
-  await emitInviteeAccountChanges(unitOfWork, invitations);
 }

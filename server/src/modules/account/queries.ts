@@ -27,6 +27,14 @@ export function selectMemberships(executor: QueryExecutor, userId: string): Prom
     .orderBy(organizationName, memberships.role);
 }
 
+export async function selectStaffMemberships(
+  executor: QueryExecutor,
+  userId: string,
+): Promise<Membership[]> {
+  const userMemberships = await selectMemberships(executor, userId);
+  return userMemberships.filter(({ role }) => role !== "employee");
+}
+
 export async function getMembership(
   executor: QueryExecutor,
   userId: string,

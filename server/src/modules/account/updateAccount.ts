@@ -1,11 +1,13 @@
-import { runInTransaction } from "../../db/unitOfWork.js";
+import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import { listChangedFields } from "../../utils/listChangedFields.js";
 import { recordAuditEvent } from "../audit/recordAuditEvent.js";
 import { getDisplayName, type UserActor } from "../auth/actor.js";
+import { getOrganizationKind } from "../staff/organization.js";
+import { emitStaffChange } from "../staff/recordStaffChange.js";
 import { emitAccountChange } from "./emitAccountChange.js";
 import { getAccount } from "./getAccount.js";
-import { updateUserRow } from "./queries.js";
+import { selectStaffMemberships, updateUserRow } from "./queries.js";
 import type { Account, AccountChanges } from "./schemas.js";
 
 export async function updateAccount(
@@ -26,6 +28,14 @@ export async function updateAccount(
       details: { changedFields },
     });
     emitAccountChange(unitOfWork, actor.userId);
+    if (changedFields.includes("fullName")) await emitNameChange(unitOfWork, actor.userId);
   });
   return getAccount({ ...context, actor });
+}
+
+async function emitNameChange(unitOfWork: UnitOfWork, userId: string): Promise<void> {
+  const memberships = await selectStaffMemberships(unitOfWork.transaction, userId);
+  for (const { id, role, organizationId } of memberships) {
+    emitStaffChange(unitOfWork, { kind: getOrganizationKind(role), id: organizationId }, id);
+  }
 }

@@ -8,14 +8,22 @@ import type { Organization } from "./organization.js";
 export async function recordStaffChange(
   unitOfWork: UnitOfWork,
   actor: UserActor,
-  { kind, id }: Organization,
+  organization: Organization,
   change: Omit<AuditEventInput, "facilityId">,
 ): Promise<void> {
-  const isFacility = kind === "facility";
-  await recordAuditEvent(unitOfWork, actor, { ...change, facilityId: isFacility ? id : null });
+  const facilityId = organization.kind === "facility" ? organization.id : null;
+  await recordAuditEvent(unitOfWork, actor, { ...change, facilityId });
+  emitStaffChange(unitOfWork, organization, change.subjectId);
+}
+
+export function emitStaffChange(
+  unitOfWork: UnitOfWork,
+  { kind, id }: Organization,
+  entityId: string,
+): void {
   unitOfWork.emitAfterCommit({
     entityType: "staff",
-    entityId: change.subjectId,
-    rooms: [isFacility ? getFacilityAdminRoom(id) : getVendorAdminRoom(id)],
+    entityId,
+    rooms: [kind === "facility" ? getFacilityAdminRoom(id) : getVendorAdminRoom(id)],
   });
 }
