@@ -5,6 +5,7 @@ import { emitAccountChange } from "../account/emitAccountChange.js";
 import { getDisplayName } from "../auth/actor.js";
 import { revokeReportAccess } from "../reports/revokeReportAccess.js";
 import { assertOtherAdminRemains } from "./assertions.js";
+import { deleteMemberNotifications } from "./notificationQueries.js";
 import {
   getManagedOrganization,
   lockOrganization,
@@ -27,6 +28,7 @@ export async function removeStaffMember(
     await assertOtherAdminRemains(transaction, organization, membershipId);
 
     await revokeReportAccess(unitOfWork, organization, { membershipId, email: member.email });
+    await deleteMemberNotifications(transaction, member);
     await deleteStaffMemberRow(transaction, organization, membershipId);
     await recordStaffChange(unitOfWork, actor, organization, {
       action: "staff.remove",

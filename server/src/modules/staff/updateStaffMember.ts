@@ -6,6 +6,7 @@ import { emitAccountChange } from "../account/emitAccountChange.js";
 import { type AdminActor, getDisplayName } from "../auth/actor.js";
 import { revokeReportAccess } from "../reports/revokeReportAccess.js";
 import { assertOtherAdminRemains, assertOwnLocations } from "./assertions.js";
+import { deleteInaccessibleNotifications } from "./notificationQueries.js";
 import { getManagedOrganization, lockOrganization } from "./organization.js";
 import { getStaffMemberRow, updateFacilityUser } from "./queries.js";
 import { recordStaffChange } from "./recordStaffChange.js";
@@ -36,6 +37,7 @@ export async function updateStaffMember(
       await revokeReportAccess(unitOfWork, organization, { membershipId, email: member.email });
     }
     await updateFacilityUser(transaction, membershipId, changes);
+    await deleteInaccessibleNotifications(transaction, member);
     await recordStaffChange(unitOfWork, actor, organization, {
       action: "staff.update",
       subjectId: membershipId,
