@@ -34,6 +34,18 @@ it.each([
     "Spanish headers",
     "Nombre;Apellidos;Correo electrónico;Grupo\nJosé;Núñez;jose@example.com;Day crew",
   ],
+  ["qualified titles", CLEAN_CSV.replace("Email,Group", "Personal email,Crew name")],
+  [
+    "qualified Spanish titles",
+    CLEAN_CSV.replace(
+      "Name,Email,Group",
+      "Nombre del trabajador,Correo del empleado,Nombre del grupo",
+    ),
+  ],
+  [
+    "the titles of a payroll export",
+    "Employee ID,Employee First Name,Employee Last Name,Manager Email,Employee Email,Team\n7,José,Núñez,dana@example.com,jose@example.com,Day crew",
+  ],
   ["an XLSX sheet", buildWorkbook(EMPLOYEE_SHEET)],
   ["an XLSX cover sheet", buildWorkbook({ A1: "Notes" }, EMPLOYEE_SHEET)],
 ])("reads a file with %s", async (_description, content) => {
