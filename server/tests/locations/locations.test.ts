@@ -6,7 +6,10 @@ import {
   createLocation,
   createStaffMember,
 } from "../support/fixtures/facilities.js";
+import { createTenant } from "../support/fixtures/tenant.js";
+import { scanLocation } from "../support/fixtures/visits.js";
 import { listAuditEvents, listRows } from "../support/rows.js";
+import { connectSocket } from "../support/socketClient.js";
 
 const LOBBY = { name: "Lobby", lat: 40.7, lng: -74, radiusM: 200 };
 
@@ -106,4 +109,23 @@ it("returns 403 when a limited admin creates a location", async () => {
   const response = await limitedAdmin.api.post("/locations").send(LOBBY);
 
   expect(response).toMatchObject({ status: 403, body: { code: "location_limited" } });
+});
+
+it("stops recognizing a QR token once it is regenerated", async () => {
+  const { admin, employee, location } = await createTenant();
+
+  await admin.api.post(`/locations/${location.id}/regenerate-qr-token`);
+
+  expect((await scanLocation(employee, location)).body.code).toBe("code_not_recognized");
+});
+
+it.each(["vendorAdmin", "employee"])("emits a disabled location to the %s", async (memberName) => {
+  const tenant = await createTenant();
+  const socket = await connectSocket(tenant[memberName]);
+
+  await tenant.admin.api.patch(`/locations/${tenant.location.id}`).send({ active: false });
+
+  await expect
+    .poll(socket.listChanges)
+    .toEqual([{ entityType: "location", entityId: tenant.location.id }]);
 });

@@ -1,12 +1,12 @@
-import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
+import { runInTransaction } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
-import { getVendorAdminRoom, getVendorEmployeeRoom } from "../../gateways/realtime/rooms.js";
 import { listChangedFields } from "../../utils/listChangedFields.js";
 import { emitMemberAccountChanges } from "../account/emitAccountChange.js";
 import type { AdminActor } from "../auth/actor.js";
 import { assertUnlimitedAdmin } from "../auth/locationLimit.js";
 import { recomputeVendorLocks } from "../lockout/recomputeVendorLocks.js";
-import { getOwnFacilityRow, selectLinkedVendorIds, updateFacilityRow } from "./queries.js";
+import { listLinkedVendorRooms } from "./listLinkedVendorRooms.js";
+import { getOwnFacilityRow, updateFacilityRow } from "./queries.js";
 import { recordFacilityChange } from "./recordFacilityChange.js";
 import type { Facility, FacilityChanges } from "./schemas.js";
 
@@ -29,20 +29,15 @@ export async function updateFacility(
       details: { changedFields },
     });
     await recomputeVendorLocks(unitOfWork, { facilityId });
-    await emitChangeToVendors(unitOfWork, facilityId);
+    // Vendors and their employees see the facility's name and required documents.
+    unitOfWork.emitAfterCommit({
+      entityType: "facility",
+      entityId: facilityId,
+      rooms: await listLinkedVendorRooms(unitOfWork.transaction, facilityId),
+    });
     if (changedFields.includes("name") || changedFields.includes("timezone")) {
       await emitMemberAccountChanges(unitOfWork, facilityId);
     }
     return facility;
-  });
-}
-
-/** Vendors and their employees see the facility's name and required documents. */
-async function emitChangeToVendors(unitOfWork: UnitOfWork, facilityId: string): Promise<void> {
-  const vendorIds = await selectLinkedVendorIds(unitOfWork.transaction, facilityId);
-  unitOfWork.emitAfterCommit({
-    entityType: "facility",
-    entityId: facilityId,
-    rooms: [...vendorIds.map(getVendorAdminRoom), ...vendorIds.map(getVendorEmployeeRoom)],
   });
 }

@@ -3,6 +3,7 @@ import type { RequestContext } from "../../dependencies.js";
 import { listChangedFields } from "../../utils/listChangedFields.js";
 import type { AdminActor } from "../auth/actor.js";
 import { assertUnlimitedAdmin } from "../auth/locationLimit.js";
+import { listLinkedVendorRooms } from "../facilities/listLinkedVendorRooms.js";
 import { getLocation } from "./getLocation.js";
 import { getLocationRow, updateLocationRow } from "./queries.js";
 import { recordLocationChange } from "./recordLocationChange.js";
@@ -28,6 +29,12 @@ export async function updateLocation(
       subjectId: locationId,
       subjectName: location.name,
       details: { changedFields },
+    });
+    // Disabling a location ends its access hours, which changes the vendors' readiness.
+    unitOfWork.emitAfterCommit({
+      entityType: "location",
+      entityId: locationId,
+      rooms: await listLinkedVendorRooms(unitOfWork.transaction, actor.facilityId),
     });
   });
   return getLocation(context, locationId);
