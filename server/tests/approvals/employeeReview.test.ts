@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { expectInvalidField } from "../support/expectInvalidField.js";
+import { reviewEmployee } from "../support/fixtures/approvals.js";
 import { linkEmployee, uploadPortrait } from "../support/fixtures/employees.js";
 import { createFacility, createStaffMember } from "../support/fixtures/facilities.js";
 import { listNotificationsByKind } from "../support/fixtures/notifications.js";
@@ -10,12 +11,6 @@ import { listAuditEvents } from "../support/rows.js";
 
 const PENDING = { facilityEmployee: { status: "pending" } };
 const REJECTION = { status: "rejected", reason: "The portrait does not match the ID" };
-
-function reviewEmployee({ admin, employee }, decision) {
-  return admin.api
-    .patch(`/employees/${employee.id}/review`)
-    .send({ portraitId: employee.portraitId, ...decision });
-}
 
 it("approves a pending employee", async () => {
   const response = await reviewEmployee(await createTenant(PENDING), { status: "approved" });

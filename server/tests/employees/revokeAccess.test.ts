@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { facilityVendors } from "../../src/db/schema/approvals.js";
-import { createTenantLockedByPhotoId } from "../support/fixtures/approvals.js";
+import { createTenantLockedByPhotoId, reviewEmployee } from "../support/fixtures/approvals.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createGrantedVisit, fetchVisit } from "../support/fixtures/visits.js";
 import { listRows } from "../support/rows.js";
@@ -56,6 +56,17 @@ it("hides a withdrawn employee from the facility", async () => {
   const response = await tenant.admin.api.get(`/employees/${tenant.employee.id}`);
 
   expect(response.status).toBe(404);
+});
+
+it("clears the flag of a withdrawn employee who is approved again while on site", async () => {
+  const tenant = await createTenant();
+  const visit = await createGrantedVisit(tenant.employee, tenant.location);
+  await postAction(tenant, "withdraw");
+  await postAction(tenant, "submit");
+
+  await reviewEmployee(tenant, { status: "approved" });
+
+  expect((await fetchVisit(tenant.security, visit)).flag).toBeNull();
 });
 
 describe("enable", () => {

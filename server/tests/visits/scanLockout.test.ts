@@ -33,16 +33,21 @@ it("raises an alarm but leaves the vendor approved without lockout", async () =>
   expect(await listRows(facilityVendors)).toMatchObject([{ status: "approved" }]);
 });
 
-it("locks the vendor for a coworker's expired ID before the expiry job has run", async () => {
-  const { employee, facility, location, vendor } = await createTenant({ facility: LOCKOUT });
-  const coworker = await createEmployee(vendor);
-  await linkEmployee(facility, coworker);
-  await linkDocument(facility, await createEmployeeDocument(coworker, ENDED_YESTERDAY));
+it.each(["approved", "submitted"])(
+  "locks the vendor for a coworker's expired, %s ID before the expiry job has run",
+  async (status) => {
+    const { employee, facility, location, vendor } = await createTenant({ facility: LOCKOUT });
+    const coworker = await createEmployee(vendor);
+    await linkEmployee(facility, coworker);
+    await linkDocument(facility, await createEmployeeDocument(coworker, ENDED_YESTERDAY), {
+      status,
+    });
 
-  const response = await scanLocation(employee, location);
+    const response = await scanLocation(employee, location);
 
-  expect(response.body.failures).toEqual([{ code: "vendor_locked" }]);
-});
+    expect(response.body.failures).toEqual([{ code: "vendor_locked" }]);
+  },
+);
 
 it("lifts a lock whose replacement document became valid today", async () => {
   const { employee, location } = await createTenant({

@@ -1,6 +1,7 @@
 import type { QueryExecutor } from "../../db/client.js";
+import type { FacilityEmployeeRow } from "../../db/schema/approvals.js";
 import type { EmployeeRow } from "../../db/schema/employees.js";
-import { runInTransaction } from "../../db/unitOfWork.js";
+import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import { ConflictError, NotFoundError } from "../../errors.js";
 import {
@@ -73,11 +74,22 @@ export async function reviewEmployee(
       },
     );
 
-    const updateFlags = status === "approved" ? clearVisitFlags : flagOpenVisits;
-    await updateFlags(unitOfWork, { facilityId, employeeId, flag: "employee_rejected" });
+    await updateVisitFlags(unitOfWork, review);
     await recomputeVendorLocks(unitOfWork, { facilityId, vendorId });
   });
   return getEmployee(context, employeeId);
+}
+
+async function updateVisitFlags(
+  unitOfWork: UnitOfWork,
+  { facilityId, employeeId, status }: FacilityEmployeeRow,
+): Promise<void> {
+  if (status === "approved") {
+    await clearVisitFlags(unitOfWork, { facilityId, employeeId, flag: "employee_rejected" });
+    await clearVisitFlags(unitOfWork, { facilityId, employeeId, flag: "employee_withdrawn" });
+  } else {
+    await flagOpenVisits(unitOfWork, { facilityId, employeeId, flag: "employee_rejected" });
+  }
 }
 
 async function assertCurrentPortrait(

@@ -1,5 +1,5 @@
 // SQL conditions for queries that join `documents` with `documentReviews`.
-import { and, eq, exists, gte, isNull, lt, ne, not, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, exists, gte, inArray, isNull, lt, ne, not, or, type SQL, sql } from "drizzle-orm";
 import { alias, QueryBuilder } from "drizzle-orm/pg-core";
 import { documentReviews, facilityEmployees } from "../../db/schema/approvals.js";
 import { documents } from "../../db/schema/documents.js";
@@ -10,6 +10,8 @@ const siblings = alias(documents, "siblings");
 const siblingReviews = alias(documentReviews, "sibling_reviews");
 const SIBLING_START = sql`coalesce(${siblings.issuedOn}, '-infinity')`;
 const SIBLING_END = sql`coalesce(${siblings.expiresOn}, 'infinity')`;
+
+export const CAN_EXPIRE = inArray(documentReviews.status, ["submitted", "approved"]);
 
 /** Joins the submission of a personal document's owner to the reviewing facility. */
 export const OWNER_SUBMISSION_JOIN = and(

@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, isNotNull, isNull, not, or, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, isNotNull, isNull, not, or, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { countUpToLimit } from "../../db/countUpToLimit.js";
 import {
@@ -18,6 +18,7 @@ import type { AdminActor } from "../auth/actor.js";
 import { getFacilityRow } from "../facilities/queries.js";
 import { getLinkedVendorRow } from "../vendors/queries.js";
 import {
+  CAN_EXPIRE,
   HAS_APPROVED_REPLACEMENT,
   HAS_SUBMITTED_RENEWAL,
   OWNER_SUBMISSION_JOIN,
@@ -88,7 +89,7 @@ export function countExpiringDocuments(
 function buildExpiringCondition(facilityId: string, today: string): SQL | undefined {
   return and(
     eq(documentReviews.facilityId, facilityId),
-    inArray(documentReviews.status, ["submitted", "approved"]),
+    CAN_EXPIRE,
     between(documents.expiresOn, today, sql`${today}::date + ${LOOKAHEAD_DAYS}::int`),
     or(eq(documents.ownerType, "vendor"), isNotNull(facilityEmployees.employeeId)),
     isNull(employees.disabledAt),

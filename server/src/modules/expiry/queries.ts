@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNotNull, lt, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, lt, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { QueryExecutor } from "../../db/client.js";
 import {
@@ -12,10 +12,8 @@ import { facilities, type FacilityRow } from "../../db/schema/facilities.js";
 import { type Locale, users } from "../../db/schema/users.js";
 import { vendors, vendorUsers } from "../../db/schema/vendors.js";
 import type { Recipient } from "../notifications/recipients.js";
-import { OWNER_SUBMISSION_JOIN } from "./documentConditions.js";
+import { CAN_EXPIRE, OWNER_SUBMISSION_JOIN } from "./documentConditions.js";
 import { DOCUMENT_SUMMARY_COLUMNS, type DocumentSummary } from "./documentSummary.js";
-
-const CAN_EXPIRE = inArray(documentReviews.status, ["submitted", "approved"]);
 
 export interface OverdueDocument extends DocumentSummary {
   isEmployeeSubmitted: boolean;

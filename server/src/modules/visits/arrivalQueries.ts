@@ -6,6 +6,7 @@ import { documents } from "../../db/schema/documents.js";
 import { type LocationRow, locations } from "../../db/schema/locations.js";
 import { visits } from "../../db/schema/visits.js";
 import { NotFoundError } from "../../errors.js";
+import { CAN_EXPIRE } from "../expiry/documentConditions.js";
 import { type NamedVisitRow, selectVisits } from "./queries.js";
 import { isOpen, OPEN_STATES } from "./visitStates.js";
 
@@ -70,7 +71,7 @@ const selectNewlyExpiredDocuments = definePreparedQuery("select_newly_expired", 
         eq(documents.vendorId, sql.placeholder("vendorId")),
         lt(documents.expiresOn, sql.placeholder("today")),
         eq(documentReviews.facilityId, sql.placeholder("facilityId")),
-        eq(documentReviews.status, "approved"),
+        CAN_EXPIRE,
       ),
     ),
 );
