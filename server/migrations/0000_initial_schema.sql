@@ -99,7 +99,7 @@ CREATE TABLE "employees" (
 	"vendor_id" uuid NOT NULL,
 	"user_id" uuid,
 	"full_name" text NOT NULL,
-	"search_name" text GENERATED ALWAYS AS (translate(lower(full_name), 'áàâãäçéèêëíîïñóôõöúûü', 'aaaaaceeeeiiinoooouuu')) STORED,
+	"search_name" text GENERATED ALWAYS AS (translate(lower(full_name), ' aeinorlstmcdhubgkpvyfjwzqxàáâãäåāăąạảấầẩẫậắằẳẵặçćčďèéêëēėęěẹẻẽếềểễệğìíîïĩīįỉịľñńňòóôõöōőơọỏốồổỗộớờởỡợřśşšșţťțùúûüũūůűųưụủứừửữựýÿỳỵỷỹźżžÀÁÂÃÄÅĀĂĄẠẢẤẦẨẪẬẮẰẲẴẶÇĆČĎÈÉÊËĒĖĘĚẸẺẼẾỀỂỄỆĞÌÍÎÏĨĪĮỈỊĽÑŃŇÒÓÔÕÖŌŐƠỌỎỐỒỔỖỘỚỜỞỠỢŘŚŞŠȘŢŤȚÙÚÛÜŨŪŮŰŲƯỤỦỨỪỬỮỰÝŸỲỴỶỸŹŻŽđĐłŁøØı‘’', ' aeinorlstmcdhubgkpvyfjwzqxaaaaaaaaaaaaaaaaaaaaacccdeeeeeeeeeeeeeeeegiiiiiiiiilnnnoooooooooooooooooooorsssstttuuuuuuuuuuuuuuuuuyyyyyyzzzAAAAAAAAAAAAAAAAAAAAACCCDEEEEEEEEEEEEEEEEGIIIIIIIIILNNNOOOOOOOOOOOOOOOOOOOORSSSSTTTUUUUUUUUUUUUUUUUUYYYYYYZZZddllooi''''')) STORED,
 	"email" text,
 	"portrait_id" uuid,
 	"group_id" uuid,
@@ -416,7 +416,7 @@ CREATE INDEX "facility_vendors_queue_index" ON "facility_vendors" USING btree ("
 CREATE INDEX "audit_events_facility_id_created_at_sequence_number_index" ON "audit_events" USING btree ("facility_id","created_at","sequence_number");--> statement-breakpoint
 CREATE INDEX "audit_events_facility_id_action_created_at_index" ON "audit_events" USING btree ("facility_id","action","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id");--> statement-breakpoint
-CREATE INDEX "audit_events_names_index" ON "audit_events" USING gin (to_tsvector('simple', coalesce("actor_name", '') || ' ' || "subject_name"));--> statement-breakpoint
+CREATE INDEX "audit_events_names_index" ON "audit_events" USING gin (to_tsvector('simple', translate(lower(coalesce("actor_name", '') || ' ' || "subject_name"), ' aeinorlstmcdhubgkpvyfjwzqxàáâãäåāăąạảấầẩẫậắằẳẵặçćčďèéêëēėęěẹẻẽếềểễệğìíîïĩīįỉịľñńňòóôõöōőơọỏốồổỗộớờởỡợřśşšșţťțùúûüũūůűųưụủứừửữựýÿỳỵỷỹźżžÀÁÂÃÄÅĀĂĄẠẢẤẦẨẪẬẮẰẲẴẶÇĆČĎÈÉÊËĒĖĘĚẸẺẼẾỀỂỄỆĞÌÍÎÏĨĪĮỈỊĽÑŃŇÒÓÔÕÖŌŐƠỌỎỐỒỔỖỘỚỜỞỠỢŘŚŞŠȘŢŤȚÙÚÛÜŨŪŮŰŲƯỤỦỨỪỬỮỰÝŸỲỴỶỸŹŻŽđĐłŁøØı‘’', ' aeinorlstmcdhubgkpvyfjwzqxaaaaaaaaaaaaaaaaaaaaacccdeeeeeeeeeeeeeeeegiiiiiiiiilnnnoooooooooooooooooooorsssstttuuuuuuuuuuuuuuuuuyyyyyyzzzAAAAAAAAAAAAAAAAAAAAACCCDEEEEEEEEEEEEEEEEGIIIIIIIIILNNNOOOOOOOOOOOOOOOOOOOORSSSSTTTUUUUUUUUUUUUUUUUUYYYYYYZZZddllooi''''')));--> statement-breakpoint
 CREATE INDEX "documents_owner_id_type_index" ON "documents" USING btree ("owner_id","type");--> statement-breakpoint
 CREATE INDEX "documents_vendor_id_created_at_id_index" ON "documents" USING btree ("vendor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_created_at_id_index" ON "documents" USING btree ("created_at","id");--> statement-breakpoint

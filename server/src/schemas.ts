@@ -13,6 +13,7 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** PostgreSQL cannot store a NUL character in `text` or an unpaired surrogate in `jsonb`. */
 export const textSchema = z
   .string()
+  .normalize("NFC")
   .trim()
   .refine(
     (text) => !/[\0\p{Surrogate}]/u.test(text),

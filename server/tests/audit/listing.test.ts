@@ -3,9 +3,11 @@ import openApi from "../../openapi.json" with { type: "json" };
 import { createAuditEvents, fetchAuditEvents } from "../support/fixtures/audit.js";
 import {
   createFacility,
+  createLobbyStaffMember,
   createLocation,
   createStaffMember,
 } from "../support/fixtures/facilities.js";
+import { createReport } from "../support/fixtures/reports.js";
 
 async function listSubjectNames(admin, query?) {
   return (await fetchAuditEvents(admin, query)).map(({ subjectName }) => subjectName);
@@ -32,6 +34,15 @@ it("hides other locations and staff events from a limited admin", async () => {
   expect(await listSubjectNames(admin)).toEqual(["Vendor", "At the lobby"]);
 });
 
+it("shows a limited admin only their own report events", async () => {
+  const { admin, facility } = await createFacility();
+  const lobbyAdmin = await createLobbyStaffMember(facility, "admin");
+  await createReport(admin, { name: "Dock hours" });
+  await createReport(lobbyAdmin, { name: "Lobby hours" });
+
+  expect(await listSubjectNames(lobbyAdmin)).toEqual(["Lobby hours"]);
+});
+
 it("filters by category", async () => {
   const { admin, facility } = await createFacility();
   await createAuditEvents(facility, [{ action: "document.open" }, { action: "document.approve" }]);
@@ -45,12 +56,17 @@ it.each([
   ["mari veg", ["Marisol Vega"]],
   ["DANA", ["Sean O'Brien"]],
   ["O'Brien", ["Sean O'Brien"]],
+  ["O’Brien", ["Sean O'Brien"]],
+  ["maria alvarez", ["María Álvarez"]],
+  ["nguyen", ["María Álvarez"]],
+  ["Seán", ["Sean O'Brien"]],
   ["& | \\ (", []],
 ])("finds the names that match the search %s", async (search, expectedNames) => {
   const { admin, facility } = await createFacility();
   await createAuditEvents(facility, [
     { actorName: "Omar Haddad", subjectName: "Marisol Vega" },
     { actorName: "Dana Reyes", subjectName: "Sean O'Brien" },
+    { actorName: "Linh Nguyễn", subjectName: "María Álvarez" },
   ]);
 
   expect(await listSubjectNames(admin, { search })).toEqual(expectedNames);

@@ -87,6 +87,19 @@ describe("filters", () => {
   });
 
   it.each([
+    ["duc nguyen", "Đức Nguyễn"],
+    ["lukasz dvorak", "Łukasz Dvořák"],
+    ["O’Brien", "Sean O'Brien"],
+    ["O'Brien", "Sean O’Brien"],
+    ["José".normalize("NFD"), "José Ruiz"],
+  ])("matches the search %s with the name %s", async (search, fullName) => {
+    const { vendor, vendorAdmin } = await createVendor();
+    await createEmployee(vendor, { fullName });
+
+    expect(await listNames(vendorAdmin, { search })).toEqual([fullName]);
+  });
+
+  it.each([
     ["approved", "Marisol Vega"],
     ["invited", "Noah Kim"],
     ["disabled", "Ivy Chen"],

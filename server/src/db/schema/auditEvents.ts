@@ -9,6 +9,7 @@ import {
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";
+import { foldCaseAndAccents } from "../foldCaseAndAccents.js";
 import { INSTANT } from "./columns.js";
 import type { DocumentType } from "./documentTypes.js";
 import type { Role } from "./memberships.js";
@@ -137,7 +138,8 @@ export function buildNameVector({
   actorName,
   subjectName,
 }: Record<"actorName" | "subjectName", PgColumn>): SQL {
-  return sql`to_tsvector('simple', coalesce(${actorName}, '') || ' ' || ${subjectName})`;
+  const names = sql`coalesce(${actorName}, '') || ' ' || ${subjectName}`;
+  return sql`to_tsvector('simple', ${foldCaseAndAccents(names)})`;
 }
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

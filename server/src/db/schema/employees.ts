@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
   boolean,
@@ -9,6 +9,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
+import { foldCaseAndAccents } from "../foldCaseAndAccents.js";
 import { INSTANT } from "./columns.js";
 import { users } from "./users.js";
 import { vendors } from "./vendors.js";
@@ -69,10 +70,6 @@ export const portraits = pgTable(
   },
   (table) => [index().on(table.employeeId)],
 );
-
-export function foldCaseAndAccents(name: SQL | string): SQL {
-  return sql`translate(lower(${name}), 'áàâãäçéèêëíîïñóôõöúûü', 'aaaaaceeeeiiinoooouuu')`;
-}
 
 export type GroupRow = typeof groups.$inferSelect;
 export type EmployeeRow = typeof employees.$inferSelect;

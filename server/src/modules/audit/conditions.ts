@@ -1,4 +1,5 @@
 import { and, eq, gte, inArray, isNull, lt, notInArray, or, type SQL, sql } from "drizzle-orm";
+import { foldCaseAndAccents } from "../../db/foldCaseAndAccents.js";
 import { auditEvents, buildNameVector } from "../../db/schema/auditEvents.js";
 import { InvalidFieldError } from "../../errors.js";
 import { getDayRange } from "../../utils/zonedTime.js";
@@ -26,16 +27,21 @@ export function buildAuditCondition(
   );
 }
 
-/** Staff events are left out because a limited admin may not list the staff either. */
+/** A limited admin may list neither the staff nor other admins' reports. */
 function buildLimitedAdminScope(actor: AdminActor): SQL | undefined {
   return and(
     or(isNull(auditEvents.locationId), buildLocationLimit(actor, auditEvents.locationId)),
     notInArray(auditEvents.action, listCategoryActions("staff")),
+    or(
+      notInArray(auditEvents.action, listCategoryActions("reports")),
+      eq(auditEvents.actorUserId, actor.userId),
+    ),
   );
 }
 
 function buildNameCondition(search: string): SQL {
   // Quoting makes each word a tsquery literal, in which quotes and backslashes are doubled.
-  const prefixes = search.split(/\s+/).map((word) => `'${word.replace(/['\\]/g, "$&$&")}':*`);
-  return sql`${buildNameVector(auditEvents)} @@ to_tsquery('simple', ${prefixes.join(" & ")})`;
+  const prefixes = search.split(/\s+/).map((word) => `'${word.replace(/['‘’\\]/g, "$&$&")}':*`);
+  const queryText = foldCaseAndAccents(prefixes.join(" & "));
+  return sql`${buildNameVector(auditEvents)} @@ to_tsquery('simple', ${queryText})`;
 }

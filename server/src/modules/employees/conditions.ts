@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, isNull, like, not, type SQL, sql } from "drizzle-orm";
+import { foldCaseAndAccents } from "../../db/foldCaseAndAccents.js";
 import { facilityEmployees, type FacilityEmployeeStatus } from "../../db/schema/approvals.js";
-import { employees, foldCaseAndAccents } from "../../db/schema/employees.js";
+import { employees } from "../../db/schema/employees.js";
 import { type Actor, isFacilityActor } from "../auth/actor.js";
 import type { EmployeeQuery, EmployeeStatus } from "./schemas.js";
 
