@@ -20,6 +20,8 @@ export const textSchema = z
     "must not contain NUL or unpaired surrogates",
   );
 export const nameSchema = textSchema.min(1).max(200);
+export const searchSchema = textSchema.max(200);
+
 export const reasonSchema = textSchema.min(1).max(500);
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 

@@ -1337,6 +1337,7 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            search: queryArg.search,
             state: queryArg.state,
             locationId: queryArg.locationId,
             employeeId: queryArg.employeeId,
@@ -2271,6 +2272,8 @@ export type ListVisitsApiResponse = /** status 200 Success */ {
 export type ListVisitsApiArg = {
   cursor?: string;
   limit?: number;
+  /** Words of the employee's name, in any order */
+  search?: string;
   state?: VisitState | VisitState[];
   locationId?: string;
   employeeId?: string;

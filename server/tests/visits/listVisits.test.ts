@@ -87,6 +87,15 @@ it("filters by location", async () => {
   expect(await listVisitIds(admin, `locationId=${location.id}`)).toEqual([visit.id]);
 });
 
+it("searches by the employee's name, ignoring case and accents", async () => {
+  const { employee, location, security, vendor } = await createTenant();
+  const maria = await createEmployee(vendor, { fullName: "María Núñez" });
+  const visit = await createGrantedVisit(maria, location);
+  await createGrantedVisit(employee, location);
+
+  expect(await listVisitIds(security, "state=granted&search=nunez mar")).toEqual([visit.id]);
+});
+
 it("filters by employee", async () => {
   const { employee, location, vendor, vendorAdmin } = await createTenant();
   const visit = await createVisit(employee, location);

@@ -1,6 +1,12 @@
 import { z } from "zod";
 import { AUDIT_ACTIONS } from "../../db/schema/auditEvents.js";
-import { dateSchema, idSchema, instantSchema, pageQuerySchema, textSchema } from "../../schemas.js";
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  searchSchema,
+} from "../../schemas.js";
 import { AUDIT_CATEGORIES } from "./categories.js";
 
 const auditCategorySchema = z.enum(AUDIT_CATEGORIES).meta({ id: "AuditCategory" });
@@ -25,7 +31,7 @@ export const auditEventSchema = z
 
 export const auditFilterSchema = z.object({
   category: auditCategorySchema.optional(),
-  search: textSchema.max(200).optional().describe("Word prefixes of the actor's or subject's name"),
+  search: searchSchema.optional().describe("Word prefixes of the actor's or subject's name"),
   fromDate: dateSchema.optional().describe("Inclusive, in facility time"),
   toDate: dateSchema.optional().describe("Inclusive, in facility time"),
 });

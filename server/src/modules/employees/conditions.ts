@@ -35,7 +35,7 @@ export function buildEmployeeFilter(actor: Actor, query: EmployeeQuery): SQL | u
   const { search, vendorId, groupId, status, isDisabled } = query;
   return and(
     buildEmployeeScope(actor),
-    search ? buildSearchCondition(search) : undefined,
+    search ? buildNameSearchCondition(search) : undefined,
     vendorId ? eq(employees.vendorId, vendorId) : undefined,
     groupId ? eq(employees.groupId, groupId) : undefined,
     status && buildStatusCondition(actor, status),
@@ -44,7 +44,7 @@ export function buildEmployeeFilter(actor: Actor, query: EmployeeQuery): SQL | u
 }
 
 /** Every word of `search` must occur in the name, in any order. */
-function buildSearchCondition(search: string): SQL | undefined {
+export function buildNameSearchCondition(search: string): SQL | undefined {
   const patterns = search.split(/\s+/).map((word) => `%${word.replaceAll(/[\\%_]/g, "\\$&")}%`);
   return and(...patterns.map((pattern) => like(employees.searchName, foldCaseAndAccents(pattern))));
 }

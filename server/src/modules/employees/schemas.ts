@@ -6,7 +6,7 @@ import {
   instantSchema,
   nameSchema,
   pageQuerySchema,
-  textSchema,
+  searchSchema,
 } from "../../schemas.js";
 
 const MAX_CREW_SIZE = 500;
@@ -49,7 +49,7 @@ export const employeeSchema = z
   .meta({ id: "Employee" });
 
 export const employeeQuerySchema = pageQuerySchema.extend({
-  search: textSchema.max(200).optional(),
+  search: searchSchema.optional(),
   vendorId: idSchema.optional(),
   groupId: idSchema.optional(),
   status: employeeStatusSchema.optional(),

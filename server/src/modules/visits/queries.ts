@@ -27,6 +27,7 @@ import { type VisitRow, visits } from "../../db/schema/visits.js";
 import { NotFoundError } from "../../errors.js";
 import { type Actor, type FacilityActor, isFacilityActor } from "../auth/actor.js";
 import { buildLocationLimit, hasLocationLimit } from "../auth/locationLimit.js";
+import { buildNameSearchCondition } from "../employees/conditions.js";
 import type { VisitQuery } from "./schemas.js";
 
 export interface NamedVisitRow extends VisitRow {
@@ -100,9 +101,10 @@ function isWholeLiveBoard(actor: FacilityActor, query: VisitQuery): boolean {
 }
 
 function buildVisitFilter(actor: Actor, query: VisitQuery): SQL | undefined {
-  const { state, locationId, employeeId, hasFailures } = query;
+  const { search, state, locationId, employeeId, hasFailures } = query;
   return and(
     buildVisitScope(actor),
+    search ? buildEmployeeNameCondition(search) : undefined,
     state ? inArray(visits.state, [state].flat()) : undefined,
     locationId ? eq(visits.locationId, locationId) : undefined,
     employeeId ? eq(visits.employeeId, employeeId) : undefined,
@@ -110,6 +112,11 @@ function buildVisitFilter(actor: Actor, query: VisitQuery): SQL | undefined {
     hasFailures === false ? not(HAS_FAILURES) : undefined,
     buildCursorCondition(VISIT_ORDER, query.cursor),
   );
+}
+
+function buildEmployeeNameCondition(search: string): SQL {
+  const employeeIds = sql`select ${employees.id} from ${employees} where ${buildNameSearchCondition(search)}`;
+  return sql`${visits.employeeId} in (${employeeIds})`;
 }
 
 export async function getVisitRow(
