@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Add from "iconsax-react-nativejs/dist/esm/Add";
 import Briefcase from "iconsax-react-nativejs/dist/esm/Briefcase";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { VendorSummary } from "../../api/generated";
 import { useVendorList } from "../../api/lists/vendors";
@@ -84,7 +84,8 @@ export function VendorsScreen(): ReactElement {
   );
 }
 
-function VendorRow({ vendor }: { vendor: VendorSummary }): ReactElement {
+// Each keystroke renders the screen once before its search result changes the rows.
+const VendorRow = memo(function VendorRow({ vendor }: { vendor: VendorSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -98,4 +99,4 @@ function VendorRow({ vendor }: { vendor: VendorSummary }): ReactElement {
       onPress={() => navigation.navigate("VendorDetail", { vendorId: vendor.id })}
     />
   );
-}
+});

@@ -6,6 +6,9 @@ import { Server } from "socket.io";
 import { ApplicationError } from "../../errors.js";
 import type { EntityChange, RealtimeGateway } from "./RealtimeGateway.js";
 
+/** Changes within this interval reach the other processes in one NOTIFY. A roll call emits thousands. */
+const PUBLISH_INTERVAL_MS = 20;
+
 interface SocketGatewayOptions {
   pool: Pool;
   logger: Logger;
@@ -17,6 +20,7 @@ interface SocketGatewayOptions {
 export class SocketRealtimeGateway implements RealtimeGateway {
   // WebSocket only: the polling transport would need sticky sessions across processes.
   private readonly socketServer = new Server({ transports: ["websocket"], serveClient: false });
+  private readonly unpublishedChanges: EntityChange[] = [];
 
   constructor({ pool, logger, resolveRooms }: SocketGatewayOptions) {
     const adapterPool = {
@@ -33,6 +37,9 @@ export class SocketRealtimeGateway implements RealtimeGateway {
         errorHandler: (error) => logger.warn({ error }, "Socket adapter failed"),
       }),
     );
+    this.socketServer.on("changes", (changes: EntityChange[]) => {
+      for (const change of changes) this.emitLocally(change);
+    });
     this.socketServer.use((socket, next) => {
       resolveRooms(socket.handshake.auth)
         .then((rooms) => socket.join(rooms))
@@ -49,18 +56,33 @@ export class SocketRealtimeGateway implements RealtimeGateway {
   }
 
   /** Disconnects every socket and closes the attached HTTP server. */
-  closeServer(): Promise<void> {
-    return this.socketServer.close();
+  async closeServer(): Promise<void> {
+    await this.socketServer.close();
+    this.publishChanges();
   }
 
-  emitChange({ entityType, entityId, rooms }: EntityChange): void {
+  emitChange(change: EntityChange): void {
     // Socket.IO treats an empty room list as every socket.
-    if (rooms.length === 0) return;
-    this.socketServer.to(rooms).emit("entity_changed", { entityType, entityId });
+    if (change.rooms.length === 0) return;
+    this.emitLocally(change);
+
+    if (this.unpublishedChanges.length === 0) {
+      setTimeout(() => this.publishChanges(), PUBLISH_INTERVAL_MS);
+    }
+    this.unpublishedChanges.push(change);
   }
 
   disconnectRoom(room: string): void {
     this.socketServer.in(room).disconnectSockets(true);
+  }
+
+  private emitLocally({ entityType, entityId, rooms }: EntityChange): void {
+    this.socketServer.local.to(rooms).emit("entity_changed", { entityType, entityId });
+  }
+
+  private publishChanges(): void {
+    const changes = this.unpublishedChanges.splice(0);
+    if (changes.length > 0) this.socketServer.serverSideEmit("changes", changes);
   }
 
   /**
