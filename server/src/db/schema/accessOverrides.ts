@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, index, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
-import { INSTANT } from "./columns.js";
+import { buildEmailNameIndex, INSTANT } from "./columns.js";
 import { employees } from "./employees.js";
 import { facilities } from "./facilities.js";
 import { locations } from "./locations.js";
@@ -28,6 +28,7 @@ export const accessOverrides = pgTable(
   (table) => [
     index().on(table.employeeId, table.end),
     index().on(table.facilityId, table.end, table.id),
+    buildEmailNameIndex(table.createdByName),
     check("access_overrides_time_order", sql`${table.end} > ${table.start}`),
   ],
 );

@@ -106,6 +106,7 @@ export const documentReviews = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.documentId, table.facilityId] }),
+    index().on(table.reviewerId),
     index().on(table.facilityId, table.status),
     index("document_reviews_queue_index")
       .on(table.facilityId, buildQueueKey("document"), table.documentId)
@@ -125,7 +126,7 @@ export const sentExpiryWarnings = pgTable(
       .references(() => users.id, { onDelete: "cascade" }),
     thresholdDays: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.documentId, table.userId] })],
+  (table) => [primaryKey({ columns: [table.documentId, table.userId] }), index().on(table.userId)],
 );
 
 /**

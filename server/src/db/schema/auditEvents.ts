@@ -10,7 +10,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { foldCaseAndAccents } from "../foldCaseAndAccents.js";
-import { INSTANT } from "./columns.js";
+import { buildEmailNameIndex, INSTANT } from "./columns.js";
 import type { DocumentType } from "./documentTypes.js";
 import type { Role } from "./memberships.js";
 import type { VisitRow } from "./visits.js";
@@ -129,6 +129,8 @@ export const auditEvents = pgTable(
     index().on(table.facilityId, table.createdAt, table.sequenceNumber),
     index().on(table.facilityId, table.action, table.createdAt),
     index().on(table.subjectId),
+    buildEmailNameIndex(table.actorName),
+    buildEmailNameIndex(table.subjectName),
     index("audit_events_names_index").using("gin", buildNameVector(table)),
   ],
 );

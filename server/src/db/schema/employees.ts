@@ -51,6 +51,7 @@ export const employees = pgTable(
     index().on(table.vendorId, table.fullName, table.id),
     index().on(table.fullName, table.id, table.searchName),
     index().on(table.groupId),
+    index().on(table.email),
     index().on(table.portraitId),
     uniqueIndex("employees_user_vendor_unique").on(table.userId, table.vendorId),
     uniqueIndex("employees_vendor_email_unique").on(table.vendorId, table.email),

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { boolean, index, pgTable, text, timestamp, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { INSTANT } from "./columns.js";
+import { buildEmailNameIndex, INSTANT } from "./columns.js";
 import { employees } from "./employees.js";
 import { facilities } from "./facilities.js";
 import { locations } from "./locations.js";
@@ -53,7 +53,11 @@ export const rollCallEntries = pgTable(
     markedAt: timestamp(INSTANT),
     markedByName: text(),
   },
-  (table) => [uniqueIndex().on(table.rollCallId, table.employeeId), index().on(table.employeeId)],
+  (table) => [
+    uniqueIndex().on(table.rollCallId, table.employeeId),
+    index().on(table.employeeId),
+    buildEmailNameIndex(table.markedByName),
+  ],
 );
 
 export type RollCallRow = typeof rollCalls.$inferSelect;

@@ -11,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { INSTANT } from "./columns.js";
+import { buildEmailNameIndex, INSTANT } from "./columns.js";
 import type { DocumentType } from "./documentTypes.js";
 import type { OwnerType } from "./documents.js";
 import { employees, groups } from "./employees.js";
@@ -164,6 +164,7 @@ export const visits = pgTable(
     index().on(table.locationId, table.requestedAt, table.id),
     index().on(table.vendorId, table.requestedAt, table.id),
     index().on(table.employeeId, table.requestedAt, table.id),
+    buildEmailNameIndex(table.decidedByName),
   ],
 );
 

@@ -1,7 +1,7 @@
-import { eq } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { accessOverrides } from "../../db/schema/accessOverrides.js";
 import { auditEvents } from "../../db/schema/auditEvents.js";
+import { buildEmailNameCondition } from "../../db/schema/columns.js";
 import { rollCallEntries, rollCalls } from "../../db/schema/rollCalls.js";
 import { visits } from "../../db/schema/visits.js";
 
@@ -25,6 +25,6 @@ export async function replaceDisplayNames(
     await executor
       .update(column.table)
       .set({ [column.name]: name })
-      .where(eq(column, email));
+      .where(buildEmailNameCondition(column, email));
   }
 }
