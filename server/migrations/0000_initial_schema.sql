@@ -406,6 +406,8 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_employee_id_employees_id_fk" FOREIGN
 ALTER TABLE "visits" ADD CONSTRAINT "visits_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_overrides_employee_id_end_index" ON "access_overrides" USING btree ("employee_id","end");--> statement-breakpoint
 CREATE INDEX "access_overrides_facility_id_end_id_index" ON "access_overrides" USING btree ("facility_id","end","id");--> statement-breakpoint
+CREATE INDEX "access_overrides_created_by_name_index" ON "access_overrides" USING btree ("created_by_name") WHERE "access_overrides"."created_by_name" like '%@%';--> statement-breakpoint
+CREATE INDEX "document_reviews_reviewer_id_index" ON "document_reviews" USING btree ("reviewer_id");--> statement-breakpoint
 CREATE INDEX "document_reviews_facility_id_status_index" ON "document_reviews" USING btree ("facility_id","status");--> statement-breakpoint
 CREATE INDEX "document_reviews_queue_index" ON "document_reviews" USING btree ("facility_id",((0 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint),"document_id") WHERE status = 'submitted';--> statement-breakpoint
 CREATE INDEX "facility_employees_employee_id_index" ON "facility_employees" USING btree ("employee_id");--> statement-breakpoint
@@ -413,9 +415,12 @@ CREATE INDEX "facility_employees_facility_id_status_index" ON "facility_employee
 CREATE INDEX "facility_employees_queue_index" ON "facility_employees" USING btree ("facility_id",((2 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint),"employee_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "facility_vendors_vendor_id_index" ON "facility_vendors" USING btree ("vendor_id");--> statement-breakpoint
 CREATE INDEX "facility_vendors_queue_index" ON "facility_vendors" USING btree ("facility_id",((1 * 1e14 + extract(epoch from updated_at - timestamptz 'epoch') * 1000)::bigint),"vendor_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "sent_expiry_warnings_user_id_index" ON "sent_expiry_warnings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_events_facility_id_created_at_sequence_number_index" ON "audit_events" USING btree ("facility_id","created_at","sequence_number");--> statement-breakpoint
 CREATE INDEX "audit_events_facility_id_action_created_at_index" ON "audit_events" USING btree ("facility_id","action","created_at");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "audit_events_actor_name_index" ON "audit_events" USING btree ("actor_name") WHERE "audit_events"."actor_name" like '%@%';--> statement-breakpoint
+CREATE INDEX "audit_events_subject_name_index" ON "audit_events" USING btree ("subject_name") WHERE "audit_events"."subject_name" like '%@%';--> statement-breakpoint
 CREATE INDEX "audit_events_names_index" ON "audit_events" USING gin (to_tsvector('simple', translate(lower(coalesce("actor_name", '') || ' ' || "subject_name"), ' aeinorlstmcdhubgkpvyfjwzqxàáâãäåāăąạảấầẩẫậắằẳẵặçćčďèéêëēėęěẹẻẽếềểễệğìíîïĩīįỉịľñńňòóôõöōőơọỏốồổỗộớờởỡợřśşšșţťțùúûüũūůűųưụủứừửữựýÿỳỵỷỹźżžÀÁÂÃÄÅĀĂĄẠẢẤẦẨẪẬẮẰẲẴẶÇĆČĎÈÉÊËĒĖĘĚẸẺẼẾỀỂỄỆĞÌÍÎÏĨĪĮỈỊĽÑŃŇÒÓÔÕÖŌŐƠỌỎỐỒỔỖỘỚỜỞỠỢŘŚŞŠȘŢŤȚÙÚÛÜŨŪŮŰŲƯỤỦỨỪỬỮỰÝŸỲỴỶỸŹŻŽđĐłŁøØı‘’', ' aeinorlstmcdhubgkpvyfjwzqxaaaaaaaaaaaaaaaaaaaaacccdeeeeeeeeeeeeeeeegiiiiiiiiilnnnoooooooooooooooooooorsssstttuuuuuuuuuuuuuuuuuyyyyyyzzzaaaaaaaaaaaaaaaaaaaaacccdeeeeeeeeeeeeeeeegiiiiiiiiilnnnoooooooooooooooooooorsssstttuuuuuuuuuuuuuuuuuyyyyyyzzzddllooi''''')));--> statement-breakpoint
 CREATE INDEX "documents_owner_id_type_index" ON "documents" USING btree ("owner_id","type");--> statement-breakpoint
 CREATE INDEX "documents_vendor_id_created_at_id_index" ON "documents" USING btree ("vendor_id","created_at","id");--> statement-breakpoint
@@ -424,6 +429,7 @@ CREATE INDEX "documents_expires_on_id_index" ON "documents" USING btree ("expire
 CREATE INDEX "employees_vendor_id_full_name_id_index" ON "employees" USING btree ("vendor_id","full_name","id");--> statement-breakpoint
 CREATE INDEX "employees_full_name_id_search_name_index" ON "employees" USING btree ("full_name","id","search_name");--> statement-breakpoint
 CREATE INDEX "employees_group_id_index" ON "employees" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "employees_email_index" ON "employees" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "employees_portrait_id_index" ON "employees" USING btree ("portrait_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_user_vendor_unique" ON "employees" USING btree ("user_id","vendor_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_vendor_email_unique" ON "employees" USING btree ("vendor_id","email");--> statement-breakpoint
@@ -446,6 +452,7 @@ CREATE INDEX "saved_reports_facility_id_name_id_index" ON "saved_reports" USING 
 CREATE INDEX "saved_reports_owner_id_index" ON "saved_reports" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_call_entries_roll_call_id_employee_id_index" ON "roll_call_entries" USING btree ("roll_call_id","employee_id");--> statement-breakpoint
 CREATE INDEX "roll_call_entries_employee_id_index" ON "roll_call_entries" USING btree ("employee_id");--> statement-breakpoint
+CREATE INDEX "roll_call_entries_marked_by_name_index" ON "roll_call_entries" USING btree ("marked_by_name") WHERE "roll_call_entries"."marked_by_name" like '%@%';--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_calls_one_active_per_facility" ON "roll_calls" USING btree ("facility_id") WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "roll_calls_facility_id_started_at_id_index" ON "roll_calls" USING btree ("facility_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "access_windows_facility_id_vendor_id_index" ON "access_windows" USING btree ("facility_id","vendor_id");--> statement-breakpoint
@@ -469,6 +476,7 @@ CREATE INDEX "visits_requested_index" ON "visits" USING btree ("requested_at") W
 CREATE INDEX "visits_location_id_requested_at_id_index" ON "visits" USING btree ("location_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_vendor_id_requested_at_id_index" ON "visits" USING btree ("vendor_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "visits_employee_id_requested_at_id_index" ON "visits" USING btree ("employee_id","requested_at","id");--> statement-breakpoint
+CREATE INDEX "visits_decided_by_name_index" ON "visits" USING btree ("decided_by_name") WHERE "visits"."decided_by_name" like '%@%';--> statement-breakpoint
 CREATE VIEW "public"."review_items" AS (
   select item.id, kind, item.facility_id,
     coalesce(documents.vendor_id, employees.vendor_id, item.id) as vendor_id,
