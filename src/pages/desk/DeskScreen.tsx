@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenFrame } from "../../components/screen/ScreenFrame";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { spacing } from "../../theme/tokens";
-import { CurrentVisit } from "./CurrentVisit";
+import { CurrentVisit } from "./currentVisit/CurrentVisit";
 import { DeskHeader } from "./DeskHeader";
 import { QueueList } from "./QueueList";
 import { useArrivalAlerts } from "./useArrivalAlerts";

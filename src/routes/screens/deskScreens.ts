@@ -1,5 +1,5 @@
-import { AccessOverrideEditorScreen } from "../../pages/desk/AccessOverrideEditorScreen";
-import { CheckInByNameScreen } from "../../pages/desk/CheckInByNameScreen";
+import { AccessOverrideEditorScreen } from "../../pages/desk/accessOverrides/AccessOverrideEditorScreen";
+import { CheckInByNameScreen } from "../../pages/desk/checkInByName/CheckInByNameScreen";
 import { DeskScreen } from "../../pages/desk/DeskScreen";
 import type { ScreenDefinitions } from "../ScreenDefinition";
 

@@ -1,22 +1,22 @@
 import People from "iconsax-react-nativejs/dist/esm/People";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Employee, Visit } from "../../api/generated";
-import { useEmployeeList } from "../../api/lists/employees";
-import { useLocationList } from "../../api/lists/locations";
-import { SearchField } from "../../components/form/SearchField";
-import { Portrait } from "../../components/Portrait";
-import { RowCard } from "../../components/RowGroup";
-import { ListScreen } from "../../components/screen/ListScreen";
-import { Sheet } from "../../components/sheets/Sheet";
-import { EmptyState } from "../../components/states/EmptyState";
-import { NoResultsState } from "../../components/states/NoResultsState";
-import { QueryContent } from "../../components/states/QueryContent";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
-import { useDisclosure } from "../../hooks/useDisclosure";
-import { useStackNavigation } from "../../hooks/useStackNavigation";
-import { showInfoToast } from "../../services/toast";
-import { joinDetails } from "../../utils/text";
+import type { Employee, Visit } from "../../../api/generated";
+import { useEmployeeList } from "../../../api/lists/employees";
+import { useLocationList } from "../../../api/lists/locations";
+import { SearchField } from "../../../components/form/SearchField";
+import { Portrait } from "../../../components/Portrait";
+import { RowCard } from "../../../components/RowGroup";
+import { ListScreen } from "../../../components/screen/ListScreen";
+import { Sheet } from "../../../components/sheets/Sheet";
+import { EmptyState } from "../../../components/states/EmptyState";
+import { NoResultsState } from "../../../components/states/NoResultsState";
+import { QueryContent } from "../../../components/states/QueryContent";
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import { useDisclosure } from "../../../hooks/useDisclosure";
+import { useStackNavigation } from "../../../hooks/useStackNavigation";
+import { showInfoToast } from "../../../services/toast";
+import { joinDetails } from "../../../utils/text";
 import { CheckInByNameForm } from "./CheckInByNameForm";
 
 export function CheckInByNameScreen(): ReactElement {

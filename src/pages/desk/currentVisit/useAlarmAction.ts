@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useAskAdminMutation, type Visit } from "../../api/generated";
-import type { ButtonAction } from "../../components/Button";
-import { useMembership } from "../../hooks/useMembership";
-import { showSuccessToast } from "../../services/toast";
+import { useAskAdminMutation, type Visit } from "../../../api/generated";
+import type { ButtonAction } from "../../../components/Button";
+import { useMembership } from "../../../hooks/useMembership";
+import { showSuccessToast } from "../../../services/toast";
 
 interface AlarmAction extends ButtonAction {
   isDisabled?: boolean;

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
-import { isApiError } from "../../api/ApiError";
-import { type DenyReasonCode, useDecideVisitMutation, type Visit } from "../../api/generated";
-import { Button } from "../../components/Button";
-import { FormError } from "../../components/form/FormError";
-import { OptionList } from "../../components/form/OptionList";
-import { TextField } from "../../components/form/TextField";
-import type { Option } from "../../components/Option";
-import { useForm } from "../../hooks/useForm";
-import { showErrorToast, showInfoToast } from "../../services/toast";
-import { reasonSchema } from "../../utils/validation";
+import { isApiError } from "../../../api/ApiError";
+import { type DenyReasonCode, useDecideVisitMutation, type Visit } from "../../../api/generated";
+import { Button } from "../../../components/Button";
+import { FormError } from "../../../components/form/FormError";
+import { OptionList } from "../../../components/form/OptionList";
+import { TextField } from "../../../components/form/TextField";
+import type { Option } from "../../../components/Option";
+import { useForm } from "../../../hooks/useForm";
+import { showErrorToast, showInfoToast } from "../../../services/toast";
+import { reasonSchema } from "../../../utils/validation";
 
 const PRESET_CODES: DenyReasonCode[] = ["photo_mismatch", "not_at_desk", "not_expected"];
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AccessChecklist } from "../../components/visits/AccessChecklist";
-import { spacing } from "../../theme/tokens";
+import { AccessChecklist } from "../../../components/visits/AccessChecklist";
+import { VisitIdentity } from "../../../components/visits/VisitIdentity";
+import { spacing } from "../../../theme/tokens";
 import { AlarmFrame } from "./AlarmFrame";
 import { OriginBadge } from "./OriginBadge";
 import type { VisitCardProps } from "./VisitCardProps";
-import { VisitIdentity } from "./VisitIdentity";
 
 export function AlarmCard({ visit, actions }: VisitCardProps): ReactElement {
   return (

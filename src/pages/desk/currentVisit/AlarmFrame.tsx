@@ -2,12 +2,12 @@ import Danger from "iconsax-react-nativejs/dist/esm/Danger";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import type { Visit } from "../../api/generated";
-import { AppIcon } from "../../components/AppIcon";
-import { AppText } from "../../components/AppText";
-import { useTheme } from "../../theme/theme";
-import { radius, spacing } from "../../theme/tokens";
-import { formatRecentTime } from "../../utils/instants";
+import type { Visit } from "../../../api/generated";
+import { AppIcon } from "../../../components/AppIcon";
+import { AppText } from "../../../components/AppText";
+import { useTheme } from "../../../theme/theme";
+import { radius, spacing } from "../../../theme/tokens";
+import { formatRecentTime } from "../../../utils/instants";
 
 interface AlarmFrameProps extends ViewProps {
   visit: Visit;

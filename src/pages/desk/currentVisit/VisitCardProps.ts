@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { Visit } from "../../api/generated";
+import type { Visit } from "../../../api/generated";
 
 export interface VisitCardProps {
   visit: Visit;

@@ -1,16 +1,16 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { buildEmployee } from "../../../dev/records/employees";
-import { buildLocation } from "../../../dev/records/locations";
-import { buildPage } from "../../../dev/records/page";
-import { buildGrantedVisit, buildVisit } from "../../../dev/records/visits";
+import { buildEmployee } from "../../../../dev/records/employees";
+import { buildLocation } from "../../../../dev/records/locations";
+import { buildPage } from "../../../../dev/records/page";
+import { buildGrantedVisit, buildVisit } from "../../../../dev/records/visits";
 import {
   fillField,
   pressButton,
   pressControl,
   waitForRequest,
-} from "../../../dev/testing/interactions";
-import { renderScreen } from "../../../dev/testing/renderScreen";
-import { server } from "../../../dev/testing/server";
+} from "../../../../dev/testing/interactions";
+import { renderScreen } from "../../../../dev/testing/renderScreen";
+import { server } from "../../../../dev/testing/server";
 import { CheckInByNameScreen } from "./CheckInByNameScreen";
 
 function renderEmployees({ employees = [buildEmployee()], locations = [buildLocation()] } = {}) {

@@ -2,29 +2,29 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import LocationIcon from "iconsax-react-nativejs/dist/esm/Location";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useCreateAccessOverrideMutation } from "../../api/generated";
-import { useAccessOverrideList } from "../../api/lists/accessOverrides";
-import { useLocationList } from "../../api/lists/locations";
-import { combineQueries } from "../../api/QueryResult";
-import { Card } from "../../components/Card";
-import { Columns } from "../../components/Columns";
-import { EmployeeSelectField } from "../../components/employees/EmployeeSelectField";
-import { ChipField } from "../../components/form/ChipField";
-import { DateTimeField } from "../../components/form/DateTimeField";
-import { SelectField } from "../../components/form/SelectField";
-import { TextField } from "../../components/form/TextField";
-import { FormScreen } from "../../components/screen/FormScreen";
-import { useForm } from "../../hooks/useForm";
-import { useFacilityTimezone } from "../../hooks/useMembership";
-import { showSuccessToast } from "../../services/toast";
-import { formatRecentTime } from "../../utils/instants";
+import { useCreateAccessOverrideMutation } from "../../../api/generated";
+import { useAccessOverrideList } from "../../../api/lists/accessOverrides";
+import { useLocationList } from "../../../api/lists/locations";
+import { combineQueries } from "../../../api/QueryResult";
+import { Card } from "../../../components/Card";
+import { Columns } from "../../../components/Columns";
+import { EmployeeSelectField } from "../../../components/employees/EmployeeSelectField";
+import { ChipField } from "../../../components/form/ChipField";
+import { DateTimeField } from "../../../components/form/DateTimeField";
+import { SelectField } from "../../../components/form/SelectField";
+import { TextField } from "../../../components/form/TextField";
+import { FormScreen } from "../../../components/screen/FormScreen";
+import { useForm } from "../../../hooks/useForm";
+import { useFacilityTimezone } from "../../../hooks/useMembership";
+import { showSuccessToast } from "../../../services/toast";
+import { formatRecentTime } from "../../../utils/instants";
+import { getDefaultLocationId, listLocationOptions } from "../locationOptions";
 import {
   accessOverrideSchema,
   type AccessOverrideValues,
   buildAccessOverrideBody,
 } from "./accessOverrideForm";
 import { AccessOverrideSection } from "./AccessOverrideSection";
-import { getDefaultLocationId, listLocationOptions } from "./locationOptions";
 
 const DURATION_HOURS = [1, 2, 4, 8, 12, 24];
 

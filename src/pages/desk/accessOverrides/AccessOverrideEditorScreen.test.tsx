@@ -1,17 +1,17 @@
 import { screen } from "@testing-library/react-native";
-import { buildAccessOverride } from "../../../dev/records/accessOverrides";
-import { buildEmployee } from "../../../dev/records/employees";
-import { buildLocation } from "../../../dev/records/locations";
-import { buildPage } from "../../../dev/records/page";
+import { buildAccessOverride } from "../../../../dev/records/accessOverrides";
+import { buildEmployee } from "../../../../dev/records/employees";
+import { buildLocation } from "../../../../dev/records/locations";
+import { buildPage } from "../../../../dev/records/page";
 import {
   fillField,
   pickDateTime,
   pressButton,
   pressControl,
   waitForRequest,
-} from "../../../dev/testing/interactions";
-import { renderScreen } from "../../../dev/testing/renderScreen";
-import { server } from "../../../dev/testing/server";
+} from "../../../../dev/testing/interactions";
+import { renderScreen } from "../../../../dev/testing/renderScreen";
+import { server } from "../../../../dev/testing/server";
 import { AccessOverrideEditorScreen } from "./AccessOverrideEditorScreen";
 
 function renderEditor(overrides = []) {

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
-import { type Location, useCheckInByNameMutation, type Visit } from "../../api/generated";
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
-import { FieldFrame } from "../../components/form/FieldFrame";
-import { FormError } from "../../components/form/FormError";
-import { OptionList } from "../../components/form/OptionList";
-import { useForm } from "../../hooks/useForm";
-import { requiredTextSchema } from "../../utils/validation";
-import { getDefaultLocationId, listLocationOptions } from "./locationOptions";
+import { type Location, useCheckInByNameMutation, type Visit } from "../../../api/generated";
+import { Banner } from "../../../components/Banner";
+import { Button } from "../../../components/Button";
+import { FieldFrame } from "../../../components/form/FieldFrame";
+import { FormError } from "../../../components/form/FormError";
+import { OptionList } from "../../../components/form/OptionList";
+import { useForm } from "../../../hooks/useForm";
+import { requiredTextSchema } from "../../../utils/validation";
+import { getDefaultLocationId, listLocationOptions } from "../locationOptions";
 
 const validationSchema = object({ locationId: requiredTextSchema });
 

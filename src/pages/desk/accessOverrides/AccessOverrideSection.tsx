@@ -3,20 +3,20 @@ import Trash from "iconsax-react-nativejs/dist/esm/Trash";
 import UserTick from "iconsax-react-nativejs/dist/esm/UserTick";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type AccessOverride, useRevokeAccessOverrideMutation } from "../../api/generated";
-import { Badge } from "../../components/Badge";
-import { IconButton } from "../../components/IconButton";
-import { IconTile } from "../../components/IconTile";
-import { Portrait } from "../../components/Portrait";
-import { Row } from "../../components/Row";
-import { RowGroup } from "../../components/RowGroup";
-import { Section } from "../../components/Section";
-import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { WrapRow } from "../../components/WrapRow";
-import { useDisclosure } from "../../hooks/useDisclosure";
-import { useFacilityTimezone } from "../../hooks/useMembership";
-import { formatBookingTime } from "../../utils/formatBookingTime";
-import { joinDetails } from "../../utils/text";
+import { type AccessOverride, useRevokeAccessOverrideMutation } from "../../../api/generated";
+import { Badge } from "../../../components/Badge";
+import { IconButton } from "../../../components/IconButton";
+import { IconTile } from "../../../components/IconTile";
+import { Portrait } from "../../../components/Portrait";
+import { Row } from "../../../components/Row";
+import { RowGroup } from "../../../components/RowGroup";
+import { Section } from "../../../components/Section";
+import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
+import { WrapRow } from "../../../components/WrapRow";
+import { useDisclosure } from "../../../hooks/useDisclosure";
+import { useFacilityTimezone } from "../../../hooks/useMembership";
+import { formatBookingTime } from "../../../utils/formatBookingTime";
+import { joinDetails } from "../../../utils/text";
 
 export function AccessOverrideSection({
   overrides,

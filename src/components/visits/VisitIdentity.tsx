@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Visit } from "../../api/generated";
-import { AppText } from "../../components/AppText";
-import { Portrait } from "../../components/Portrait";
-import { WrapRow } from "../../components/WrapRow";
 import { radius, spacing } from "../../theme/tokens";
 import { joinDetails } from "../../utils/text";
+import { AppText } from "../AppText";
+import { Portrait } from "../Portrait";
+import { WrapRow } from "../WrapRow";
 
 interface VisitIdentityProps {
   visit: Visit;

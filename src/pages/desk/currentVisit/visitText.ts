@@ -1,8 +1,8 @@
-import type { MatchedHours, Visit } from "../../api/generated";
-import { i18n } from "../../i18n/i18n";
-import { formatDailyHours, formatWallClockTime } from "../../utils/accessHours";
-import { formatDateTime } from "../../utils/instants";
-import { shortenWholeHours } from "../../utils/shortenWholeHours";
+import type { MatchedHours, Visit } from "../../../api/generated";
+import { i18n } from "../../../i18n/i18n";
+import { formatDailyHours, formatWallClockTime } from "../../../utils/accessHours";
+import { formatDateTime } from "../../../utils/instants";
+import { shortenWholeHours } from "../../../utils/shortenWholeHours";
 
 export function describeLastVisit({ lastVisitAt, timezone }: Visit): string {
   return lastVisitAt

@@ -1,6 +1,6 @@
 import { object, string } from "yup";
-import type { CreateAccessOverrideApiArg } from "../../api/generated";
-import { reasonSchema, requiredTextSchema } from "../../utils/validation";
+import type { CreateAccessOverrideApiArg } from "../../../api/generated";
+import { reasonSchema, requiredTextSchema } from "../../../utils/validation";
 
 export interface AccessOverrideValues {
   employeeId: string;
