@@ -1,17 +1,13 @@
 import type { AccessWindow, ListAccessWindowsApiArg } from "../generated";
-import { type ListOptions, usePagedList } from "../listQueries";
+import { usePagedList } from "../listQueries";
 import type { ListResult } from "../QueryResult";
 
 export function useAccessWindowList(
-  params: Pick<ListAccessWindowsApiArg, "vendorId" | "locationId">,
-  options?: ListOptions,
+  params: Pick<ListAccessWindowsApiArg, "vendorId">,
 ): ListResult<AccessWindow> {
-  return usePagedList(
-    {
-      url: "/access-windows",
-      params,
-      entityTypes: ["access_window", "location", "facility", "vendor", "employee", "group"],
-    },
-    options,
-  );
+  return usePagedList({
+    url: "/access-windows",
+    params,
+    entityTypes: ["access_window", "location", "facility", "vendor", "employee", "group"],
+  });
 }

@@ -23,7 +23,6 @@ export const audit = {
     until: "Until {{date}}",
     fromDate: "First day",
     toDate: "Last day",
-    order: "The last day can’t be before the first day.",
     apply: "Apply",
   },
   emptyTitle: "Nothing recorded yet",

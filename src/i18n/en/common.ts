@@ -83,6 +83,7 @@ export const validation = {
   email: "Enter an email address like name@example.com.",
   maxLength: "Use at most {{max}} characters.",
   numberRange: "Enter a number from {{min}} to {{max}}.",
+  dateOrder: "The last day can’t be before the first day.",
   wholeNumber: "Enter a whole number.",
   invalid: "Check this value.",
   checkFields: "Check the fields marked in red.",

@@ -66,5 +66,3 @@ export const live = {
     checkedOut: "{{name}} is checked out",
   },
 };
-
-export const liveErrors = {};

@@ -68,7 +68,6 @@ export const reports = {
     },
     fromDate: "First day",
     toDate: "Last day",
-    reversedRange: "Pick a day on or after the first day.",
     rangeTooLong: "A report covers at most {{max}} days.",
     filters: "Filters",
     vendors: "Vendors",

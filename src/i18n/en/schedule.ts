@@ -34,7 +34,6 @@ export const schedule = {
     fromDate: "First day",
     toDate: "Last day",
     noToDate: "No end date",
-    dateOrder: "The last day can’t be before the first day.",
     saved: "Access hours saved",
     deleteTitle: "Delete these access hours?",
     deleteMessage:

@@ -25,7 +25,6 @@ export const audit: typeof english.audit = {
     until: "Hasta el {{date}}",
     fromDate: "Primer día",
     toDate: "Último día",
-    order: "El último día no puede ser anterior al primero.",
     apply: "Aplicar",
   },
   emptyTitle: "Aún no hay nada registrado",

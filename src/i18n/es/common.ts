@@ -86,6 +86,7 @@ export const validation: typeof english.validation = {
   email: "Escribe un correo como nombre@example.com.",
   maxLength: "Usa como máximo {{max}} caracteres.",
   numberRange: "Escribe un número de {{min}} a {{max}}.",
+  dateOrder: "El último día no puede ser anterior al primero.",
   wholeNumber: "Escribe un número entero.",
   invalid: "Revisa este dato.",
   checkFields: "Revisa los campos marcados en rojo.",

@@ -57,7 +57,7 @@ export const desk: typeof english.desk = {
     emptyMessage: "Las personas aparecen aquí cuando su empresa las envía a esta instalación.",
     location: "Ubicación",
     noLocations: "Un administrador debe agregar primero una ubicación.",
-    hint: "Se hacen las mismas comprobaciones que al escanear. Registra su salida en En vivo cuando se vaya.",
+    hint: "Se hacen las mismas comprobaciones que al escanear. Cuando se vaya, registra su salida en la pestaña En vivo.",
     submit: "Registrar entrada",
     alreadyOnSite: "{{name}} ya está en {{locationName}}.",
   },

@@ -17,7 +17,7 @@ import {
 import { desk, deskErrors } from "./desk";
 import { device } from "./device";
 import { documents, documentsErrors } from "./documents";
-import { live, liveErrors } from "./live";
+import { live } from "./live";
 import { locations } from "./locations";
 import { people, peopleErrors } from "./people";
 import { reports, reportsErrors } from "./reports";
@@ -59,7 +59,6 @@ export const spanishCatalog: Catalog = {
     ...commonErrors,
     ...deskErrors,
     ...documentsErrors,
-    ...liveErrors,
     ...peopleErrors,
     ...reportsErrors,
     ...rollCallErrors,

@@ -13,7 +13,7 @@ export const live: typeof english.live = {
   expiring: "Por vencer",
   alarmsToday_one: "Alarma hoy",
   alarmsToday_other: "Alarmas hoy",
-  desk: "Control de acceso",
+  desk: "Puesto de seguridad",
   nobodyWaiting: "Nadie está esperando",
   waiting: "{{waitingCount}} en espera",
   onSiteNow: "En el sitio ahora",
@@ -37,7 +37,7 @@ export const live: typeof english.live = {
     hasVendor: { title: "Invita a un proveedor", hint: "Registra a su propio personal" },
     hasSecurityOfficer: {
       title: "Agrega un oficial de seguridad",
-      hint: "Permite o niega la entrada",
+      hint: "Autoriza o deniega la entrada",
     },
     hasAccessWindow: {
       title: "Define horarios de acceso",
@@ -68,7 +68,7 @@ export const live: typeof english.live = {
     details: "Detalles",
     proximityHint: "Al escanear el código QR",
     timeline: "Cronología",
-    openDesk: "Responder en el control",
+    openDesk: "Responder en el puesto",
     checkOut: "Registrar salida",
     checkOutTitle: "¿Registrar la salida de {{name}}?",
     checkOutMessage:
@@ -76,5 +76,3 @@ export const live: typeof english.live = {
     checkedOut: "Se registró la salida de {{name}}",
   },
 };
-
-export const liveErrors: typeof english.liveErrors = {};

@@ -79,7 +79,6 @@ export const reports: typeof english.reports = {
     },
     fromDate: "Primer día",
     toDate: "Último día",
-    reversedRange: "Elige el primer día o uno posterior.",
     rangeTooLong: "Un informe abarca como máximo {{max}} días.",
     filters: "Filtros",
     vendors: "Proveedores",

@@ -37,7 +37,6 @@ export const schedule: typeof english.schedule = {
     fromDate: "Primer día",
     toDate: "Último día",
     noToDate: "Sin fecha de fin",
-    dateOrder: "El último día no puede ser anterior al primero.",
     saved: "Horario guardado",
     deleteTitle: "¿Eliminar este horario de acceso?",
     deleteMessage:

@@ -1,22 +1,17 @@
 import Calendar from "iconsax-react-nativejs/dist/esm/Calendar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { object, string } from "yup";
+import { object } from "yup";
 import { Button } from "../../components/Button";
 import { DateTimeField } from "../../components/form/DateTimeField";
 import { IconButton } from "../../components/IconButton";
 import { Sheet } from "../../components/sheets/Sheet";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { type FieldBinding, useForm } from "../../hooks/useForm";
-import { i18n } from "../../i18n/i18n";
+import { lastDaySchema } from "../../utils/lastDaySchema";
 import type { DateRange } from "./dateRange";
 
-const validationSchema = object({
-  toDate: string().test({
-    message: () => i18n.t("audit.dates.order"),
-    test: (toDate, { parent }) => !toDate || toDate >= (parent.fromDate ?? ""),
-  }),
-});
+const validationSchema = object({ toDate: lastDaySchema });
 
 export function DateRangeButton({ value, onChange }: FieldBinding<DateRange>): ReactElement {
   const { t } = useTranslation();

@@ -1,20 +1,25 @@
-import { type ReactElement, useState } from "react";
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FilterChips } from "../../components/FilterChips";
+import { useStackNavigation } from "../../hooks/useStackNavigation";
 import { AccessWindowsView } from "./accessWindows/AccessWindowsView";
 import { BookingsView } from "./bookings/BookingsView";
 
 const VIEW_NAMES = ["accessWindows", "bookings"] as const;
 
-export function ScheduleScreen(): ReactElement {
+export type ScheduleParams = { view?: (typeof VIEW_NAMES)[number] } | undefined;
+
+export function ScheduleScreen({ route }: StaticScreenProps<ScheduleParams>): ReactElement {
   const { t } = useTranslation();
-  const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>("accessWindows");
+  const navigation = useStackNavigation();
+  const viewName = route.params?.view ?? "accessWindows";
   const viewSwitch = (
     <FilterChips
       label={t("schedule.title")}
       options={VIEW_NAMES.map((name) => ({ value: name, label: t(`schedule.${name}.title`) }))}
       value={viewName}
-      onChange={setViewName}
+      onChange={(view) => navigation.setParams({ view })}
     />
   );
 

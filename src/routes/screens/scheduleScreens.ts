@@ -1,11 +1,11 @@
 import { AccessWindowEditorScreen } from "../../pages/schedule/accessWindows/AccessWindowEditorScreen";
 import { BookingEditorScreen } from "../../pages/schedule/bookings/BookingEditorScreen";
 import type { BookingEditorParams } from "../../pages/schedule/bookings/bookingForm";
-import { ScheduleScreen } from "../../pages/schedule/ScheduleScreen";
+import { type ScheduleParams, ScheduleScreen } from "../../pages/schedule/ScheduleScreen";
 import type { ScreenDefinitions } from "../ScreenDefinition";
 
 export type ScheduleParamList = {
-  Schedule: undefined;
+  Schedule: ScheduleParams;
   AccessWindowEditor: { accessWindowId?: string; vendorId?: string } | undefined;
   BookingEditor: BookingEditorParams | undefined;
 };

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import Logout from "iconsax-react-nativejs/dist/esm/Logout";
 import SecurityUser from "iconsax-react-nativejs/dist/esm/SecurityUser";
 import type { ReactElement } from "react";
@@ -7,6 +6,7 @@ import { useCheckOutVisitMutation, type Visit } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { useDisclosure } from "../../../hooks/useDisclosure";
+import { useOpenDesk } from "../../../hooks/useOpenDesk";
 import { showSuccessToast } from "../../../services/toast";
 
 export function hasVisitAction({ state }: Visit): boolean {
@@ -16,14 +16,14 @@ export function hasVisitAction({ state }: Visit): boolean {
 /** Checks out a granted visit, or opens the desk for an undecided one. */
 export function VisitAction({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openDesk = useOpenDesk();
   if (visit.state === "granted") return <CheckOutButton visit={visit} />;
 
   return (
     <Button
       label={t("live.visit.openDesk")}
       trailingIcon={SecurityUser}
-      onPress={() => navigation.navigate("Desk", { visitId: visit.id })}
+      onPress={() => openDesk(visit.id)}
     />
   );
 }

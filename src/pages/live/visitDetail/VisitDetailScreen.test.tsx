@@ -30,6 +30,17 @@ it.each(["requested", "alarm"])("opens the desk for a visit in state %s", async 
   expect(onNavigate).toHaveBeenCalledWith("Desk", { visitId: "visit-7" });
 });
 
+it("takes security to its Desk tab", async () => {
+  const { onNavigate } = await renderVisit(buildVisit({ id: "visit-7" }), "security");
+
+  await pressButton("Answer at the desk");
+
+  expect(onNavigate).toHaveBeenCalledWith(
+    "DeskTab",
+    expect.objectContaining({ screen: "Desk", params: { visitId: "visit-7" } }),
+  );
+});
+
 it("shows security that a visit ended automatically (acceptance check 7)", async () => {
   const checkOutAt = new Date().toISOString();
 

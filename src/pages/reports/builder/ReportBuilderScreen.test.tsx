@@ -104,7 +104,7 @@ it("saves a custom range of 366 days", async () => {
 
 it.each([
   { toDate: new Date(2027, 0, 2), message: "A report covers at most 366 days." },
-  { toDate: new Date(2025, 11, 31), message: "Pick a day on or after the first day." },
+  { toDate: new Date(2025, 11, 31), message: "The last day can’t be before the first day." },
 ])("refuses to run a custom range with: $message", async ({ toDate, message }) => {
   await renderBuilder({ template: "weekly" });
   await pickCustomRange(new Date(2026, 0, 1), toDate);

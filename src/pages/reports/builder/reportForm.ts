@@ -4,7 +4,8 @@ import { parseRecipients, recipientsSchema } from "../../../components/reports/r
 import { REPORT_TEMPLATES, type TemplatePeriod } from "../../../components/reports/reportTemplates";
 import { i18n } from "../../../i18n/i18n";
 import { countDaysBetween } from "../../../utils/calendarDates";
-import { nameSchema, requiredTextSchema } from "../../../utils/validation";
+import { lastDaySchema } from "../../../utils/lastDaySchema";
+import { getRequiredMessage, nameSchema, requiredTextSchema } from "../../../utils/validation";
 
 const MAX_DAY_COUNT = 366;
 const MAX_FILTER_VALUE_COUNT = 50;
@@ -36,18 +37,12 @@ const filterSchema = array().max(MAX_FILTER_VALUE_COUNT, ({ max }) =>
   i18n.t("reports.builder.tooManyValues", { max }),
 );
 
-const toDateSchema = requiredTextSchema
-  .test(
-    "order",
-    () => i18n.t("reports.builder.reversedRange"),
-    (toDate, { parent }) => toDate >= parent.fromDate || !parent.fromDate,
-  )
-  .test(
-    "maxDayCount",
-    () => i18n.t("reports.builder.rangeTooLong", { max: MAX_DAY_COUNT }),
-    (toDate, { parent }) =>
-      !toDate || !parent.fromDate || countDaysBetween(parent.fromDate, toDate) < MAX_DAY_COUNT,
-  );
+const toDateSchema = lastDaySchema.required(getRequiredMessage).test(
+  "maxDayCount",
+  () => i18n.t("reports.builder.rangeTooLong", { max: MAX_DAY_COUNT }),
+  (toDate, { parent }) =>
+    !toDate || !parent.fromDate || countDaysBetween(parent.fromDate, toDate) < MAX_DAY_COUNT,
+);
 
 /** What a report needs in order to run. */
 export const definitionSchema = object({

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { printAsync } from "expo-print";
+import { File, Paths } from "expo-file-system";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { buildReportResult, buildSavedReport } from "../../../../dev/records/reports";
 import {
@@ -145,6 +146,27 @@ it("prints the server's layout", async () => {
       expect.objectContaining({ html: "<h1>Weekly hours</h1>" }),
     ),
   );
+});
+
+it("shares the server's layout as a PDF named after the report and its period", async () => {
+  printToFileAsync.mockImplementation(async ({ html }) => {
+    const file = new File(Paths.cache, "output.pdf");
+    file.write(html);
+    return { uri: file.uri };
+  });
+  server.setResponse("printReport", "<h1>Weekly hours</h1>");
+  await renderResult();
+
+  await pressButton("PDF");
+
+  const expectedFile = new File(Paths.cache, "Weekly-hours-2027-01-04.pdf");
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      expectedFile.uri,
+      expect.objectContaining({ mimeType: "application/pdf" }),
+    ),
+  );
+  expect(expectedFile.textSync()).toBe("<h1>Weekly hours</h1>");
 });
 
 it("names the limit when the report is too long to print", async () => {

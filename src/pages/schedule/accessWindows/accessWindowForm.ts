@@ -1,7 +1,8 @@
-import { array, object, string } from "yup";
+import { array, object } from "yup";
 import type { AccessWindow, CreateAccessWindowsApiArg, Location } from "../../../api/generated";
 import { i18n } from "../../../i18n/i18n";
 import { WEEKDAYS } from "../../../utils/accessHours";
+import { lastDaySchema } from "../../../utils/lastDaySchema";
 import { getRequiredMessage, requiredTextSchema } from "../../../utils/validation";
 import { DEFAULT_HOURS } from "./dailyHours";
 
@@ -26,10 +27,7 @@ export const accessWindowSchema = object({
   startTime: requiredTextSchema,
   endTime: requiredTextSchema,
   fromDate: requiredTextSchema,
-  toDate: string().test({
-    message: () => i18n.t("schedule.accessWindows.dateOrder"),
-    test: (toDate, { parent }) => !toDate || toDate >= (parent.fromDate ?? ""),
-  }),
+  toDate: lastDaySchema,
 });
 
 export function buildNewValues(

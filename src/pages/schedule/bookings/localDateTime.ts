@@ -6,7 +6,9 @@ export const MINUTE_MS = 60 * 1000;
 
 export function getLocalDateTime(instant: number, timeZone: string): string {
   const formatter = getDateFormatter({ hour: "2-digit", minute: "2-digit", timeZone }, "en-GB");
-  return `${getLocalDate(instant, timeZone)}T${formatter.format(instant)}`;
+  // Hermes on Android writes the hour after midnight as 24.
+  const time = formatter.format(instant).replace(/^24/, "00");
+  return `${getLocalDate(instant, timeZone)}T${time}`;
 }
 
 export function splitLocalDateTime(localDateTime: string): { date: string; time: string } {
