@@ -7,6 +7,9 @@ import { TEST_LOGINS } from "./testLogins.js";
 
 export interface SampleEmployee {
   fullName: string;
+  hairstyle: "long" | "short" | "bun" | "curly";
+  /** From 0, the lightest, to 5. */
+  skinTone: number;
   /** Default: `approved`. */
   status?: FacilityEmployeeStatus;
   photoIdDaysLeft?: number;
@@ -39,12 +42,12 @@ export const TEST_VENDOR: SampleVendor = {
   groupName: "Day crew",
   accessHours: AROUND_THE_CLOCK,
   employees: [
-    { fullName: TEST_LOGINS.employee.fullName, backgroundCheckDaysLeft: 21 },
-    { fullName: "Jonas Weber" },
-    { fullName: "Aisha Bello" },
-    { fullName: "María de los Ángeles Fernández-Castellanos" },
-    { fullName: "Noah Kim", status: "pending" },
-    { fullName: "Elena Petrova", status: "rejected" },
+    { fullName: TEST_LOGINS.employee.fullName, hairstyle: "long", skinTone: 3, backgroundCheckDaysLeft: 21 },
+    { fullName: "Jonas Weber", hairstyle: "short", skinTone: 0 },
+    { fullName: "Aisha Bello", hairstyle: "bun", skinTone: 4 },
+    { fullName: "María de los Ángeles Fernández-Castellanos", hairstyle: "bun", skinTone: 2 },
+    { fullName: "Noah Kim", hairstyle: "short", skinTone: 1, status: "pending" },
+    { fullName: "Elena Petrova", hairstyle: "long", skinTone: 0, status: "rejected" },
   ],
 };
 
@@ -57,10 +60,10 @@ export const SAMPLE_VENDORS: SampleVendor[] = [
     groupName: "Service",
     accessHours: AROUND_THE_CLOCK,
     employees: [
-      { fullName: "Tom Becker" },
-      { fullName: "Priya Nair" },
-      { fullName: "Luis Romero" },
-      { fullName: "Hana Sato" },
+      { fullName: "Tom Becker", hairstyle: "short", skinTone: 0 },
+      { fullName: "Priya Nair", hairstyle: "long", skinTone: 3 },
+      { fullName: "Luis Romero", hairstyle: "short", skinTone: 2 },
+      { fullName: "Hana Sato", hairstyle: "bun", skinTone: 1 },
     ],
   },
   {
@@ -70,10 +73,10 @@ export const SAMPLE_VENDORS: SampleVendor[] = [
     groupName: "On call",
     accessHours: { days: WEEKDAYS, startTime: "22:00", endTime: "06:00" },
     employees: [
-      { fullName: "Andre Cole" },
-      { fullName: "Lena Park", status: "pending" },
-      { fullName: "Sam Ortiz", photoIdDaysLeft: 7 },
-      { fullName: "Kofi Mensah" },
+      { fullName: "Andre Cole", hairstyle: "short", skinTone: 4 },
+      { fullName: "Lena Park", hairstyle: "long", skinTone: 1, status: "pending" },
+      { fullName: "Sam Ortiz", hairstyle: "curly", skinTone: 2, photoIdDaysLeft: 7 },
+      { fullName: "Kofi Mensah", hairstyle: "short", skinTone: 5 },
     ],
   },
   {
@@ -82,14 +85,14 @@ export const SAMPLE_VENDORS: SampleVendor[] = [
     insuranceDaysLeft: 120,
     groupName: "Deliveries",
     accessHours: { days: WEEKDAYS, startTime: "07:00", endTime: "18:00" },
-    employees: [{ fullName: "Grace Okafor" }, { fullName: "Ben Carter" }],
+    employees: [{ fullName: "Grace Okafor", hairstyle: "curly", skinTone: 5 }, { fullName: "Ben Carter", hairstyle: "short", skinTone: 3 }],
   },
   {
     name: "Greater Atlantic Fire Protection & Life Safety Systems, Inc.",
     status: "pending",
     insuranceDaysLeft: 363,
     groupName: "Inspectors",
-    employees: [{ fullName: "Christopher Vanderbilt-Montgomery", status: "pending" }],
+    employees: [{ fullName: "Christopher Vanderbilt-Montgomery", hairstyle: "curly", skinTone: 0, status: "pending" }],
   },
   {
     name: "Evergreen Plant Care",
@@ -97,6 +100,6 @@ export const SAMPLE_VENDORS: SampleVendor[] = [
     reason: "Contract under review",
     insuranceDaysLeft: 90,
     groupName: "Weekly route",
-    employees: [{ fullName: "Ivy Chen" }],
+    employees: [{ fullName: "Ivy Chen", hairstyle: "long", skinTone: 1 }],
   },
 ];
