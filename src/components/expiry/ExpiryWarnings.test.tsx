@@ -44,7 +44,7 @@ it("names an employee's document by its owner for the vendor admin", async () =>
     warnings: [buildExpiryWarning({ document: PHOTO_ID, daysLeft: 0 })],
   });
 
-  expect(await screen.findByText("Marisol Vega’s Photo ID ends today")).toBeOnTheScreen();
+  expect(await screen.findByText("Marisol Vega: Photo ID ends today")).toBeOnTheScreen();
 });
 
 it("opens the upload form for an employee's own renewal", async () => {

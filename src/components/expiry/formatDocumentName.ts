@@ -1,7 +1,7 @@
 import type { DocumentSummary, Role } from "../../api/generated";
 import { i18n } from "../../i18n/i18n";
 
-/** "General liability", or "Sam Ortiz’s Photo ID" for another person's document. */
+/** "General liability", or "Sam Ortiz: Photo ID" for another person's document. */
 export function formatDocumentName(
   { type, ownerType, ownerName }: DocumentSummary,
   viewerRole: Role,

@@ -17,7 +17,7 @@ export const approvals = {
     filter: "Filter by status",
     emptyTitle: "No vendors yet",
     emptyMessage:
-      "Share your invite code. Vendors upload their own paperwork and enroll their own staff.",
+      "Share your invite code. Vendors upload their paperwork and enroll their staff.",
   },
   vendor: {
     title: "Vendor",
@@ -34,7 +34,6 @@ export const approvals = {
     noEmployeesMessage: "Employees appear here once the vendor submits them to you.",
     review: "Review",
     expiringId: "ID: {{timeLeft}}",
-    expiringDocument: "Expires: {{timeLeft}}",
     sendEmail: "Send an email",
   },
   access: {
@@ -89,7 +88,7 @@ export const approvals = {
     },
     vendorRequest: "Asks for access",
     emptyTitle: "You’re all caught up",
-    emptyMessage: "New documents, vendors and employees appear here when they need your decision.",
+    emptyMessage: "New documents, vendors and employees appear here for your decision.",
   },
   expiring: {
     title: "Expiring soon",
@@ -136,9 +135,9 @@ export const approvals = {
     },
   },
   employee: {
-    identity: "Portrait and photo ID",
-    identityHint: "Check that they show the same person",
-    noPhotoId: "No photo ID yet",
+    identity: "Portrait",
+    identityHint: "Security sees it at the desk. Check that it matches the ID.",
+    noPhotoId: "There’s no photo ID to compare it with yet.",
     documents: "Documents",
     allowOnce: "Allow one-time access",
     allowOnceHint: "For work outside their access hours",
@@ -173,10 +172,10 @@ export const approvals = {
     portraitUnclear: "Unclear portrait",
   },
   expiry: {
-    personalDocument: "{{ownerName}}’s {{typeName}}",
+    personalDocument: "{{ownerName}}: {{typeName}}",
     endsToday: "{{documentName}} ends today",
     endsInDays_one: "{{documentName}} ends tomorrow",
-    endsInDays_other: "{{documentName}} ends in {{count}} days",
+    endsInDays_other: "{{documentName}} ends in {{count}}\u00A0days",
     validThrough: "It’s valid through {{date}}.",
     locksOut_one: "{{facilityName}} locks you out on {{date}}.",
     locksOut_other: "{{count}} facilities lock you out on {{date}}.",

@@ -37,7 +37,7 @@ export const documents = {
     lastDay: "Last day",
   },
   dates: {
-    starts: "Coverage starts",
+    starts: "Starts",
     issued: "Issued",
     expires: "Expires",
     expired: "Ended",
@@ -107,6 +107,7 @@ export const documents = {
     fileRequired: "Take a photo or choose a file.",
     fileReady: "Ready to upload",
     type: "Document type",
+    coverageStarts: "Coverage starts",
     optional: "Optional",
     pickDate: "Pick a date",
     dateOrder: "Pick a date after the start or issue date.",

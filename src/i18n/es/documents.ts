@@ -39,7 +39,7 @@ export const documents: typeof english.documents = {
     lastDay: "Último día",
   },
   dates: {
-    starts: "Cubre desde",
+    starts: "Inicio",
     issued: "Emisión",
     expires: "Vence",
     expired: "Venció",
@@ -112,6 +112,7 @@ export const documents: typeof english.documents = {
     fileRequired: "Toma una foto o elige un archivo.",
     fileReady: "Listo para subir",
     type: "Tipo de documento",
+    coverageStarts: "Cubre desde",
     optional: "Opcional",
     pickDate: "Elige una fecha",
     dateOrder: "Elige una fecha posterior a la de inicio o emisión.",

@@ -16,7 +16,7 @@ import { DocumentStatusBanner } from "./DocumentStatusBanner";
 import type { ReviewParams } from "./useReviewNavigation";
 
 /** The share of the window's height that the viewer takes. */
-const VIEWER_HEIGHT_RATIOS = { phone: 0.4, wide: 0.85 };
+const VIEWER_HEIGHT_RATIOS = { phone: 0.44, wide: 0.85 };
 
 export function DocumentReviewScreen({
   route,

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { VendorReadiness } from "../../api/generated";
+import type { AccessFailure, VendorReadiness } from "../../api/generated";
 import { RowGroup } from "../../components/RowGroup";
 import { Section } from "../../components/Section";
 import { StatusRow } from "../../components/StatusRow";
+import type { Tone } from "../../theme/palettes";
 import { describeFailure } from "../../utils/describeFailure";
+import { isAwaitingReview } from "../../utils/describeReadiness";
 import { joinDetails } from "../../utils/text";
 
 interface EntryFailureSectionProps {
@@ -27,9 +29,8 @@ export function EntryFailureSection({
   return (
     <Section title={t("approvals.entry.title")}>
       <RowGroup>
-        {failures.map(describeFailure).map(({ title, detail }) => (
-          <StatusRow key={title} tone="danger" title={title} subtitle={detail} />
-        ))}
+        {failures.map((failure) => { const { title, detail } = describeFailure(failure);
+ return <StatusRow key={title} tone={getTone([failure])} title={title} subtitle={detail} />; })}
         {!hasAccessHours && (
           <StatusRow
             tone="danger"
@@ -40,8 +41,7 @@ export function EntryFailureSection({
         )}
         {blockedEmployees.map((employee) => (
           <StatusRow
-            key={employee.employeeId}
-            tone="danger"
+            key={employee.employeeId} tone={getTone(employee.failures)}
             title={employee.employeeName}
             subtitle={joinDetails(
               ...employee.failures.map((failure) => describeFailure(failure).title),
@@ -64,4 +64,8 @@ export function EntryFailureSection({
       </RowGroup>
     </Section>
   );
+}
+
+function getTone(failures: AccessFailure[]): Tone {
+  return failures.every(isAwaitingReview) ? "warning" : "danger";
 }

@@ -42,6 +42,6 @@ function EmployeeBadge({ employee, expiringDocuments }: VendorEmployeeRowProps):
     return <EmployeeStatusBadge status={employee.status} />;
 
   const timeLeft = t("approvals.expiring.daysLeft", { count: document.daysLeft });
-  const labelKey = document.type === "photo_id" ? "expiringId" : "expiringDocument";
-  return <Badge label={t(`approvals.vendor.${labelKey}`, { timeLeft })} tone="warning" />;
+  const label = document.type === "photo_id" ? t("approvals.vendor.expiringId", { timeLeft }) : timeLeft;
+  return <Badge label={label} tone="warning" />;
 }
