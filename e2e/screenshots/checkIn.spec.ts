@@ -1,10 +1,12 @@
+import { toBuffer as drawQrCode } from "qrcode";
+import sharp from "sharp";
 import { createAssignment } from "../support/assignments";
 import { CAMERA_ALLOWED, setCameraImage, setCameraQrCode } from "../support/camera";
 import { defineScenes } from "../support/defineScenes";
 import { API_URL } from "../support/environment";
 import { downloadPortrait } from "../support/images";
 import { createNewEmployee } from "../support/newUsers";
-import { createFacility, createLocation, createSampleJpeg, createTenant } from "../support/tenant";
+import { createFacility, createLocation, createTenant } from "../support/tenant";
 
 const SCANNER_PATH = "/employee-home/scanner";
 const PAST_WINDOW = { accessWindow: { toDate: "2020-12-31" } };
@@ -79,6 +81,13 @@ function buildHomeScene(name, createVisit, sceneOptions = {}) {
   };
 }
 
+/** Too blurred to decode, so that the scanner stays idle. */
+async function drawUnfocusedQrCode() {
+  return sharp(await drawQrCode("unknown", { margin: 45, scale: 8 }))
+    .blur(9)
+    .toBuffer();
+}
+
 async function scanCode(page, { qrToken, buttonName = "Check in", expectedText }) {
   await setCameraQrCode(qrToken);
   await page.getByRole("button", { name: buttonName }).click();
@@ -123,7 +132,7 @@ defineScenes("check-in", [
     name: "scanner",
     user: "employee",
     path: async () => {
-      await setCameraImage(await createSampleJpeg());
+      await setCameraImage(await drawUnfocusedQrCode());
       return SCANNER_PATH;
     },
     contextOptions: CAMERA_ALLOWED,
@@ -134,12 +143,22 @@ defineScenes("check-in", [
     user: "employee",
     path: SCANNER_PATH,
     prepare: (page) => page.getByText("Camera access is off").waitFor(),
+    isMain: true,
   },
   {
     name: "scanner-unknown-code",
     user: "employee",
     contextOptions: CAMERA_ALLOWED,
     prepare: (page) => scanCode(page, { qrToken: "unknown", expectedText: "Code not recognized" }),
+  },
+  {
+    name: "scanner-sending",
+    user: "employee",
+    contextOptions: CAMERA_ALLOWED,
+    prepare: async (page) => {
+      await page.route(`${API_URL}/visits/scan`, () => undefined);
+      await scanCode(page, { qrToken: "unknown", expectedText: "Code scanned" });
+    },
   },
   {
     name: "scanner-no-connection",

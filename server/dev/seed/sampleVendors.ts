@@ -42,7 +42,12 @@ export const TEST_VENDOR: SampleVendor = {
   groupName: "Day crew",
   accessHours: AROUND_THE_CLOCK,
   employees: [
-    { fullName: TEST_LOGINS.employee.fullName, hairstyle: "long", skinTone: 3, backgroundCheckDaysLeft: 21 },
+    {
+      fullName: TEST_LOGINS.employee.fullName,
+      hairstyle: "long",
+      skinTone: 3,
+      backgroundCheckDaysLeft: 21,
+    },
     { fullName: "Jonas Weber", hairstyle: "short", skinTone: 0 },
     { fullName: "Aisha Bello", hairstyle: "bun", skinTone: 4 },
     { fullName: "María de los Ángeles Fernández-Castellanos", hairstyle: "bun", skinTone: 2 },
@@ -85,14 +90,24 @@ export const SAMPLE_VENDORS: SampleVendor[] = [
     insuranceDaysLeft: 120,
     groupName: "Deliveries",
     accessHours: { days: WEEKDAYS, startTime: "07:00", endTime: "18:00" },
-    employees: [{ fullName: "Grace Okafor", hairstyle: "curly", skinTone: 5 }, { fullName: "Ben Carter", hairstyle: "short", skinTone: 3 }],
+    employees: [
+      { fullName: "Grace Okafor", hairstyle: "curly", skinTone: 5 },
+      { fullName: "Ben Carter", hairstyle: "short", skinTone: 3 },
+    ],
   },
   {
     name: "Greater Atlantic Fire Protection & Life Safety Systems, Inc.",
     status: "pending",
     insuranceDaysLeft: 363,
     groupName: "Inspectors",
-    employees: [{ fullName: "Christopher Vanderbilt-Montgomery", hairstyle: "curly", skinTone: 0, status: "pending" }],
+    employees: [
+      {
+        fullName: "Christopher Vanderbilt-Montgomery",
+        hairstyle: "curly",
+        skinTone: 0,
+        status: "pending",
+      },
+    ],
   },
   {
     name: "Evergreen Plant Care",

@@ -1,7 +1,7 @@
 import { createContext } from "react";
 import type { TrackingStatus } from "../../services/tracking/LocationTracker";
 
-export interface AutoCheckOut {
+interface AutoCheckOut {
   status: TrackingStatus;
   /** Shows the system's permission prompts, and starts tracking if they are accepted. */
   requestAccess: () => Promise<void>;

@@ -8,7 +8,7 @@ import { countDaysBetween, formatDate, getLocalDate, getToday } from "../../util
 import { joinDetails } from "../../utils/text";
 import { Badge, type BadgeProps } from "../Badge";
 import { IconTile } from "../IconTile";
-import { Row } from "../Row";
+import { Row, type RowProps } from "../Row";
 import { WrapRow } from "../WrapRow";
 import { documentIcons } from "./documentIcons";
 import { statusTones } from "./statusTones";
@@ -17,15 +17,18 @@ const EXPIRY_WARNING_DAYS = 30;
 /** At the default text size. In a narrower window the badge moves below the text. */
 const MIN_TRAILING_BADGE_WIDTH = 360;
 
-interface DocumentRowProps {
+interface DocumentRowProps extends Pick<RowProps, "onPress" | "hasChevron"> {
   document: Document;
-  onPress: () => void;
   /** For a list with the documents of several owners. */
   hasOwnerName?: boolean;
 }
 
 /** A line of a RowGroup. A vendor sees the least favorable of its facilities' statuses. */
-export function DocumentRow({ document, onPress, hasOwnerName }: DocumentRowProps): ReactElement {
+export function DocumentRow({
+  document,
+  hasOwnerName,
+  ...rowProps
+}: DocumentRowProps): ReactElement {
   const { t } = useTranslation();
   const { role, timezone } = useMembership();
   const validity = document.reviews[0]?.validity;
@@ -48,7 +51,7 @@ export function DocumentRow({ document, onPress, hasOwnerName }: DocumentRowProp
         />
       }
       trailing={isBadgeTrailing && badge}
-      onPress={onPress}
+      {...rowProps}
     >
       {!isBadgeTrailing && <WrapRow>{badge}</WrapRow>}
     </Row>

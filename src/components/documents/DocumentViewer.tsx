@@ -90,11 +90,13 @@ function PageCarousel({ document, height = 320 }: DocumentViewerProps): ReactEle
           />
         </View>
       )}
-      {pageCount > 1 && (<View style={[styles.pageLabel, styles.left, { backgroundColor: colors.input }]}>
-        <AppText variant="badge" color="textSecondary">
-          {t("documents.viewer.page", { pageNumber, pageCount })}
-        </AppText>
-      </View>)}
+      {pageCount > 1 && (
+        <View style={[styles.pageLabel, styles.left, { backgroundColor: colors.input }]}>
+          <AppText variant="badge" color="textSecondary">
+            {t("documents.viewer.page", { pageNumber, pageCount })}
+          </AppText>
+        </View>
+      )}
       <View style={[styles.zoomButton, styles.right]}>
         <IconButton icon={Maximize4} label={t("documents.viewer.open")} onPress={fullScreen.open} />
       </View>

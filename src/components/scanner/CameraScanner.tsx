@@ -1,11 +1,13 @@
 import { CameraView } from "expo-camera";
 import CameraSlash from "iconsax-react-nativejs/dist/esm/CameraSlash";
+import ScanBarcode from "iconsax-react-nativejs/dist/esm/ScanBarcode";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ScannerProps } from "../../services/ScannerProps";
-import { sizes } from "../../theme/tokens";
+import { sizes, spacing } from "../../theme/tokens";
 import { Banner } from "../Banner";
+import { IconTile } from "../IconTile";
 import { PermissionPrompt } from "../states/PermissionPrompt";
 import { configureQrDecoder } from "./configureQrDecoder";
 import { useCameraAccess } from "./useCameraAccess";
@@ -39,6 +41,11 @@ export function CameraScanner({ isTorchOn, onScan }: ScannerProps): ReactElement
       )}
       <View style={styles.center}>
         {isCameraActive && <Viewfinder />}
+        {(cameraAccess === "denied" || hasMountError) && (
+          <View style={styles.illustration}>
+            <IconTile icon={ScanBarcode} size={96} />
+          </View>
+        )}
         {cameraAccess === "denied" && (
           <PermissionPrompt
             icon={CameraSlash}
@@ -68,4 +75,5 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: sizes.contentMaxWidth,
   },
+  illustration: { alignSelf: "center", marginBottom: spacing.gutter },
 });

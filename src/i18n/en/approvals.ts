@@ -16,8 +16,7 @@ export const approvals = {
     search: "Search vendors",
     filter: "Filter by status",
     emptyTitle: "No vendors yet",
-    emptyMessage:
-      "Share your invite code. Vendors upload their paperwork and enroll their staff.",
+    emptyMessage: "Share your invite code. Vendors upload their paperwork and enroll their staff.",
   },
   vendor: {
     title: "Vendor",

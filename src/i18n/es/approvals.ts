@@ -176,9 +176,9 @@ export const approvals: typeof english.approvals = {
   },
   expiry: {
     personalDocument: "{{typeName}} de {{ownerName}}",
-    endsToday: "{{documentName}} vence hoy",
-    endsInDays_one: "{{documentName}} vence mañana",
-    endsInDays_other: "{{documentName}} vence en {{count}}\u00A0días",
+    endsToday: "{{documentName}}: vence hoy",
+    endsInDays_one: "{{documentName}}: vence mañana",
+    endsInDays_other: "{{documentName}}: vence en {{count}}\u00A0días",
     validThrough: "Tiene vigencia hasta el {{date}}.",
     locksOut_one: "{{facilityName}} te bloquea el acceso el {{date}}.",
     locksOut_other: "{{count}} instalaciones te bloquean el acceso el {{date}}.",
@@ -188,7 +188,7 @@ export const approvals: typeof english.approvals = {
     showMore_other: "Mostrar {{count}} avisos más",
   },
   lock: {
-    cause: "{{documentName}} venció el {{date}}.",
+    cause: "{{documentName}}: venció el {{date}}.",
     coworkerCause: "Venció el documento de un compañero.",
     facility: {
       title: "Acceso bloqueado",

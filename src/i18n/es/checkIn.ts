@@ -27,7 +27,7 @@ export const checkIn: typeof english.checkIn = {
   },
   firstRun: {
     title: "Vamos a prepararte",
-    message: "Tres pasos y podrás entrar con un solo escaneo.",
+    message: "Tres pasos para tu primera entrada",
     portrait: "Toma tu retrato",
     portraitHint: "Seguridad lo compara contigo en recepción",
     takePortrait: "Tomar retrato",
@@ -59,6 +59,8 @@ export const checkIn: typeof english.checkIn = {
     turnTorchOff: "Apagar linterna",
     hintTitle: "Apunta al código QR",
     hintMessage: "Está en el puesto de seguridad.",
+    helpTitle: "¿No puedes escanearlo?",
+    helpMessage: "Seguridad puede registrarte por tu nombre.",
     sending: "Enviándolo a seguridad…",
     unknownCodeHint:
       "Escanea el código de Gatewell en recepción. Si ya lo hiciste, pide el actual.",

@@ -1,10 +1,12 @@
 import CloudCross from "iconsax-react-nativejs/dist/esm/CloudCross";
+import UserSearch from "iconsax-react-nativejs/dist/esm/UserSearch";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { hasErrorCode, isConnectionError } from "../../api/ApiError";
 import { getErrorMessage } from "../../api/getErrorMessage";
 import { Banner } from "../../components/Banner";
+import { IconTile } from "../../components/IconTile";
 import { RowCard } from "../../components/RowGroup";
 import { useTheme } from "../../theme/theme";
 import type { ScanState } from "./useScanSession";
@@ -14,7 +16,7 @@ interface ScanStatusProps {
   onRetry: () => void;
 }
 
-export function ScanStatus({ scanState, onRetry }: ScanStatusProps): ReactElement | null {
+export function ScanStatus({ scanState, onRetry }: ScanStatusProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -30,7 +32,13 @@ export function ScanStatus({ scanState, onRetry }: ScanStatusProps): ReactElemen
         />
       );
     default:
-      return null;
+      return (
+        <RowCard
+          leading={<IconTile icon={UserSearch} />}
+          title={t("checkIn.scanner.helpTitle")}
+          subtitle={t("checkIn.scanner.helpMessage")}
+        />
+      );
   }
 }
 

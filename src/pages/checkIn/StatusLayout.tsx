@@ -9,7 +9,7 @@ export const STATUS_MAX_WIDTH = 440;
 export const STATUS_ICON_SIZE = 96;
 
 interface StatusLayoutProps {
-  /** Shown above the illustration. */
+  /** Shown at the top of the screen. */
   banner?: ReactNode;
   illustration: ReactNode;
   title: string;
@@ -29,8 +29,8 @@ export function StatusLayout({
 }: StatusLayoutProps): ReactElement {
   return (
     <ScrollScreen footer={<View style={styles.column}>{footer}</View>}>
+      <View style={[styles.column, styles.banner]}>{banner}</View>
       <FadeInView style={[styles.column, styles.content]}>
-        {banner}
         <View aria-live="polite" style={styles.summary}>
           {illustration}
           <AppText role="heading" variant="title" isCentered style={styles.title}>
@@ -48,7 +48,8 @@ export function StatusLayout({
 
 const styles = StyleSheet.create({
   column: { alignSelf: "center", width: "100%", maxWidth: STATUS_MAX_WIDTH, gap: spacing.gap },
-  content: { flexGrow: 1, justifyContent: "center", paddingTop: spacing.card },
+  banner: { paddingTop: spacing.small },
+  content: { flexGrow: 1, justifyContent: "center" },
   summary: { alignItems: "center", gap: spacing.small, marginBottom: spacing.card },
   title: { marginTop: spacing.medium },
   message: { maxWidth: 290 },

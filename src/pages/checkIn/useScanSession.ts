@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
-import type { Visit } from "../../api/generated";
+import { api, type Visit } from "../../api/generated";
 import { useStackNavigation } from "../../hooks/useStackNavigation";
+import { useAppDispatch } from "../../redux/hooks";
 import { playHaptic } from "../../services/haptics";
 import { useScanRequest } from "./useScanRequest";
 
@@ -21,6 +22,7 @@ interface ScanSession {
 /** Turns the camera's detections into one request, and opens the resulting visit. */
 export function useScanSession(): ScanSession {
   const navigation = useStackNavigation();
+  const dispatch = useAppDispatch();
   const sendScanRequest = useScanRequest();
   const [scanState, setScanState] = useState<ScanState>({ status: "idle" });
   // State updates are deferred, so only a ref stops further detections in the same frame.
@@ -36,6 +38,12 @@ export function useScanSession(): ScanSession {
     playHaptic("press");
     try {
       const visit = await sendScanRequest(qrToken);
+      // The next screen then opens on the visit instead of its loading state.
+      dispatch(
+        api.util.upsertQueryEntries([
+          { endpointName: "getVisit", arg: { id: visit.id }, value: visit },
+        ]),
+      );
       if (visit.noPassReason) updateScanState({ status: "conflict", qrToken, openVisit: visit });
       else if (navigation.isFocused()) navigation.replace("CheckIn", { visitId: visit.id });
     } catch (error) {

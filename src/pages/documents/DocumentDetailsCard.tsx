@@ -46,7 +46,9 @@ export function DocumentDetailsCard({
       <DateTimeField
         {...form.bindField("issuedOn")}
         mode="date"
-        label={t(isInsuranceType(type) ? "documents.upload.coverageStarts" : "documents.dates.issued")}
+        label={t(
+          isInsuranceType(type) ? "documents.upload.coverageStarts" : "documents.dates.issued",
+        )}
         placeholder={t("documents.upload.optional")}
         isClearable
       />

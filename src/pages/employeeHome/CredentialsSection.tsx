@@ -39,6 +39,7 @@ export function CredentialsSection({ employee }: { employee: Employee }): ReactE
               <Badge tone="danger" label={t("checkIn.credentials.portraitMissing")} />
             )
           }
+          hasChevron={false}
           onPress={() => navigate("PortraitCapture", { employeeId: employee.id })}
         />
         {omitReplacedDocuments(documents)
@@ -47,6 +48,7 @@ export function CredentialsSection({ employee }: { employee: Employee }): ReactE
             <DocumentRow
               key={document.id}
               document={document}
+              hasChevron={false}
               onPress={() => navigate("DocumentDetail", { documentId: document.id })}
             />
           ))}

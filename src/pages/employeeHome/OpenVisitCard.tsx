@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Clock from "iconsax-react-nativejs/dist/esm/Clock";
+import Eye from "iconsax-react-nativejs/dist/esm/Eye";
 import LocationTick from "iconsax-react-nativejs/dist/esm/LocationTick";
 import LogoutCurve from "iconsax-react-nativejs/dist/esm/LogoutCurve";
 import Personalcard from "iconsax-react-nativejs/dist/esm/Personalcard";
@@ -39,6 +40,7 @@ function RequestCard({ visit }: { visit: Visit }): ReactElement {
       />
       <Button
         label={t("checkIn.home.showRequest")}
+        trailingIcon={Eye}
         onPress={() => navigation.navigate("CheckIn", { visitId: visit.id })}
       />
     </Card>

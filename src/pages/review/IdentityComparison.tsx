@@ -26,7 +26,12 @@ export function IdentityComparison({ employee, documents }: IdentityComparisonPr
   return (
     <>
       <Card style={styles.card}>
-        <Portrait name={employee.fullName} portraitId={employee.portraitId} size={height * HEIGHT_RATIOS.portrait} style={styles.portrait} />
+        <Portrait
+          name={employee.fullName}
+          portraitId={employee.portraitId}
+          size={height * HEIGHT_RATIOS.portrait}
+          style={styles.portrait}
+        />
         <View style={styles.text}>
           <AppText variant="button">{t("approvals.employee.identity")}</AppText>
           <AppText variant="secondary" color="textSecondary">

@@ -29,8 +29,12 @@ export function EntryFailureSection({
   return (
     <Section title={t("approvals.entry.title")}>
       <RowGroup>
-        {failures.map((failure) => { const { title, detail } = describeFailure(failure);
- return <StatusRow key={title} tone={getTone([failure])} title={title} subtitle={detail} />; })}
+        {failures.map((failure) => {
+          const { title, detail } = describeFailure(failure);
+          return (
+            <StatusRow key={title} tone={getTone([failure])} title={title} subtitle={detail} />
+          );
+        })}
         {!hasAccessHours && (
           <StatusRow
             tone="danger"
@@ -41,7 +45,8 @@ export function EntryFailureSection({
         )}
         {blockedEmployees.map((employee) => (
           <StatusRow
-            key={employee.employeeId} tone={getTone(employee.failures)}
+            key={employee.employeeId}
+            tone={getTone(employee.failures)}
             title={employee.employeeName}
             subtitle={joinDetails(
               ...employee.failures.map((failure) => describeFailure(failure).title),

@@ -42,6 +42,7 @@ function EmployeeBadge({ employee, expiringDocuments }: VendorEmployeeRowProps):
     return <EmployeeStatusBadge status={employee.status} />;
 
   const timeLeft = t("approvals.expiring.daysLeft", { count: document.daysLeft });
-  const label = document.type === "photo_id" ? t("approvals.vendor.expiringId", { timeLeft }) : timeLeft;
+  const label =
+    document.type === "photo_id" ? t("approvals.vendor.expiringId", { timeLeft }) : timeLeft;
   return <Badge label={label} tone="warning" />;
 }
