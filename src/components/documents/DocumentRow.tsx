@@ -15,7 +15,7 @@ import { statusTones } from "./statusTones";
 
 const EXPIRY_WARNING_DAYS = 30;
 /** At the default text size. In a narrower window the badge moves below the text. */
-const MIN_TRAILING_BADGE_WIDTH = 360;
+const MIN_TRAILING_BADGE_WIDTHS = { typeName: 360, ownerName: 560 };
 
 interface DocumentRowProps extends Pick<RowProps, "onPress" | "hasChevron"> {
   document: Document;
@@ -38,7 +38,8 @@ export function DocumentRow({
     <Badge {...getBadge(document, getToday(timezone ?? undefined), role === "admin")} />
   );
   const { width, fontScale } = useWindowDimensions();
-  const isBadgeTrailing = !hasOwnerName && width / fontScale >= MIN_TRAILING_BADGE_WIDTH;
+  const isBadgeTrailing =
+    width / fontScale >= MIN_TRAILING_BADGE_WIDTHS[hasOwnerName ? "ownerName" : "typeName"];
 
   return (
     <Row

@@ -18,7 +18,7 @@ const PAGE_INSETS = { top: 18, bottom: 46, horizontal: 18 };
 
 interface DocumentViewerProps {
   document: Document;
-  height?: number;
+  height: number;
 }
 
 /** The pages of a document side by side. Pressing one opens it full screen. */
@@ -26,7 +26,7 @@ export function DocumentViewer(props: DocumentViewerProps): ReactElement {
   return <PageCarousel key={props.document.id} {...props} />;
 }
 
-function PageCarousel({ document, height = 320 }: DocumentViewerProps): ReactElement {
+function PageCarousel({ document, height }: DocumentViewerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const fullScreen = useDisclosure();

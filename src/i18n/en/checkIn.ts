@@ -103,7 +103,7 @@ export const checkIn = {
     },
     cancelled: {
       title: "Request cancelled",
-      message: "Scan the code again when you’re ready to go in.",
+      message: "Scan again when you’re ready.",
     },
     checked_out: { title: "You’re checked out", message: "Your time on site is recorded." },
     auto_checked_out: {

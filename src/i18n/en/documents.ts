@@ -16,10 +16,8 @@ export const documents = {
     owners: { vendor: "Company", employee: "Employees" },
     emptyTitle: "No documents yet",
     emptyMessage: {
-      vendor:
-        "Start with your liability insurance certificate. Upload it once and share it with any facility.",
-      employee:
-        "Start with your photo ID. Only your company and the facilities you work at can see it.",
+      vendor: "Start with your liability insurance. Upload it once, share it with any facility.",
+      employee: "Start with your photo ID. Only your company and your sites can see it.",
     },
     emptyEmployeesTitle: "No employee documents yet",
     emptyEmployeesMessage:

@@ -139,7 +139,7 @@ export const approvals: typeof english.approvals = {
   },
   employee: {
     identity: "Retrato",
-    identityHint: "Seguridad lo ve en recepción. Comprueba que coincida con la identificación.",
+    identityHint: "Seguridad lo ve en cada entrada. Comprueba que coincida con la identificación.",
     noPhotoId: "Aún no hay una identificación para compararlo.",
     documents: "Documentos",
     allowOnce: "Permitir un acceso único",

@@ -23,13 +23,13 @@ export const checkIn: typeof english.checkIn = {
     showRequest: "Ver solicitud",
     checkInAgain: "Escanear otro código",
     checkOutTitle: "¿Registrar tu salida de {{facilityName}}?",
-    checkOutMessage: "Para volver a entrar, escanea de nuevo el código en recepción.",
+    checkOutMessage: "Para volver a entrar, escanea de nuevo el código en el puesto de seguridad.",
   },
   firstRun: {
     title: "Vamos a prepararte",
     message: "Tres pasos para tu primera entrada",
     portrait: "Toma tu retrato",
-    portraitHint: "Seguridad lo compara contigo en recepción",
+    portraitHint: "Seguridad lo compara contigo al entrar",
     takePortrait: "Tomar retrato",
     photoId: "Agrega tu identificación",
     photoIdHint: "Sirve una licencia de conducir o un pasaporte",
@@ -63,18 +63,19 @@ export const checkIn: typeof english.checkIn = {
     helpMessage: "Seguridad puede registrarte por tu nombre.",
     sending: "Enviándolo a seguridad…",
     unknownCodeHint:
-      "Escanea el código de Gatewell en recepción. Si ya lo hiciste, pide el actual.",
+      "Escanea el código de Gatewell en el puesto de seguridad. Si ya lo hiciste, pide el actual.",
     connectionHint: "Necesitas conexión. Seguridad también puede registrarte por tu nombre.",
     permissionTitle: "La cámara no tiene permiso",
-    permissionMessage: "Gatewell necesita la cámara para escanear el código en recepción.",
+    permissionMessage:
+      "Gatewell necesita la cámara para escanear el código en el puesto de seguridad.",
     cameraErrorTitle: "La cámara no se inició",
     cameraErrorMessage: "Cierra otras apps que la usen o pide que te registren por tu nombre.",
   },
   waiting: {
     title: "Esperando a seguridad",
-    message: "Quédate en recepción para que puedan compararte con tu foto.",
-    escalated: "Está tardando, así que avisamos a los administradores. Quédate en recepción.",
-    startedByName: "Iniciada en recepción",
+    message: "Quédate en el puesto para que puedan compararte con tu foto.",
+    escalated: "Está tardando, así que avisamos a los administradores. Quédate en el puesto.",
+    startedByName: "Iniciada por seguridad",
     checks: "Documentos y horario",
     checksPassed: "Todo en orden",
     photoCheck: "Revisión de la foto",
@@ -94,7 +95,7 @@ export const checkIn: typeof english.checkIn = {
   outcomes: {
     alarm: {
       title: "Aún no puedes entrar",
-      message: "Seguridad ya recibió una alerta. Habla con el personal de recepción.",
+      message: "Seguridad ya recibió una alerta. Habla con quien atiende el puesto.",
     },
     denied: {
       title: "Entrada denegada",

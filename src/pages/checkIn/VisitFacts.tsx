@@ -1,4 +1,4 @@
-import Buildings from "iconsax-react-nativejs/dist/esm/Buildings";
+import Buildings2 from "iconsax-react-nativejs/dist/esm/Buildings2";
 import Clock from "iconsax-react-nativejs/dist/esm/Clock";
 import LoginCurve from "iconsax-react-nativejs/dist/esm/LoginCurve";
 import LogoutCurve from "iconsax-react-nativejs/dist/esm/LogoutCurve";
@@ -18,7 +18,7 @@ export function VisitFacts({ visit }: { visit: Visit }): ReactElement {
   return (
     <RowGroup>
       <Row
-        leading={<IconTile icon={Buildings} />}
+        leading={<IconTile icon={Buildings2} />}
         title={visit.facilityName}
         subtitle={visit.locationName}
       />

@@ -3,6 +3,7 @@ import DocumentUpload from "iconsax-react-nativejs/dist/esm/DocumentUpload";
 import DollarCircle from "iconsax-react-nativejs/dist/esm/DollarCircle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { type Document, useGetDocumentQuery } from "../../api/generated";
 import { getVisibleData } from "../../api/QueryResult";
 import { Button } from "../../components/Button";
@@ -15,6 +16,9 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { formatAmount } from "../../utils/amounts";
 import { FacilityStatusSection } from "./FacilityStatusSection";
 import { SaveCopyButton } from "./SaveCopyButton";
+
+/** The share of the window's height that the viewer takes. */
+const VIEWER_HEIGHT_RATIO = 0.44;
 
 export function DocumentDetailScreen({
   route,
@@ -40,11 +44,12 @@ export function DocumentDetailScreen({
 
 function DocumentContent({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation();
+  const viewerHeight = useWindowDimensions().height * VIEWER_HEIGHT_RATIO;
   const amount = document.eachOccurrenceAmount;
 
   return (
     <>
-      <DocumentViewer document={document} />
+      <DocumentViewer document={document} height={viewerHeight} />
       <DocumentDates document={document} />
       {amount !== null && (
         <RowCard

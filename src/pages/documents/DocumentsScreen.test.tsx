@@ -99,6 +99,16 @@ it("says that an upload waits for a connection", async () => {
   expect(await screen.findByText("Saved · uploads when you’re back online")).toBeOnTheScreen();
 });
 
+it("stops asking for a first document once one is queued", async () => {
+  const { store } = await renderDocuments();
+  await screen.findByText("No documents yet");
+  await act(async () => store.dispatch(setOnline(false)));
+
+  await act(() => enqueueCertificate(store));
+
+  expect(screen.queryByText("No documents yet")).not.toBeOnTheScreen();
+});
+
 it("lists a document once its upload has finished", async () => {
   const { store } = await renderDocuments();
   await screen.findByText("No documents yet");

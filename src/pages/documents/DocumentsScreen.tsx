@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import Add from "iconsax-react-nativejs/dist/esm/Add";
-import DocumentUpload from "iconsax-react-nativejs/dist/esm/DocumentUpload";
-import Personalcard from "iconsax-react-nativejs/dist/esm/Personalcard";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type OwnerType, useGetDocumentRequirementsQuery } from "../../api/generated";
@@ -14,8 +12,8 @@ import { IconButton } from "../../components/IconButton";
 import { RowGroup } from "../../components/RowGroup";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { Section } from "../../components/Section";
-import { EmptyState } from "../../components/states/EmptyState";
 import { useMembership } from "../../hooks/useMembership";
+import { NoDocumentsState, NoEmployeeDocumentsState } from "./NoDocumentsState";
 import { OwnPortraitCard } from "./OwnPortraitCard";
 
 const OWNER_TYPES: OwnerType[] = ["vendor", "employee"];
@@ -41,7 +39,7 @@ export function DocumentsScreen(): ReactElement {
     <ListScreen
       title={t("documents.title")}
       subtitle={membership.organizationName}
-      actions={<IconButton icon={Add} variant="primary" {...uploadAction} />}
+      actions={isOwnList && <IconButton icon={Add} variant="primary" {...uploadAction} />}
       list={{
         ...documentList,
         refetch: () => Promise.all([documentList.refetch(), requirementsQuery.refetch()]),
@@ -80,22 +78,9 @@ export function DocumentsScreen(): ReactElement {
       )}
       emptyState={
         isOwnList ? (
-          <EmptyState
-            icon={DocumentUpload}
-            title={t("documents.list.emptyTitle")}
-            message={t(`documents.list.emptyMessage.${owner.ownerType}`)}
-            action={uploadAction}
-          />
+          <NoDocumentsState {...owner} uploadAction={uploadAction} />
         ) : (
-          <EmptyState
-            icon={Personalcard}
-            title={t("documents.list.emptyEmployeesTitle")}
-            message={t("documents.list.emptyEmployeesMessage")}
-            action={{
-              label: t("documents.list.openPeople"),
-              onPress: () => navigation.navigate("PeopleTab"),
-            }}
-          />
+          <NoEmployeeDocumentsState />
         )
       }
     />

@@ -1,9 +1,11 @@
+import Buildings2 from "iconsax-react-nativejs/dist/esm/Buildings2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type Document, useGetDocumentRequirementsQuery } from "../../api/generated";
 import { Badge } from "../../components/Badge";
 import { ShareDocumentButton } from "../../components/documents/ShareDocumentButton";
 import { statusTones } from "../../components/documents/statusTones";
+import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { Section } from "../../components/Section";
@@ -29,6 +31,7 @@ export function FacilityStatusSection({ document }: { document: Document }): Rea
             key={facilityId}
             title={facilityName}
             subtitle={reason}
+            leading={<IconTile icon={Buildings2} />}
             trailing={
               <Badge label={t(`documents.validity.${validity}`)} tone={statusTones[validity]} />
             }
@@ -39,6 +42,7 @@ export function FacilityStatusSection({ document }: { document: Document }): Rea
             key={facility.facilityId}
             title={facility.facilityName}
             subtitle={t("documents.notShared")}
+            leading={<IconTile icon={Buildings2} tone="neutral" />}
             trailing={<ShareDocumentButton documentId={id} type={type} facility={facility} />}
           />
         ))}

@@ -4,7 +4,7 @@ import Glass from "iconsax-react-nativejs/dist/esm/Glass";
 import Sun1 from "iconsax-react-nativejs/dist/esm/Sun1";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Ellipse, G } from "react-native-svg";
 import type { Employee } from "../../api/generated";
 import { AppText } from "../../components/AppText";
@@ -17,7 +17,7 @@ import type { PickedFile } from "../../services/filePicker";
 import { useTheme } from "../../theme/theme";
 import { radius, spacing } from "../../theme/tokens";
 
-const PREVIEW_SIZE = 216;
+const MAX_PREVIEW_SIZE = 216;
 const TIPS = [
   { name: "face", icon: EmojiHappy },
   { name: "light", icon: Sun1 },
@@ -33,14 +33,20 @@ interface PortraitGuideProps {
 export function PortraitGuide({ employee, newPhoto }: PortraitGuideProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const size = Math.min(useWindowDimensions().height * 0.26, MAX_PREVIEW_SIZE);
   const borderStyle = newPhoto || employee.portraitId ? "solid" : "dashed";
 
   return (
     <>
       <Card style={styles.card}>
         <View style={[styles.ring, { borderStyle, borderColor: colors.accent }]}>
-          <View style={[styles.preview, { backgroundColor: colors.accentTint }]}>
-            <PreviewImage employee={employee} newPhoto={newPhoto} />
+          <View
+            style={[
+              styles.preview,
+              { width: size, height: size, backgroundColor: colors.accentTint },
+            ]}
+          >
+            <PreviewImage employee={employee} newPhoto={newPhoto} size={size} />
           </View>
         </View>
         <AppText color="textSecondary" isCentered>
@@ -61,7 +67,11 @@ export function PortraitGuide({ employee, newPhoto }: PortraitGuideProps): React
   );
 }
 
-function PreviewImage({ employee, newPhoto }: PortraitGuideProps): ReactElement {
+function PreviewImage({
+  employee,
+  newPhoto,
+  size,
+}: PortraitGuideProps & { size: number }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -76,12 +86,10 @@ function PreviewImage({ employee, newPhoto }: PortraitGuideProps): ReactElement 
     );
   }
   if (employee.portraitId) {
-    return (
-      <Portrait name={employee.fullName} portraitId={employee.portraitId} size={PREVIEW_SIZE} />
-    );
+    return <Portrait name={employee.fullName} portraitId={employee.portraitId} size={size} />;
   }
   return (
-    <Svg aria-hidden width={PREVIEW_SIZE} height={PREVIEW_SIZE} viewBox="0 0 100 100">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <G fill={colors.accent} opacity={0.4}>
         <Ellipse cx={50} cy={42} rx={18} ry={21} />
         <Ellipse cx={50} cy={100} rx={38} ry={32} />
@@ -93,10 +101,5 @@ function PreviewImage({ employee, newPhoto }: PortraitGuideProps): ReactElement 
 const styles = StyleSheet.create({
   card: { alignItems: "center", paddingVertical: spacing.large },
   ring: { padding: 6, borderWidth: 2, borderRadius: radius.round },
-  preview: {
-    width: PREVIEW_SIZE,
-    height: PREVIEW_SIZE,
-    borderRadius: radius.round,
-    overflow: "hidden",
-  },
+  preview: { borderRadius: radius.round, overflow: "hidden" },
 });

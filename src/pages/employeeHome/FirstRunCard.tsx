@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import Buildings from "iconsax-react-nativejs/dist/esm/Buildings";
+import Buildings2 from "iconsax-react-nativejs/dist/esm/Buildings2";
 import Camera from "iconsax-react-nativejs/dist/esm/Camera";
 import Personalcard from "iconsax-react-nativejs/dist/esm/Personalcard";
 import TickCircle from "iconsax-react-nativejs/dist/esm/TickCircle";
@@ -30,7 +30,7 @@ export function FirstRunCard({ employee }: { employee: Employee }): ReactElement
   const steps = [
     { name: "portrait", icon: Camera, isComplete: hasPortrait },
     { name: "photoId", icon: Personalcard, isComplete: hasPhotoId },
-    { name: "facility", icon: Buildings, isComplete: false },
+    { name: "facility", icon: Buildings2, isComplete: false },
   ] as const;
   const completedCount = steps.filter(({ isComplete }) => isComplete).length;
 

@@ -1,4 +1,4 @@
-import Buildings from "iconsax-react-nativejs/dist/esm/Buildings";
+import Buildings2 from "iconsax-react-nativejs/dist/esm/Buildings2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -53,7 +53,7 @@ function SiteRow({ site, onPress }: { site: Readiness; onPress?: () => void }): 
     <View style={styles.container}>
       <View style={styles.row}>
         <Row
-          leading={<IconTile icon={Buildings} tone={READINESS_TONES[getReadinessStatus(site)]} />}
+          leading={<IconTile icon={Buildings2} tone={READINESS_TONES[getReadinessStatus(site)]} />}
           title={site.facilityName}
           subtitle={describeReadiness(site)}
           hasChevron={onPress !== undefined && !fix}
