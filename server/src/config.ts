@@ -12,6 +12,7 @@ export const serverConfigSchema = z.object({
     .string()
     .regex(/^https?:\/\/.*\{z\}/, "must be a URL template with {z}, {x} and {y}")
     .optional(),
+  MAP_TILE_ATTRIBUTION: z.string().min(1).optional(),
 });
 
 export const s3ConfigSchema = z.object({

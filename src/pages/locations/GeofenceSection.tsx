@@ -2,8 +2,7 @@ import Gps from "iconsax-react-nativejs/dist/esm/Gps";
 import GpsSlash from "iconsax-react-nativejs/dist/esm/GpsSlash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
-import { useGetMapSettingsQuery } from "../../api/generated";
+import { Platform } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -13,9 +12,7 @@ import { Section } from "../../components/Section";
 import { PermissionPrompt } from "../../components/states/PermissionPrompt";
 import type { Form } from "../../hooks/useForm";
 import { type Coordinates, requestDevicePosition } from "../../services/devicePosition";
-import { useTheme } from "../../theme/theme";
-import { radius, spacing } from "../../theme/tokens";
-import GeofenceMap from "./GeofenceMap";
+import { GeofencePreview } from "./GeofencePreview";
 import { geofenceSchema, type LocationFormValues } from "./locationForm";
 
 /** The decimal keypads of iOS and of mobile browsers have no minus sign. */
@@ -29,8 +26,6 @@ const COORDINATE_DECIMALS = 6;
 
 export function GeofenceSection({ form }: { form: Form<LocationFormValues> }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { data: mapSettings } = useGetMapSettingsQuery();
   const [devicePosition, setDevicePosition] = useState<Coordinates | null>(null);
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const geofence = geofenceSchema.isValidSync(form.values)
@@ -55,24 +50,11 @@ export function GeofenceSection({ form }: { form: Form<LocationFormValues> }): R
   return (
     <Section title={t("locations.editor.geofence")}>
       <Card>
-        <View style={[styles.mapFrame, { backgroundColor: colors.input }]}>
-          <GeofenceMap
-            label={t("locations.editor.map")}
-            geofence={geofence}
-            devicePosition={devicePosition}
-            tileUrl={mapSettings?.tileUrl ?? null}
-            colors={colors}
-            onSelectCenter={setCenter}
-            dom={{ scrollEnabled: false }}
-          />
-          {!geofence && (
-            <View style={[styles.mapPlaceholder, { backgroundColor: colors.input }]}>
-              <AppText color="textSecondary" isCentered>
-                {t("locations.editor.mapPlaceholder")}
-              </AppText>
-            </View>
-          )}
-        </View>
+        <GeofencePreview
+          geofence={geofence}
+          devicePosition={devicePosition}
+          onSelectCenter={setCenter}
+        />
         <AppText variant="secondary" color="textSecondary">
           {t("locations.editor.geofenceHint")}
         </AppText>
@@ -112,13 +94,3 @@ export function GeofenceSection({ form }: { form: Form<LocationFormValues> }): R
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  mapFrame: { height: 190, borderRadius: radius.control, overflow: "hidden" },
-  mapPlaceholder: {
-    position: "absolute",
-    inset: 0,
-    justifyContent: "center",
-    padding: spacing.large,
-  },
-});

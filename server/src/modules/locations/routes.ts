@@ -131,5 +131,8 @@ defineRoute(
     roles: ["admin"],
     response: mapSettingsSchema,
   },
-  ({ context }) => ({ tileUrl: context.config.MAP_TILE_URL ?? null }),
+  ({ context }) => ({
+    tileUrl: context.config.MAP_TILE_URL ?? null,
+    tileAttribution: context.config.MAP_TILE_ATTRIBUTION ?? null,
+  }),
 );

@@ -47,7 +47,10 @@ export const newResourceSchema = z.object({
 
 export const resourceChangesSchema = z.object({ label: nameSchema, active: z.boolean() }).partial();
 
-export const mapSettingsSchema = z.object({ tileUrl: z.string().nullable() });
+export const mapSettingsSchema = z.object({
+  tileUrl: z.string().nullable(),
+  tileAttribution: z.string().nullable(),
+});
 
 export type Resource = z.infer<typeof resourceSchema>;
 export type Location = z.infer<typeof locationSchema>;
