@@ -1,14 +1,19 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { getNetworkStateAsync } from "expo-network";
 import Toast from "react-native-toast-message";
 import { buildAccount, buildMembership } from "../dev/records/account";
 import { buildNotification } from "../dev/records/notifications";
 import { buildPage } from "../dev/records/page";
 import { pressControl } from "../dev/testing/interactions";
-import { closeApp, emitForeground, emitNetworkState, renderApp } from "../dev/testing/renderApp";
+import {
+  closeApp,
+  emitForeground,
+  emitNetworkState,
+  renderApp,
+  restartInAirplaneMode,
+} from "../dev/testing/renderApp";
 import { server } from "../dev/testing/server";
-import { api } from "./api/generated";
+import { waitForRunningQueries } from "../dev/testing/testStore";
 import { signOut } from "./redux/sessionThunks";
 import { deleteToken } from "./services/tokenStorage";
 
@@ -34,16 +39,13 @@ async function renderLoadedAlerts() {
 describe("a cold start in airplane mode", () => {
   beforeEach(async () => {
     await renderLoadedAlerts();
-    await restartInAirplaneMode();
+    await reopenAlertsOffline();
   });
 
-  async function restartInAirplaneMode() {
-    await closeApp();
-    server.setReachable(false);
-    getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false });
-    const { store } = await renderApp();
+  async function reopenAlertsOffline() {
+    const { store } = await restartInAirplaneMode();
     await openAlerts();
-    await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+    await waitForRunningQueries(store);
   }
 
   it("stays signed in and shows the cached list under the banner", async () => {
@@ -52,7 +54,7 @@ describe("a cold start in airplane mode", () => {
   });
 
   it("keeps the cache for a second cold start", async () => {
-    await restartInAirplaneMode();
+    await reopenAlertsOffline();
 
     expect(await screen.findByText(ALERT_TITLE)).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
 import { act, renderAsync, screen } from "@testing-library/react-native";
-import { addNetworkStateListener } from "expo-network";
+import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { AppState } from "react-native";
 import { AppShell } from "../../App";
+import { server } from "./server";
 import { createTestStore, disposeTestStores } from "./testStore";
 
 /** Renders the whole app from what device storage holds, and signs `account` in if given. */
@@ -15,6 +16,14 @@ export async function renderApp({ account, services } = {}) {
 export async function closeApp() {
   await screen.unmountAsync();
   await disposeTestStores();
+}
+
+/** Closes the app and starts it without a network. */
+export async function restartInAirplaneMode() {
+  await closeApp();
+  server.setReachable(false);
+  getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false });
+  return renderApp();
 }
 
 export function emitForeground() {

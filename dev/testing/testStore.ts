@@ -22,6 +22,10 @@ export async function createTestStore({ account, services } = {}) {
   return appStore;
 }
 
+export function waitForRunningQueries(store) {
+  return Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+}
+
 /** Writes pending state to device storage and stops the stores, as closing the app does. */
 export async function disposeTestStores() {
   for (const { store, persistor } of openStores.splice(0)) {

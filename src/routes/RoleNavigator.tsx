@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import type { Membership } from "../api/generated";
 import { MembershipContext } from "../hooks/useMembership";
+import { OFFLINE_QUERIES } from "./offlineQueries";
 import { ROLE_TABS } from "./roleTabs";
 import { TabBar } from "./tabBar/TabBar";
 import { TabStack } from "./TabStack";
@@ -10,6 +11,8 @@ const Tabs = createBottomTabNavigator();
 
 /** The tabs and screens of one role. */
 export function RoleNavigator({ membership }: { membership: Membership }): ReactElement {
+  const OfflineQueries = OFFLINE_QUERIES[membership.role];
+
   return (
     <MembershipContext value={membership}>
       <Tabs.Navigator
@@ -22,6 +25,7 @@ export function RoleNavigator({ membership }: { membership: Membership }): React
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
+      <OfflineQueries />
     </MembershipContext>
   );
 }
