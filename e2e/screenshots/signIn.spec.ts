@@ -1,5 +1,6 @@
 import { generateEmail } from "../support/apiUsers";
 import { defineScenes } from "../support/defineScenes";
+import { API_URL } from "../support/environment";
 
 async function requestCode(page) {
   await page.getByLabel("Work email").fill(generateEmail("dana"));
@@ -20,6 +21,15 @@ defineScenes("sign-in", [
       await requestCode(page);
       await page.getByLabel("Sign-in code").fill("000000");
       await page.getByText("That code is wrong").waitFor();
+    },
+  },
+  {
+    name: "account-error",
+    user: "security",
+    prepare: async (page) => {
+      await page.route(`${API_URL}/me`, (route) => route.abort());
+      await page.addInitScript(() => localStorage.removeItem("persist:session"));
+      await page.reload();
     },
   },
 ]);
