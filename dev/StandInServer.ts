@@ -9,7 +9,7 @@ type Endpoints = typeof api.endpoints;
 type OperationId = keyof Endpoints;
 type HttpMethod = "get" | "post" | "put" | "patch" | "delete";
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
   params: object;
   query: object;
   headers: IncomingHttpHeaders;

@@ -28,7 +28,6 @@ function ToastCard({ tone, message }: { tone: Tone; message?: string }): ReactEl
   return (
     <View
       role="status"
-      aria-live="polite"
       style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <AppIcon icon={toneIcons[tone]} color={toneColors[tone].foreground} size={22} isFilled />

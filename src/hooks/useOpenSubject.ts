@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import type { Notification } from "../api/generated";
 import { useMembership } from "./useMembership";
 
-export type NotificationSubject = Pick<Notification, "subjectType" | "subjectId">;
+type NotificationSubject = Pick<Notification, "subjectType" | "subjectId">;
 
 /** Returns a function that opens the screen on which the current role sees a notification's subject. */
 export function useOpenSubject(): (subject: NotificationSubject) => void {

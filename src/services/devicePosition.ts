@@ -1,4 +1,5 @@
 import * as Location from "expo-location";
+import type { ApiError } from "../api/ApiError";
 
 export interface Coordinates {
   lat: number;
@@ -13,6 +14,14 @@ export async function requestDevicePosition(): Promise<Coordinates | null> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return null;
 
-  const { coords } = await Location.getCurrentPositionAsync(POSITION_OPTIONS);
+  const { coords } = await Location.getCurrentPositionAsync(POSITION_OPTIONS).catch(
+    (error: unknown) => {
+      throw {
+        status: null,
+        code: "position_unavailable",
+        message: String(error),
+      } satisfies ApiError;
+    },
+  );
   return { lat: coords.latitude, lng: coords.longitude };
 }

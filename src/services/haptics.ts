@@ -1,6 +1,6 @@
 import * as Haptics from "expo-haptics";
 
-export type HapticPattern = "press" | "success" | "warning" | "error";
+type HapticPattern = "press" | "success" | "warning" | "error";
 
 const FEEDBACK_TYPES = {
   success: Haptics.NotificationFeedbackType.Success,

@@ -2,10 +2,12 @@ import { File, Paths } from "expo-file-system";
 import * as Print from "expo-print";
 import * as Sharing from "expo-sharing";
 
-/** iOS takes page margins from `margins`; other platforms take them from the CSS in `html`. */
-export async function printHtml(html: string, margins?: Print.PageMargins): Promise<void> {
+/** In points. iOS ignores the `@page` rule, from which other platforms take their margins. */
+const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+export async function printHtml(html: string): Promise<void> {
   try {
-    await Print.printAsync({ html, margins });
+    await Print.printAsync({ html, margins: IOS_PAGE_MARGINS });
   } catch (error) {
     // iOS rejects when the user closes the print dialog without printing.
     const isCancellation =
@@ -17,9 +19,8 @@ export async function printHtml(html: string, margins?: Print.PageMargins): Prom
 export async function shareHtmlAsPdf(
   html: string,
   fileName: string,
-  margins?: Print.PageMargins,
 ): Promise<void> {
-  const { uri } = await Print.printToFileAsync({ html, margins });
+  const { uri } = await Print.printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
   const file = new File(uri);
   await file.move(new File(Paths.cache, fileName), { overwrite: true });
   await Sharing.shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });

@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import { darkPalette, lightPalette, type Palette } from "./palettes";
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Palette;
   backgroundGradient: { color: string; topOpacity: number; bottomOpacity: number };

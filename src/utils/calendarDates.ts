@@ -1,7 +1,7 @@
 // A calendar date is `YYYY-MM-DD` text. It has no time zone, so it is computed and formatted in UTC.
 import { getDateFormatter } from "./dateFormatter";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 const DATE_STYLES = {
   /** Jan 6, 2027 */

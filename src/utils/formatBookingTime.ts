@@ -1,7 +1,5 @@
-import { formatDate, getLocalDate, getToday } from "./calendarDates";
+import { DAY_MS, formatDate, getLocalDate, getToday } from "./calendarDates";
 import { formatDateTime, formatTimeRange } from "./instants";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** "9:30 – 11:00 AM" today; otherwise with its start date, and from 24 hours on with both dates. */
 export function formatBookingTime(

@@ -5,11 +5,20 @@ import { getDateFormatter } from "./dateFormatter";
 /** ISO 8601 text or epoch milliseconds. */
 type Instant = string | number;
 
-/** 9:41 AM. An undefined `timeZone` means the device's. */
-export function formatTime(instant: Instant, timeZone: string | undefined): string {
-  return getDateFormatter({ hour: "numeric", minute: "2-digit", timeZone }).format(
-    new Date(instant),
-  );
+/** 9:41 AM. An undefined `timeZone` means the device's. `options` adds further parts. */
+export function formatTime(
+  instant: Instant,
+  timeZone: string | undefined,
+  options?: Pick<Intl.DateTimeFormatOptions, "second" | "timeZoneName">,
+): string {
+  const formatter = getDateFormatter({ hour: "numeric", minute: "2-digit", timeZone, ...options });
+  // On a 24-hour clock, Hermes for Android numbers the hour after midnight 24.
+  return formatter.format(new Date(instant)).replace(/^24:/, "0:");
+}
+
+/** 9:41 AM Eastern Standard Time */
+export function formatZoneTime(instant: Instant, timeZone: string): string {
+  return formatTime(instant, timeZone, { timeZoneName: "long" });
 }
 
 /** Jan 6, 9:41 AM */

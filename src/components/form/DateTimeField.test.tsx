@@ -25,6 +25,14 @@ it("displays a date without shifting it to the device's time zone", async () => 
   expect(screen.getByText("Mar 31, 2027")).toBeOnTheScreen();
 });
 
+it("gives a screen reader the formatted date", async () => {
+  await renderField({ value: "2027-03-31" });
+
+  expect(screen.getByRole("button", { name: "Expires" })).toHaveAccessibilityValue({
+    text: "Mar 31, 2027",
+  });
+});
+
 it("reports a picked time as HH:mm", async () => {
   const onChange = await renderField({ mode: "time" });
 

@@ -3,11 +3,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FieldBinding } from "../../hooks/useForm";
 import { spacing } from "../../theme/tokens";
-import { formatWallClockTime } from "../../utils/accessHours";
-import { formatDate } from "../../utils/calendarDates";
 import { ClearButton } from "./ClearButton";
 import { DateTimeTrigger } from "./DateTimeTrigger";
 import { FieldFrame, type FieldLabelProps } from "./FieldFrame";
+import { formatPickedValue } from "./formatPickedValue";
 import { PickerBox } from "./PickerBox";
 
 interface DateTimeFieldProps extends FieldLabelProps, FieldBinding<string> {
@@ -27,7 +26,6 @@ export function DateTimeField({
   placeholder,
   isClearable,
 }: DateTimeFieldProps): ReactElement {
-  const formatValue = mode === "date" ? formatDate : formatWallClockTime;
   const hasClearButton = isClearable === true && value !== "";
 
   return (
@@ -36,7 +34,7 @@ export function DateTimeField({
         <DateTimeTrigger mode={mode} label={label} value={value} onChange={onChange}>
           <PickerBox
             icon={mode === "date" ? Calendar : undefined}
-            text={value && formatValue(value)}
+            text={formatPickedValue(mode, value)}
             placeholder={placeholder}
             hasError={Boolean(error)}
           >

@@ -9,6 +9,7 @@ import { Button } from "../Button";
 import { Sheet } from "../sheets/Sheet";
 import { Touchable } from "../Touchable";
 import type { DateTimeTriggerProps } from "./DateTimeTriggerProps";
+import { formatPickedValue } from "./formatPickedValue";
 
 // The pickers work in the device's zone, so values are built from local components, never from UTC.
 const VALUE_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
@@ -52,7 +53,7 @@ export function DateTimeTrigger({
 
   return (
     <>
-      <Touchable aria-label={label} aria-valuetext={value} onPress={openPicker}>
+      <Touchable aria-label={label} aria-valuetext={formatPickedValue(mode, value)} onPress={openPicker}>
         {children}
       </Touchable>
       <Sheet control={sheet} title={label} isContentDraggable={false}>

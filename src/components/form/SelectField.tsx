@@ -1,10 +1,11 @@
 import type { Icon } from "iconsax-react-nativejs";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { type Disclosure, useDisclosure } from "../../hooks/useDisclosure";
+import { useDisclosure } from "../../hooks/useDisclosure";
 import type { FieldBinding } from "../../hooks/useForm";
 import { Button } from "../Button";
 import { type Option, toggleValue } from "../Option";
+import { OptionSheet } from "../sheets/OptionSheet";
 import { Sheet } from "../sheets/Sheet";
 import { Touchable } from "../Touchable";
 import { FieldFrame, type FieldLabelProps } from "./FieldFrame";
@@ -25,17 +26,14 @@ export function SelectField<Value>({
 }: SelectProps<Value> & FieldBinding<Value>): ReactElement {
   const sheet = useDisclosure();
 
-  function handleSelect(selectedValue: Value): void {
-    onChange(selectedValue);
-    sheet.close();
-  }
-
   return (
-    <SelectFrame {...selectProps} sheet={sheet} selectedValues={[value]}>
-      <SearchableOptionList
+    <SelectFrame {...selectProps} selectedValues={[value]} onPress={sheet.open}>
+      <OptionSheet
+        control={sheet}
+        title={selectProps.label}
         options={selectProps.options}
-        selectedValues={[value]}
-        onSelect={handleSelect}
+        value={value}
+        onChange={onChange}
       />
     </SelectFrame>
   );
@@ -50,21 +48,24 @@ export function MultiSelectField<Value>({
   const sheet = useDisclosure();
 
   return (
-    <SelectFrame {...selectProps} sheet={sheet} selectedValues={values}>
-      <SearchableOptionList
-        role="checkbox"
-        options={selectProps.options}
-        selectedValues={values}
-        onSelect={(value) => onChange(toggleValue(values, value))}
-      />
-      <Button label={t("common.done")} onPress={sheet.close} />
+    <SelectFrame {...selectProps} selectedValues={values} onPress={sheet.open}>
+      <Sheet control={sheet} title={selectProps.label}>
+        <SearchableOptionList
+          role="checkbox"
+          options={selectProps.options}
+          selectedValues={values}
+          onSelect={(value) => onChange(toggleValue(values, value))}
+        />
+        <Button label={t("common.done")} onPress={sheet.close} />
+      </Sheet>
     </SelectFrame>
   );
 }
 
 interface SelectFrameProps<Value> extends SelectProps<Value> {
-  sheet: Disclosure;
   selectedValues: Value[];
+  onPress: () => void;
+  /** The sheet that `onPress` opens. */
   children: ReactNode;
 }
 
@@ -75,8 +76,8 @@ function SelectFrame<Value>({
   options,
   icon,
   placeholder,
-  sheet,
   selectedValues,
+  onPress,
   children,
 }: SelectFrameProps<Value>): ReactElement {
   const selectedText = options
@@ -86,10 +87,7 @@ function SelectFrame<Value>({
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Touchable
-        aria-label={selectedText ? `${label}: ${selectedText}` : label}
-        onPress={sheet.open}
-      >
+      <Touchable aria-label={selectedText ? `${label}: ${selectedText}` : label} onPress={onPress}>
         <PickerBox
           icon={icon}
           text={selectedText}
@@ -97,9 +95,7 @@ function SelectFrame<Value>({
           hasError={Boolean(error)}
         />
       </Touchable>
-      <Sheet control={sheet} title={label}>
-        {children}
-      </Sheet>
+      {children}
     </FieldFrame>
   );
 }

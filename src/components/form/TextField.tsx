@@ -30,6 +30,7 @@ export function TextField({
     <FieldFrame label={label} hint={hint} error={error}>
       <TextBox
         aria-label={label}
+        accessibilityHint={error ?? hint}
         hasError={Boolean(error)}
         onChangeText={handleChange}
         {...inputProps}

@@ -5,7 +5,7 @@ import { useListTimeZonesQuery } from "../../api/generated";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import type { FieldBinding } from "../../hooks/useForm";
 import { useLocale } from "../../hooks/useLocale";
-import { formatZoneTime } from "../../utils/formatZoneTime";
+import { formatZoneTime } from "../../utils/instants";
 import { joinDetails } from "../../utils/text";
 import { SelectField } from "../form/SelectField";
 

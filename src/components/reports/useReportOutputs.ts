@@ -12,9 +12,6 @@ import { printHtml, shareHtmlAsPdf } from "../../services/printing";
 import { buildFileName } from "../../utils/text";
 import type { MenuItem } from "../sheets/MenuSheet";
 
-/** In points; equal to the 14 mm of the print layout's `@page` rule. */
-const PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
-
 interface ReportOutputs {
   outputs: MenuItem[];
   /** The `control` of the EmailReportSheet that the caller renders. */
@@ -48,13 +45,13 @@ export function useReportOutputs(source: ReportSource, fileTitle: string): Repor
       label: t("reports.outputs.pdf"),
       description: t("reports.outputs.pdfHint"),
       onPress: async () =>
-        shareHtmlAsPdf(await fetchPrintHtml(), buildFileName(fileTitle, "pdf"), PAGE_MARGINS),
+        shareHtmlAsPdf(await fetchPrintHtml(), buildFileName(fileTitle, "pdf")),
     },
     {
       icon: Printer,
       label: t("common.print"),
       description: t("reports.outputs.printHint"),
-      onPress: async () => printHtml(await fetchPrintHtml(), PAGE_MARGINS),
+      onPress: async () => printHtml(await fetchPrintHtml()),
     },
     {
       icon: SmsTracking,

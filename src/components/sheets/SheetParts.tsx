@@ -3,7 +3,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/theme";
@@ -25,7 +25,17 @@ export function SheetBackdrop(props: SheetBackdropProps): ReactElement {
       appearsOnIndex={OPEN_INDEX}
       disappearsOnIndex={-1}
       accessibilityLabel={t("common.close")}
+      accessibilityHint={t("common.closeSheetHint")}
     />
+  );
+}
+
+/** Keeps VoiceOver from reading the screen behind the sheet. */
+export function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
   );
 }
 
@@ -40,6 +50,7 @@ export function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  container: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -4,6 +4,7 @@ export const common = {
   back: "Back",
   cancel: "Cancel",
   close: "Close",
+  closeSheetHint: "Returns to the screen behind",
   clearField: "Clear {{label}}",
   continue: "Continue",
   copy: "Copy",
@@ -101,5 +102,6 @@ export const commonErrors = {
   not_found: "This is no longer available.",
   invalid_input: "Some of what you entered isn’t valid. Check it and try again.",
   rate_limited: "Too many attempts. Try again in {{retryAfterMinutes}} min.",
+  position_unavailable: "Your position wasn’t found. Check that location is on, then try again.",
   file_too_large: "This file is larger than 10 MB. Choose a smaller one.",
 };

@@ -50,11 +50,11 @@ export const settings = {
   inviteCode: {
     label: "Invite code",
     hint: "8 letters and digits, with or without the hyphen.",
-    replace: "Replace this code",
-    replaceTitle: "Replace this invite code?",
-    replaceMessage: "The old code stops working at once. Everyone who already joined stays.",
-    replaceConfirm: "Replace code",
-    replaced: "New invite code ready to share",
+    regenerate: "Replace this code",
+    regenerateTitle: "Replace this invite code?",
+    regenerateMessage: "The old code stops working at once. Everyone who already joined stays.",
+    regenerateConfirm: "Replace code",
+    regenerated: "New invite code ready to share",
   },
   inviteVendor: {
     title: "Invite a vendor",

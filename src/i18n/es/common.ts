@@ -6,6 +6,7 @@ export const common: typeof english.common = {
   back: "Atrás",
   cancel: "Cancelar",
   close: "Cerrar",
+  closeSheetHint: "Vuelve a la pantalla de atrás",
   clearField: "Borrar {{label}}",
   continue: "Continuar",
   copy: "Copiar",
@@ -104,5 +105,7 @@ export const commonErrors: typeof english.commonErrors = {
   not_found: "Esto ya no está disponible.",
   invalid_input: "Algún dato no es válido. Revísalo y vuelve a intentarlo.",
   rate_limited: "Demasiados intentos. Vuelve a intentarlo en {{retryAfterMinutes}} min.",
+  position_unavailable:
+    "No se encontró tu posición. Revisa que la ubicación esté activada y vuelve a intentarlo.",
   file_too_large: "Este archivo pesa más de 10 MB. Elige uno más pequeño.",
 };

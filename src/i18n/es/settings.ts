@@ -52,12 +52,12 @@ export const settings: typeof english.settings = {
   inviteCode: {
     label: "Código de invitación",
     hint: "8 letras y números, con o sin guion.",
-    replace: "Reemplazar este código",
-    replaceTitle: "¿Reemplazar este código de invitación?",
-    replaceMessage:
+    regenerate: "Reemplazar este código",
+    regenerateTitle: "¿Reemplazar este código de invitación?",
+    regenerateMessage:
       "El código anterior deja de funcionar de inmediato. Quienes ya se unieron se quedan.",
-    replaceConfirm: "Reemplazar código",
-    replaced: "Nuevo código listo para compartir",
+    regenerateConfirm: "Reemplazar código",
+    regenerated: "Nuevo código listo para compartir",
   },
   inviteVendor: {
     title: "Invitar a un proveedor",

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useRegenerateVendorInviteCodeMutation } from "../../api/generated";
 import { InviteCodeCard } from "../../components/InviteCodeCard";
-import { RegenerateInviteCodeButton } from "../../components/organization/RegenerateInviteCodeButton";
+import { RegenerateCodeButton } from "../../components/organization/RegenerateCodeButton";
 import { Section } from "../../components/Section";
 import { useMembership } from "../../hooks/useMembership";
 
@@ -20,7 +20,8 @@ export function InviteCodeSection({ inviteCode }: { inviteCode: string }): React
           t("vendorHome.inviteMessage", { code, vendorName: organizationName })
         }
       />
-      <RegenerateInviteCodeButton
+      <RegenerateCodeButton
+        codeType="inviteCode"
         onRegenerate={() => regenerateInviteCode({ id: organizationId }).unwrap()}
       />
     </Section>

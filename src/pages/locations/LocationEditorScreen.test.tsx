@@ -81,6 +81,27 @@ it("offers Settings when the location permission is denied", async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+it("says so when the device has no position", async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error("Location services are disabled"));
+  await renderScreen(LocationEditorScreen, { role: "admin" });
+
+  await pressButton("Use my position");
+
+  expect(await screen.findByText(/^Your position wasn’t found/)).toBeOnTheScreen();
+});
+
+it("shows the attribution of the map's tiles", async () => {
+  server.setResponse("getMapSettings", {
+    tileUrl: "https://tiles.example.com/{z}/{x}/{y}.png",
+    tileAttribution: "© Example Maps",
+  });
+
+  await renderScreen(LocationEditorScreen, { role: "admin" });
+
+  expect(await screen.findByText("© Example Maps")).toBeOnTheScreen();
+});
+
 it("asks before discarding typed text", async () => {
   await renderScreen(LocationEditorScreen, { role: "admin" });
   await fillField("Location name", "Lobby");

@@ -6,13 +6,11 @@ import { useGetLocationQuery, useRegenerateQrTokenMutation } from "../../api/gen
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { Columns } from "../../components/Columns";
+import { RegenerateCodeButton } from "../../components/organization/RegenerateCodeButton";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
-import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { QueryContent } from "../../components/states/QueryContent";
-import { useDisclosure } from "../../hooks/useDisclosure";
 import { useIsUnlimitedAdmin, useMembership } from "../../hooks/useMembership";
 import { printHtml, shareHtmlAsPdf } from "../../services/printing";
-import { showSuccessToast } from "../../services/toast";
 import { buildFileName } from "../../utils/text";
 import { buildPosterHtml } from "./buildPosterHtml";
 import { QrCodeCard } from "./QrCodeCard";
@@ -23,6 +21,7 @@ export function LocationQrCodeScreen({
   const { locationId } = route.params;
   const { t } = useTranslation();
   const locationQuery = useGetLocationQuery({ id: locationId });
+  const [regenerateQrToken] = useRegenerateQrTokenMutation();
   const canRegenerate = useIsUnlimitedAdmin();
   const { name, qrToken } = locationQuery.currentData ?? {};
 
@@ -43,7 +42,12 @@ export function LocationQrCodeScreen({
               />
             )}
             <QrCodeCard location={location} />
-            {canRegenerate && <RegenerateButton locationId={locationId} />}
+            {canRegenerate && (
+              <RegenerateCodeButton
+                codeType="qrCode"
+                onRegenerate={() => regenerateQrToken({ id: locationId }).unwrap()}
+              />
+            )}
           </>
         )}
       </QueryContent>
@@ -75,34 +79,5 @@ function PosterActions({
       <Button label={t("common.share")} variant="surface" onPress={sharePoster} />
       <Button label={t("locations.qrCode.print")} icon={Printer} onPress={printPoster} />
     </Columns>
-  );
-}
-
-function RegenerateButton({ locationId }: { locationId: string }): ReactElement {
-  const { t } = useTranslation();
-  const confirmSheet = useDisclosure();
-  const [regenerateQrToken] = useRegenerateQrTokenMutation();
-
-  async function regenerateCode(): Promise<void> {
-    await regenerateQrToken({ id: locationId }).unwrap();
-    showSuccessToast(t("locations.qrCode.regenerated"));
-  }
-
-  return (
-    <>
-      <Button
-        label={t("locations.qrCode.regenerate")}
-        variant="text"
-        isCompact
-        onPress={confirmSheet.open}
-      />
-      <ConfirmSheet
-        control={confirmSheet}
-        title={t("locations.qrCode.regenerateTitle")}
-        message={t("locations.qrCode.regenerateMessage")}
-        confirmLabel={t("locations.qrCode.regenerateConfirm")}
-        onConfirm={regenerateCode}
-      />
-    </>
   );
 }

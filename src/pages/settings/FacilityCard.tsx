@@ -11,7 +11,7 @@ import { IconTile } from "../../components/IconTile";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useFacilityTimezone, useIsUnlimitedAdmin, useMembership } from "../../hooks/useMembership";
 import { sizes } from "../../theme/tokens";
-import { formatZoneTime } from "../../utils/formatZoneTime";
+import { formatZoneTime } from "../../utils/instants";
 
 const CLOCK_INTERVAL_MS = 10_000;
 

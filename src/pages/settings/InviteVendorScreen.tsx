@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useGetFacilityQuery, useRegenerateFacilityInviteCodeMutation } from "../../api/generated";
 import { Button } from "../../components/Button";
 import { InviteCodeCard } from "../../components/InviteCodeCard";
-import { RegenerateInviteCodeButton } from "../../components/organization/RegenerateInviteCodeButton";
+import { RegenerateCodeButton } from "../../components/organization/RegenerateCodeButton";
 import { StepList } from "../../components/organization/StepList";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
 import { QueryContent } from "../../components/states/QueryContent";
@@ -70,7 +70,8 @@ export function InviteVendorScreen(): ReactElement {
               ]}
             />
             {canRegenerate && (
-              <RegenerateInviteCodeButton
+              <RegenerateCodeButton
+                codeType="inviteCode"
                 onRegenerate={() => regenerateInviteCode({ id }).unwrap()}
               />
             )}

@@ -80,7 +80,8 @@ function StaffList({
       }
       renderItem={(member) => (
         <>
-          <StaffMemberRow member={member} />
+          {/* The key stops a recycled row from keeping another member's open sheet. */}
+          <StaffMemberRow key={member.id} member={member} />
           {isOnlyMember && emptyState}
         </>
       )}

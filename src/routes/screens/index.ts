@@ -30,7 +30,7 @@ export type ScreenParamList = AccountParamList &
   ScheduleParamList &
   SettingsParamList;
 
-export interface AppScreen extends ScreenOptions {
+interface AppScreen extends ScreenOptions {
   name: string;
   component: ComponentType;
 }
