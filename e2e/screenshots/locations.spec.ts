@@ -18,7 +18,11 @@ function buildLocationPath(screenPath) {
 defineScenes("locations", [
   { name: "list", user: "admin", path: "/settings/locations", hasQuery: true, isMain: true },
   { name: "empty", user: async () => (await createFacility()).admin, path: "/settings/locations" },
-  { name: "detail-empty", user: createAdminWithInactiveLocation, path: buildLocationPath("location-detail") },
+  {
+    name: "detail-empty",
+    user: createAdminWithInactiveLocation,
+    path: buildLocationPath("location-detail"),
+  },
   { name: "detail", user: "admin", path: buildLocationPath("location-detail"), hasQuery: true },
   {
     name: "resource-sheet",
@@ -72,7 +76,11 @@ defineScenes("locations", [
     hasQuery: true,
     isMain: true,
   },
-  { name: "qr-code-inactive", user: createAdminWithInactiveLocation, path: buildLocationPath("location-qr-code") },
+  {
+    name: "qr-code-inactive",
+    user: createAdminWithInactiveLocation,
+    path: buildLocationPath("location-qr-code"),
+  },
   {
     name: "regenerate-sheet",
     user: "admin",

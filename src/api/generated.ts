@@ -1974,6 +1974,7 @@ export type UpdateResourceApiArg = {
 };
 export type GetMapSettingsApiResponse = /** status 200 Success */ {
   tileUrl: string | null;
+  tileAttribution: string | null;
 };
 export type GetMapSettingsApiArg = void;
 export type ListNotificationsApiResponse = /** status 200 Success */ {

@@ -12,19 +12,21 @@ export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: Icon;
+  isIconFilled?: boolean;
 }
 
 export function Badge({
   label,
   tone = "neutral",
   icon = toneIcons[tone],
+  isIconFilled = true,
 }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <AppIcon icon={icon} color={foreground} size={13} isFilled />
+      <AppIcon icon={icon} color={foreground} size={13} isFilled={isIconFilled} />
       <AppText variant="badge" color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { useIsWideLayout } from "../hooks/useIsWideLayout";
 import { spacing } from "../theme/tokens";
 import { Chip } from "./Chip";
 import type { Option } from "./Option";
+import { WrapRow } from "./WrapRow";
 
 interface FilterChipsProps<Value> {
   /** Read by screen readers only. */
@@ -12,13 +14,30 @@ interface FilterChipsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** One line of single-choice chips that scrolls to the edges of the screen. */
+/** Single-choice chips. They scroll on a phone and wrap in a wide window, which may have a mouse. */
 export function FilterChips<Value>({
   label,
   options,
   value,
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
+  const isWideLayout = useIsWideLayout();
+  const chips = options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+
+  if (isWideLayout) {
+    return (
+      <WrapRow role="radiogroup" aria-label={label} style={styles.wrapRow}>
+        {chips}
+      </WrapRow>
+    );
+  }
   return (
     <ScrollView
       horizontal
@@ -29,19 +48,13 @@ export function FilterChips<Value>({
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      {chips}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  wrapRow: { gap: spacing.small },
   scrollView: {
     flexGrow: 0,
     flexShrink: 0,

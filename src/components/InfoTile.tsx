@@ -1,6 +1,7 @@
 import type { Icon } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { useTheme } from "../theme/theme";
 import { radius } from "../theme/tokens";
 import { AppIcon } from "./AppIcon";
@@ -24,6 +25,7 @@ export function InfoTile({
   background = "input",
 }: InfoTileProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={[styles.tile, { backgroundColor: colors[background] }]}>
       <View style={styles.labelRow}>
@@ -32,7 +34,11 @@ export function InfoTile({
           {label}
         </AppText>
       </View>
-      <AppText variant="name" numberOfLines={2} style={styles.value}>
+      <AppText
+        variant="name"
+        numberOfLines={2}
+        style={isNarrow ? styles.narrowValue : styles.value}
+      >
         {value}
       </AppText>
       {detail ? (
@@ -49,4 +55,5 @@ const styles = StyleSheet.create({
   labelRow: { flexDirection: "row", alignItems: "center", gap: 6, marginBottom: 2 },
   label: { flex: 1 },
   value: { fontSize: 20 },
+  narrowValue: { fontSize: 17 },
 });

@@ -1,7 +1,7 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useMarkNotificationReadMutation } from "../api/generated";
 import { useMembership } from "../hooks/useMembership";
+import { useOpenDesk } from "../hooks/useOpenDesk";
 import { useOpenSubject } from "../hooks/useOpenSubject";
 import { useServices } from "../hooks/useServices";
 import { useAppDispatch, useAppSelector } from "../redux/hooks";
@@ -40,15 +40,13 @@ export function PushTapHandler(): null {
 
 /** An officer answers an arrival at the desk; every other push opens what its alert row opens. */
 function useOpenPush(): (data: PushData) => void {
-  const navigation = useNavigation();
   const { role } = useMembership();
+  const openDesk = useOpenDesk();
   const openSubject = useOpenSubject();
 
   return (data) => {
     const isArrival = data.kind === "entry_request" || data.kind === "alarm";
-    if (!isArrival || role !== "security") return openSubject(data);
-
-    const deskRoute = { screen: "Desk", params: { visitId: data.subjectId }, pop: true };
-    navigation.dispatch(CommonActions.navigate("DeskTab", deskRoute));
+    if (isArrival && role === "security") openDesk(data.subjectId);
+    else openSubject(data);
   };
 }

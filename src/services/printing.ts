@@ -16,10 +16,7 @@ export async function printHtml(html: string): Promise<void> {
   }
 }
 
-export async function shareHtmlAsPdf(
-  html: string,
-  fileName: string,
-): Promise<void> {
+export async function shareHtmlAsPdf(html: string, fileName: string): Promise<void> {
   const { uri } = await Print.printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
   const file = new File(uri);
   await file.move(new File(Paths.cache, fileName), { overwrite: true });

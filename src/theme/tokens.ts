@@ -12,6 +12,8 @@ export const sizes = {
   tabBar: 62,
   rail: 88,
   contentMaxWidth: 720,
+  /** Below this window width some text is smaller. */
+  narrowBreakpoint: 360,
   /** From this window width the tab bar becomes a rail and screens may use two panes. */
   wideBreakpoint: 768,
 };
@@ -31,7 +33,7 @@ export const typography = {
   body: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
   secondary: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   secondaryStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
-  badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, fontVariant: ["tabular-nums"] },
   label: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, textTransform: "uppercase" },
   tab: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;

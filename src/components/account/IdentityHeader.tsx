@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { spacing } from "../../theme/tokens";
 import { AppText } from "../AppText";
 
@@ -17,11 +18,13 @@ export function IdentityHeader({
   detail,
   trailing,
 }: IdentityHeaderProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <View style={styles.header}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="name" numberOfLines={3}>
+        <AppText variant={isNarrow ? "button" : "name"} numberOfLines={3}>
           {name}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

@@ -53,7 +53,11 @@ export function DateTimeTrigger({
 
   return (
     <>
-      <Touchable aria-label={label} aria-valuetext={formatPickedValue(mode, value)} onPress={openPicker}>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={formatPickedValue(mode, value)}
+        onPress={openPicker}
+      >
         {children}
       </Touchable>
       <Sheet control={sheet} title={label} isContentDraggable={false}>

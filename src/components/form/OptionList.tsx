@@ -1,4 +1,6 @@
+import EmptySquare from "iconsax-react-nativejs/dist/esm/Stop";
 import TickCircle from "iconsax-react-nativejs/dist/esm/TickCircle";
+import TickSquare from "iconsax-react-nativejs/dist/esm/TickSquare";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme/tokens";
@@ -7,6 +9,8 @@ import { AppText } from "../AppText";
 import type { Option } from "../Option";
 import { Touchable } from "../Touchable";
 import { InputBox } from "./InputBox";
+
+const SELECTION_ICONS = { radio: TickCircle, checkbox: TickSquare };
 
 export interface OptionListProps<Value> {
   options: Option<Value>[];
@@ -41,7 +45,12 @@ export function OptionList<Value>({
                   </AppText>
                 ) : null}
               </View>
-              {isSelected && <AppIcon icon={TickCircle} color="accent" size={22} isFilled />}
+              {isSelected && (
+                <AppIcon icon={SELECTION_ICONS[role]} color="accent" size={22} isFilled />
+              )}
+              {!isSelected && role === "checkbox" && (
+                <AppIcon icon={EmptySquare} color="textSecondary" size={22} />
+              )}
             </InputBox>
           </Touchable>
         );

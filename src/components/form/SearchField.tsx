@@ -9,9 +9,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
   const isInSheet = useContext(IsInSheetContext);
   return (
     <TextBox
@@ -21,6 +22,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
       placeholder={label}
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       maxLength={200}
       autoCorrect={false}
       returnKeyType="search"

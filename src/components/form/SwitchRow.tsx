@@ -1,30 +1,20 @@
-import type { ReactElement } from "react";
-import { Platform, Switch } from "react-native";
-import type { FieldBinding } from "../../hooks/useForm";
-import { useTheme } from "../../theme/theme";
+import type { ReactElement, ReactNode } from "react";
 import { Row } from "../Row";
+import { AppSwitch } from "./AppSwitch";
+import type { AppSwitchProps } from "./AppSwitchProps";
 
-interface SwitchRowProps extends FieldBinding<boolean> {
-  label: string;
+interface SwitchRowProps extends AppSwitchProps {
   hint?: string;
+  leading?: ReactNode;
 }
 
-export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+export function SwitchRow({ hint, leading, ...switchProps }: SwitchRowProps): ReactElement {
   return (
     <Row
-      title={label}
+      title={switchProps.label}
       subtitle={hint}
-      trailing={
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ false: colors.textSecondary, true: colors.successFill }}
-          thumbColor={colors.onFill}
-          {...Platform.select({ web: { activeThumbColor: colors.onFill } })}
-        />
-      }
+      leading={leading}
+      trailing={<AppSwitch {...switchProps} />}
     />
   );
 }

@@ -44,8 +44,7 @@ export function useReportOutputs(source: ReportSource, fileTitle: string): Repor
       icon: Export,
       label: t("reports.outputs.pdf"),
       description: t("reports.outputs.pdfHint"),
-      onPress: async () =>
-        shareHtmlAsPdf(await fetchPrintHtml(), buildFileName(fileTitle, "pdf")),
+      onPress: async () => shareHtmlAsPdf(await fetchPrintHtml(), buildFileName(fileTitle, "pdf")),
     },
     {
       icon: Printer,

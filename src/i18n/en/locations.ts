@@ -14,7 +14,7 @@ export const locations = {
   editor: {
     subtitle: "Where vendors check in",
     name: "Location name",
-    namePlaceholder: "Loading dock",
+    namePlaceholder: "Such as Lobby or North gate",
     geofence: "Site boundary",
     geofenceHint: "People who leave this circle are checked out automatically.",
     map: "Map of the site boundary",
@@ -34,9 +34,9 @@ export const locations = {
     qrCodeHint: "Show, share or print the poster",
     resources: "Docks and elevators",
     noResourcesTitle: "No docks or elevators",
-    noResourcesMessage: "Add the ones that vendors can be booked into.",
+    noResourcesMessage: "Add the docks and freight elevators that you book for vendors.",
     acceptsCheckIns: "Accept check-ins",
-    acceptsCheckInsHint: "Turn off to retire this location and keep its history",
+    acceptsCheckInsHint: "Turning it off keeps its history",
     disableTitle: "Turn off {{name}}?",
     disableMessage:
       "Its QR code stops working until you turn it on again. Past visits stay in reports.",
@@ -46,7 +46,7 @@ export const locations = {
     add: "Add dock or elevator",
     kind: "Type",
     label: "Name",
-    labelPlaceholder: { dock: "Bay 1", elevator: "Freight A" },
+    labelPlaceholder: { dock: "Such as Bay 1", elevator: "Such as Freight A" },
     isBookable: "Available for bookings",
   },
   qrCode: {

@@ -17,7 +17,7 @@ export const locations: typeof english.locations = {
   editor: {
     subtitle: "Donde se registran los proveedores",
     name: "Nombre de la ubicación",
-    namePlaceholder: "Andén de carga",
+    namePlaceholder: "Como Vestíbulo o Puerta norte",
     geofence: "Perímetro del sitio",
     geofenceHint: "A quien sale de este círculo se le registra la salida automáticamente.",
     map: "Mapa del perímetro del sitio",
@@ -39,7 +39,7 @@ export const locations: typeof english.locations = {
     noResourcesTitle: "Sin andenes ni elevadores",
     noResourcesMessage: "Agrega los que se pueden reservar para los proveedores.",
     acceptsCheckIns: "Aceptar entradas",
-    acceptsCheckInsHint: "Desactívalo para retirar esta ubicación y conservar su historial",
+    acceptsCheckInsHint: "Al desactivarlo se conserva el historial",
     disableTitle: "¿Desactivar {{name}}?",
     disableMessage:
       "Su código QR dejará de funcionar hasta que la actives de nuevo. Las visitas anteriores siguen en los informes.",
@@ -49,7 +49,7 @@ export const locations: typeof english.locations = {
     add: "Agregar andén o elevador",
     kind: "Tipo",
     label: "Nombre",
-    labelPlaceholder: { dock: "Andén 1", elevator: "Montacargas A" },
+    labelPlaceholder: { dock: "Como Andén 1", elevator: "Como Montacargas A" },
     isBookable: "Disponible para reservas",
   },
   qrCode: {

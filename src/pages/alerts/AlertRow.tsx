@@ -30,8 +30,22 @@ const SUBJECT_ICONS: Record<SubjectType, Icon> = {
 
 const KIND_TONES: Partial<Record<NotificationKind, Tone>> = {
   alarm: "danger",
+  document_rejected: "danger",
+  employee_rejected: "danger",
   evacuation: "danger",
   roll_call_started: "danger",
+  vendor_denied: "danger",
+  vendor_locked: "danger",
+  vendor_suspended: "danger",
+  visit_flagged: "danger",
+  admin_asked: "warning",
+  document_expiring: "warning",
+  request_timed_out: "warning",
+  request_unanswered: "warning",
+  document_approved: "success",
+  employee_approved: "success",
+  vendor_approved: "success",
+  vendor_unlocked: "success",
 };
 
 interface AlertRowProps {
@@ -50,20 +64,25 @@ export function AlertRow({ notification, onPress }: AlertRowProps): ReactElement
       title={title}
       subtitle={body}
       leading={
-        <IconTile
-          icon={kind === "alarm" ? Danger : SUBJECT_ICONS[subjectType]}
-          tone={KIND_TONES[kind]}
-        />
-      }
-      trailing={
-        !readAt && (
-          <View
-            role="img"
-            aria-label={t("alerts.unread")}
-            style={[styles.unreadDot, { backgroundColor: colors.accent }]}
+        <View style={styles.icon}>
+          <IconTile
+            icon={kind === "alarm" ? Danger : SUBJECT_ICONS[subjectType]}
+            tone={KIND_TONES[kind]}
           />
-        )
+          {!readAt && (
+            <View
+              role="img"
+              aria-label={t("alerts.unread")}
+              style={[
+                styles.unreadDot,
+                { backgroundColor: colors.accent, borderColor: colors.surface },
+              ]}
+            />
+          )}
+        </View>
       }
+      titleColor={readAt ? "textSecondary" : "text"}
+      hasChevron={false}
       onPress={onPress}
     >
       <AppText variant="badge" color="textSecondary">
@@ -74,5 +93,14 @@ export function AlertRow({ notification, onPress }: AlertRowProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  unreadDot: { width: 10, height: 10, borderRadius: radius.round },
+  icon: { alignSelf: "flex-start", marginTop: 2 },
+  unreadDot: {
+    position: "absolute",
+    top: -4,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderRadius: radius.round,
+  },
 });

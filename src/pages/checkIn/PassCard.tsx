@@ -13,7 +13,7 @@ import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useTheme } from "../../theme/theme";
 import { radius, spacing } from "../../theme/tokens";
 import { formatDate, getLocalDate } from "../../utils/calendarDates";
-import { getDateFormatter } from "../../utils/dateFormatter";
+import { formatTime } from "../../utils/instants";
 import { joinDetails } from "../../utils/text";
 
 const MAX_PORTRAIT_SIZE = 148;
@@ -58,12 +58,7 @@ export function PassCard({ visit }: { visit: Visit }): ReactElement {
 function RunningClock({ timezone }: { timezone: string }): ReactElement {
   const currentTime = useCurrentTime(1000);
   const date = formatDate(getLocalDate(currentTime, timezone), "weekdayMonthDay");
-  const time = getDateFormatter({
-    hour: "numeric",
-    minute: "2-digit",
-    second: "2-digit",
-    timeZone: timezone,
-  }).format(currentTime);
+  const time = formatTime(currentTime, timezone, { second: "2-digit" });
 
   return <Badge tone="success" icon={Clock} label={joinDetails(date, time)} />;
 }

@@ -1,7 +1,9 @@
+import Login from "iconsax-react-nativejs/dist/esm/Login";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type Location, useUpdateLocationMutation } from "../../api/generated";
 import { SwitchRow } from "../../components/form/SwitchRow";
+import { IconTile } from "../../components/IconTile";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { showErrorToast } from "../../services/toast";
@@ -20,6 +22,7 @@ export function LocationActiveSwitch({ location }: { location: Location }): Reac
       <SwitchRow
         label={t("locations.detail.acceptsCheckIns")}
         hint={t("locations.detail.acceptsCheckInsHint")}
+        leading={<IconTile icon={Login} tone={location.active ? "success" : "neutral"} />}
         value={location.active}
         onChange={(active) =>
           active ? setActive(true).catch(showErrorToast) : confirmSheet.open()

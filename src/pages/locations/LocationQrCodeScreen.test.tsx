@@ -30,9 +30,20 @@ it("prints a location name that contains HTML as text", async () => {
 
   await pressButton("Print poster");
 
-  await waitFor(() =>
-    expect(Print.printAsync).toHaveBeenCalledWith({
-      html: expect.stringContaining("&#60;b&#62;Dock&#60;/b&#62;"),
-    }),
-  );
+  await waitFor(() => expect(Print.printAsync).toHaveBeenCalled());
+  expect(Print.printAsync.mock.lastCall[0].html).toContain("&#60;b&#62;Dock&#60;/b&#62;");
+});
+
+it("passes the page margins that iOS needs", async () => {
+  await renderQrCode(buildLocation());
+
+  await pressButton("Print poster");
+
+  await waitFor(() => expect(Print.printAsync).toHaveBeenCalled());
+  expect(Print.printAsync.mock.lastCall[0].margins).toEqual({
+    top: 40,
+    right: 40,
+    bottom: 40,
+    left: 40,
+  });
 });

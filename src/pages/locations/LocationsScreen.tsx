@@ -48,18 +48,20 @@ function LocationRow({ location }: { location: Location }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function countActiveResources(kind: ResourceKind): number {
-    return location.resources.filter((resource) => resource.kind === kind && resource.active)
-      .length;
+  function formatResourceCount(kind: ResourceKind): string | null {
+    const count = location.resources.filter(
+      (resource) => resource.kind === kind && resource.active,
+    ).length;
+    return count > 0 ? t(`locations.${kind}Count`, { count }) : null;
   }
 
   return (
     <RowCard
       title={location.name}
-      subtitle={joinDetails(
-        t("locations.dockCount", { count: countActiveResources("dock") }),
-        t("locations.elevatorCount", { count: countActiveResources("elevator") }),
-      )}
+      subtitle={
+        joinDetails(formatResourceCount("dock"), formatResourceCount("elevator")) ||
+        t("locations.detail.noResourcesTitle")
+      }
       leading={<IconTile icon={LocationIcon} tone={location.active ? "accent" : "neutral"} />}
       trailing={!location.active && <Badge label={t("locations.inactive")} />}
       onPress={() => navigation.navigate("LocationDetail", { locationId: location.id })}

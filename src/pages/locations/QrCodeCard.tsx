@@ -6,16 +6,19 @@ import type { Location } from "../../api/generated";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Logo } from "../../components/Logo";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useMembership } from "../../hooks/useMembership";
 import { useTheme } from "../../theme/theme";
 import { radius, spacing } from "../../theme/tokens";
 
 const QR_CODE_SIZE = 192;
+const WIDE_QR_CODE_SIZE = 300;
 
 export function QrCodeCard({ location }: { location: Location }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { organizationName } = useMembership();
+  const isWideLayout = useIsWideLayout();
 
   return (
     <Card style={styles.card}>
@@ -34,7 +37,7 @@ export function QrCodeCard({ location }: { location: Location }): ReactElement {
         aria-label={t("locations.qrCode.image", { name: location.name })}
         style={[styles.codeFrame, { borderColor: colors.accent }]}
       >
-        <QRCode value={location.qrToken} size={QR_CODE_SIZE} />
+        <QRCode value={location.qrToken} size={isWideLayout ? WIDE_QR_CODE_SIZE : QR_CODE_SIZE} />
       </View>
       <AppText variant="secondary" color="textSecondary" isCentered>
         {t("locations.qrCode.hint")}

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -17,27 +18,45 @@ export function FloatingTabBar({ items }: { items: TabItem[] }): ReactElement {
   const accountItem = items.find(({ name }) => name === "AccountTab");
   const pillItems = items.filter((item) => item !== accountItem);
   const selectedIndex = pillItems.findIndex(({ isSelected }) => isSelected);
+  const bottom = Math.max(insets.bottom, spacing.gutter);
   const fillStyle = [styles.fill, { backgroundColor: colors.tabBar }];
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.gutter) }]}>
-      <View style={[fillStyle, styles.pill]}>
-        <View
-          style={styles.track}
-          onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
-        >
-          {selectedIndex >= 0 && trackWidth > 0 && (
-            <TabIndicator index={selectedIndex} width={trackWidth / pillItems.length} />
-          )}
-          {pillItems.map((item) => (
-            <TabButton key={item.name} item={item} style={styles.pillButton} />
-          ))}
+    <>
+      <TabBarScrim height={bottom + sizes.tabBar + spacing.card} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        <View style={[fillStyle, styles.pill]}>
+          <View
+            style={styles.track}
+            onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+          >
+            {selectedIndex >= 0 && trackWidth > 0 && (
+              <TabIndicator index={selectedIndex} width={trackWidth / pillItems.length} />
+            )}
+            {pillItems.map((item) => (
+              <TabButton key={item.name} item={item} style={styles.pillButton} />
+            ))}
+          </View>
         </View>
+        {accountItem && (
+          <TabButton item={accountItem} hasLabel={false} style={[fillStyle, styles.roundButton]} />
+        )}
       </View>
-      {accountItem && (
-        <TabButton item={accountItem} hasLabel={false} style={[fillStyle, styles.roundButton]} />
-      )}
-    </View>
+    </>
+  );
+}
+
+/** Fades out the content that scrolls behind the bar. */
+function TabBarScrim({ height }: { height: number }): ReactElement {
+  const { background } = useTheme().colors;
+  const transparentBackground = `${background}00`;
+
+  return (
+    <LinearGradient
+      colors={[transparentBackground, background]}
+      locations={[0, 0.7]}
+      style={[styles.scrim, { height }]}
+    />
   );
 }
 
@@ -54,6 +73,7 @@ function TabIndicator({ index, width }: { index: number; width: number }): React
 }
 
 const styles = StyleSheet.create({
+  scrim: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
   bar: {
     position: "absolute",
     left: spacing.card,

@@ -1,19 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
 import { CountBadge } from "../../components/CountBadge";
 import { Touchable } from "../../components/Touchable";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { type TabName, TABS } from "../roleTabs";
-
-const NARROW_WINDOW_WIDTH = 360;
 
 export interface TabItem {
   name: TabName;
@@ -30,7 +23,7 @@ interface TabButtonProps {
 
 export function TabButton({ item, hasLabel = true, style }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const { name, isSelected, unreadCount, onPress } = item;
   const label = t(`tabs.${name}`);
   const color = isSelected ? "onFill" : "onFillSecondary";
