@@ -28,7 +28,7 @@ import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { IsInSheetContext } from "./IsInSheetContext";
 import { SheetEditContext } from "./SheetEditContext";
-import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from "./SheetParts";
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts";
 import { useDiscardGuard } from "./useDiscardGuard";
 
 const MAX_WIDTH = 560;
@@ -110,7 +110,6 @@ export function Sheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -3,7 +3,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/theme";
@@ -30,15 +30,6 @@ export function SheetBackdrop(props: SheetBackdropProps): ReactElement {
   );
 }
 
-/** Keeps VoiceOver from reading the screen behind the sheet. */
-export function SheetContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View accessibilityViewIsModal style={styles.container}>
-      {children}
-    </View>
-  );
-}
-
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const { colors } = useTheme();
   return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
@@ -50,7 +41,6 @@ export function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
