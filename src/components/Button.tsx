@@ -23,6 +23,8 @@ const VARIANT_COLORS = {
   text: { foreground: "accentText", background: null },
 } satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 
+const TILE_ALPHA_HEX = "24";
+
 export type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 export interface ButtonAction {
@@ -90,7 +92,9 @@ export function Button({
         {label}
       </AppText>
       {trailingIcon && (
-        <View style={[styles.trailingTile, { backgroundColor: colors.fillHighlight }]}>
+        <View
+          style={[styles.trailingTile, { backgroundColor: colors[foreground] + TILE_ALPHA_HEX }]}
+        >
           <AppIcon icon={trailingIcon} color={foreground} isFilled />
         </View>
       )}

@@ -4,6 +4,7 @@ import Export from "iconsax-react-nativejs/dist/esm/Export";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { shareText } from "../services/textSharing";
 import { showSuccessToast } from "../services/toast";
 import { spacing } from "../theme/tokens";
@@ -24,6 +25,7 @@ export function InviteCodeCard({
   buildShareMessage,
 }: InviteCodeCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const formattedCode = formatInviteCode(inviteCode);
 
   async function copyCode(): Promise<void> {
@@ -34,7 +36,7 @@ export function InviteCodeCard({
   return (
     <Card style={styles.card}>
       <View style={styles.text}>
-        <AppText selectable variant="name" style={styles.code}>
+        <AppText selectable variant={isNarrow ? "button" : "name"} style={styles.code}>
           {formattedCode}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

@@ -1,7 +1,7 @@
 import type { Location } from "../generated";
-import { useCompleteList } from "../listQueries";
+import { type ListOptions, useCompleteList } from "../listQueries";
 import type { ListResult } from "../QueryResult";
 
-export function useLocationList(): ListResult<Location> {
-  return useCompleteList({ url: "/locations", entityTypes: ["location"] });
+export function useLocationList(options?: ListOptions): ListResult<Location> {
+  return useCompleteList({ url: "/locations", entityTypes: ["location"] }, options);
 }

@@ -3,11 +3,12 @@ import ArrowLeft2 from "iconsax-react-nativejs/dist/esm/ArrowLeft2";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { spacing } from "../../theme/tokens";
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
 
-const MAX_LARGE_TITLE_LENGTH = 15;
+const MAX_LARGE_TITLE_LENGTHS = { narrow: 10, regular: 15 };
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,6 +28,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
+  const maxLargeTitleLength = MAX_LARGE_TITLE_LENGTHS[useIsNarrowLayout() ? "narrow" : "regular"];
 
   return (
     <View style={styles.header}>
@@ -42,7 +44,7 @@ export function ScreenHeader({
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? "name" : "title"}
+          variant={title.length > maxLargeTitleLength ? "name" : "title"}
           color="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}

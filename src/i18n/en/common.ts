@@ -94,6 +94,7 @@ export const commonErrors = {
   network_error: "No connection — try again",
   timeout: "The server took too long to answer. Try again.",
   unavailable: "Gatewell is briefly unavailable. Try again in a moment.",
+  internal_error: "Something went wrong on our side. Try again in a moment.",
   unexpected: "Something went wrong. Try again.",
   unauthenticated: "You’ve been signed out. Sign in again to continue.",
   forbidden: "Your role doesn’t allow this.",

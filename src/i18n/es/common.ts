@@ -97,6 +97,7 @@ export const commonErrors: typeof english.commonErrors = {
   network_error: "Sin conexión: vuelve a intentarlo",
   timeout: "El servidor tardó demasiado en responder. Vuelve a intentarlo.",
   unavailable: "Gatewell no está disponible por el momento. Inténtalo en un rato.",
+  internal_error: "Algo falló de nuestro lado. Inténtalo en un rato.",
   unexpected: "Algo salió mal. Vuelve a intentarlo.",
   unauthenticated: "Se cerró tu sesión. Inicia sesión de nuevo para continuar.",
   forbidden: "Tu rol no permite hacer esto.",

@@ -22,6 +22,8 @@ export function CodeField({ label, error, onChange }: CodeFieldProps): ReactElem
         inputCount={1}
         inputCellLength={CODE_LENGTH}
         aria-label={label}
+        placeholder={"•".repeat(CODE_LENGTH)}
+        placeholderTextColor={colors.textSecondary}
         autoFocus
         autoComplete="one-time-code"
         keyboardType="number-pad"

@@ -18,6 +18,7 @@ export function AccessBadges({
       <Badge
         label={t(`roles.${role}`)}
         icon={roleIcons[role]}
+        isIconFilled={false}
         tone={role === "security" ? "neutral" : "accent"}
       />
       {locationIds.length > 0 && <LocationLimitBadge locationIds={locationIds} />}
@@ -34,6 +35,7 @@ function LocationLimitBadge({ locationIds }: { locationIds: string[] }): ReactEl
   return (
     <Badge
       icon={LocationIcon}
+      isIconFilled={false}
       label={onlyLocation?.name ?? t("settings.staff.locationCount", { count: locationIds.length })}
     />
   );

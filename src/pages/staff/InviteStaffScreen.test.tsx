@@ -42,3 +42,12 @@ it("says that the person is already a member", async () => {
 
   expect(await screen.findByText("This person is already on the team.")).toBeOnTheScreen();
 });
+
+it("offers no way to send while the role cannot be chosen", async () => {
+  server.setError("listLocations", 503, { code: "unavailable" });
+
+  await renderScreen(InviteStaffScreen, { role: "admin" });
+  await screen.findByText("This didn’t load");
+
+  expect(screen.queryByRole("button", { name: "Send invitation" })).not.toBeOnTheScreen();
+});

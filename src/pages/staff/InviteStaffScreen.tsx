@@ -9,18 +9,12 @@ import { EmailField } from "../../components/form/TextField";
 import { IconTile } from "../../components/IconTile";
 import { RowCard } from "../../components/RowGroup";
 import { FormScreen } from "../../components/screen/FormScreen";
-import { QueryContent } from "../../components/states/QueryContent";
-import { type Form, useForm } from "../../hooks/useForm";
+import { useForm } from "../../hooks/useForm";
 import { useMembership } from "../../hooks/useMembership";
 import { showSuccessToast } from "../../services/toast";
 import { emailSchema } from "../../utils/validation";
 import { StaffAccessFields } from "./StaffAccessFields";
-import {
-  buildAccessBody,
-  buildAccessValues,
-  staffAccessSchema,
-  type StaffAccessValues,
-} from "./staffAccessForm";
+import { buildAccessBody, buildAccessValues, staffAccessSchema } from "./staffAccessForm";
 
 const invitationSchema = staffAccessSchema.shape({ email: emailSchema });
 
@@ -28,6 +22,7 @@ export function InviteStaffScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFacility = useMembership().role === "admin";
+  const locationList = useLocationList({ skip: !isFacility });
   const [createInvitation] = useCreateInvitationMutation();
 
   const form = useForm({
@@ -46,6 +41,7 @@ export function InviteStaffScreen(): ReactElement {
     <FormScreen
       title={isFacility ? t("settings.staff.facility.invite") : t("settings.staff.vendor.invite")}
       subtitle={t("settings.invitation.subtitle")}
+      query={isFacility ? locationList : undefined}
       form={form}
       submitLabel={t("settings.invitation.send")}
     >
@@ -59,7 +55,7 @@ export function InviteStaffScreen(): ReactElement {
         />
       </Card>
       {isFacility ? (
-        <FacilityAccessFields form={form} />
+        <StaffAccessFields form={form} locations={locationList.currentData ?? []} />
       ) : (
         <RowCard
           title={t("roles.vendor_admin")}
@@ -68,18 +64,5 @@ export function InviteStaffScreen(): ReactElement {
         />
       )}
     </FormScreen>
-  );
-}
-
-function FacilityAccessFields({
-  form,
-}: {
-  form: Form<StaffAccessValues & { email: string }>;
-}): ReactElement {
-  const locationList = useLocationList();
-  return (
-    <QueryContent query={locationList} skeleton={{ cardHeights: [200], rowCount: 1 }}>
-      {(locations) => <StaffAccessFields form={form} locations={locations} />}
-    </QueryContent>
   );
 }
