@@ -98,6 +98,11 @@ defineScenes("approvals", [
     path: buildVendorPath("Brightline", "vendor-employees"),
     hasQuery: true,
   },
+  {
+    name: "vendor-employees-empty",
+    user: async () => (await createPendingVendor()).admin,
+    path: buildVendorPath("Brightline", "vendor-employees"),
+  },
   { name: "queue", user: "admin", path: "/vendors/review-queue", hasQuery: true },
   { name: "queue-empty", user: createNewAdmin, path: "/vendors/review-queue" },
   { name: "expiring", user: "admin", path: "/vendors/expiring-documents", hasQuery: true },

@@ -78,6 +78,7 @@ defineScenes("people", [
       await page.getByLabel("Full name").fill("Marisol Vega Ortiz");
       await page.getByLabel("Email (optional)").fill("marisol@example.com");
     },
+    hasQuery: true,
   },
   { name: "groups", user: "vendor", path: "/people/groups", hasQuery: true },
   { name: "groups-empty", user: createNewVendorAdmin, path: "/people/groups" },
@@ -98,6 +99,7 @@ defineScenes("people", [
     hasQuery: true,
   },
   { name: "crew-empty", user: "vendor", path: "/people/crew-submission" },
+  { name: "crew-no-facility", user: createNewVendorAdmin, path: "/people/crew-submission" },
   { name: "import", user: "vendor", path: "/people/employee-import", isMain: true },
   buildImportScene("import-preview", ROSTER_CSV),
   buildImportScene("import-invalid", `${ROSTER_CSV}Omar Aziz,omar.example.com,\n,lee@example.com,`),

@@ -1,5 +1,5 @@
 import { defineScenes } from "../support/defineScenes";
-import { createFacility, createVendor } from "../support/tenant";
+import { createFacility, createTenant, createVendor } from "../support/tenant";
 import { createVendorWithTwoFacilities } from "../support/vendorWithTwoFacilities";
 
 async function buildReadinessPath(vendorAdmin) {
@@ -30,6 +30,12 @@ defineScenes("vendor-home", [
     user: "vendor",
     path: buildReadinessPath,
     prepare: (page) => page.getByRole("button", { name: /^Access hours/ }).click(),
+  },
+  {
+    name: "readiness-filtered-empty",
+    user: async () => (await createTenant()).vendorAdmin,
+    path: buildReadinessPath,
+    prepare: (page) => page.getByRole("radio", { name: "Needs attention" }).click(),
   },
   { name: "readiness-denied", user: createVendorWithTwoFacilities, path: buildReadinessPath },
   { name: "readiness-empty", user: createJoinedVendor, path: buildReadinessPath },

@@ -70,13 +70,13 @@ it("offers no upload while a renewal awaits review", async () => {
   expect(screen.queryByRole("button", { name: "Upload renewal" })).not.toBeOnTheScreen();
 });
 
-it("shows a third warning on request", async () => {
+it("shows further warnings on request", async () => {
   const warnings = ["a", "b", "c"].map((id) =>
     buildExpiryWarning({ document: buildDocumentSummary({ id }) }),
   );
   await renderWarnings("vendor_admin", { warnings });
 
-  await pressButton("Show 1 more warning");
+  await pressButton("Show 2 more warnings");
 
   expect(screen.getAllByRole("button", { name: "Upload renewal" })).toHaveLength(3);
 });

@@ -5,7 +5,7 @@ import { Button } from "../Button";
 import { ExpiryWarningBanner } from "./ExpiryWarningBanner";
 import { LockBanner } from "./LockBanner";
 
-const COLLAPSED_WARNING_COUNT = 2;
+const COLLAPSED_WARNING_COUNT = 1;
 
 /** The locks and expiring documents of a vendor admin or an employee. Renders nothing without any. */
 export function ExpiryWarnings(): ReactElement {

@@ -45,6 +45,15 @@ it("submits to the chosen facility", async () => {
   });
 });
 
+it("starts with a facility that has not denied the vendor", async () => {
+  await renderCrew([
+    buildVendorFacility({ status: "denied" }),
+    buildVendorFacility({ facilityId: "facility-2", name: "Eastgate Medical" }),
+  ]);
+
+  expect(await screen.findByText("For approval by Eastgate Medical")).toBeOnTheScreen();
+});
+
 it("sends a vendor without a facility to join one", async () => {
   const { onNavigate } = await renderCrew([]);
 

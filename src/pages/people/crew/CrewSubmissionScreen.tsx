@@ -16,7 +16,10 @@ export function CrewSubmissionScreen({
   const vendorQuery = useOwnVendorQuery();
   const [chosenId, setChosenId] = useState(route.params?.facilityId);
   const facilities = getVisibleData(vendorQuery)?.facilities ?? [];
-  const facility = facilities.find(({ facilityId }) => facilityId === chosenId) ?? facilities[0];
+  const facility =
+    facilities.find(({ facilityId }) => facilityId === chosenId) ??
+    facilities.find(({ status }) => status !== "denied") ??
+    facilities[0];
 
   if (!facility) {
     return (

@@ -31,7 +31,6 @@ interface DayCardProps {
 }
 
 export function DayCard({ facility, counts, date, onDateChange }: DayCardProps): ReactElement {
-  const { t } = useTranslation();
   const today = getToday(facility.timezone);
 
   return (
@@ -42,31 +41,37 @@ export function DayCard({ facility, counts, date, onDateChange }: DayCardProps):
           today={today}
           onChange={(chosenDate) => onDateChange(chosenDate === today ? undefined : chosenDate)}
         />
-        <View style={styles.summary}>
-          {counts && (
-            <>
-              <ReadinessRing counts={counts} />
-              <View style={styles.legend}>
-                {COUNT_TONES.map(([countName, tone]) => (
-                  <View key={countName} style={styles.legendLine}>
-                    <AppIcon
-                      icon={toneIcons[tone]}
-                      color={toneColors[tone].foreground}
-                      size={18}
-                      isFilled
-                    />
-                    <AppText style={styles.legendText}>
-                      {t(`vendorHome.${countName}`, { count: counts[countName] })}
-                    </AppText>
-                  </View>
-                ))}
-              </View>
-            </>
-          )}
-        </View>
+        {counts?.employeeCount !== 0 && (
+          <View style={styles.summary}>{counts && <CountSummary counts={counts} />}</View>
+        )}
         <AccessHoursRow facility={facility} />
       </RowGroup>
     </Card>
+  );
+}
+
+function CountSummary({ counts }: { counts: ReadinessCounts }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <ReadinessRing counts={counts} />
+      <View style={styles.legend}>
+        {COUNT_TONES.map(([countName, tone]) => (
+          <View key={countName} style={styles.legendLine}>
+            <AppIcon
+              icon={toneIcons[tone]}
+              color={toneColors[tone].foreground}
+              size={18}
+              isFilled
+            />
+            <AppText style={styles.legendText}>
+              {t(`vendorHome.${countName}`, { count: counts[countName] })}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 

@@ -49,7 +49,7 @@ export function ReadinessScreen({
       title={t("vendorHome.readiness.title")}
       subtitle={facility?.name}
       list={{ ...list, refetch: combineQueries(list, totalsQuery).refetch }}
-      skeleton={{ rowCount: 4 }}
+      skeleton={{ cardHeights: facility ? [] : [230], rowCount: 4 }}
       listHeader={
         facility && (
           <>
