@@ -1,2 +1,6 @@
+const path = require("node:path");
+
 // Metro cannot resolve the relative image URLs in Leaflet's stylesheet, so they become data URLs.
-module.exports = { plugins: { "postcss-url": { url: "inline" } } };
+const basePath = path.dirname(require.resolve("leaflet/dist/leaflet.css"));
+
+module.exports = { plugins: { "postcss-url": { url: "inline", basePath } } };

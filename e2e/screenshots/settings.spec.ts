@@ -1,4 +1,5 @@
 import { generateEmail, signInUser } from "../support/apiUsers";
+import { pressButtons } from "../support/buttons";
 import { defineScenes } from "../support/defineScenes";
 import {
   createFacility,
@@ -27,12 +28,6 @@ async function createAdminWithStaff() {
   return (await createStaffedFacility()).admin;
 }
 
-function buildButtonSteps(...buttonNames) {
-  return async (page) => {
-    for (const name of buttonNames) await page.getByRole("button", { name }).click();
-  };
-}
-
 defineScenes("settings", [
   { name: "settings", user: "admin", path: "/settings", hasQuery: true, isMain: true },
   {
@@ -47,7 +42,7 @@ defineScenes("settings", [
     name: "regenerate-sheet",
     user: "admin",
     path: "/settings/invite-vendor",
-    prepare: buildButtonSteps("Replace this code"),
+    prepare: pressButtons("Replace this code"),
   },
 ]);
 
@@ -64,25 +59,25 @@ defineScenes("staff", [
     name: "member-sheet",
     user: "admin",
     path: "/settings/staff",
-    prepare: buildButtonSteps("Omar Haddad"),
+    prepare: pressButtons(/Omar Haddad/),
   },
   {
     name: "removal-sheet",
     user: "admin",
     path: "/settings/staff",
-    prepare: buildButtonSteps("Omar Haddad", "Remove"),
+    prepare: pressButtons(/Omar Haddad/, "Remove"),
   },
   {
     name: "invitation-sheet",
     user: createAdminWithStaff,
     path: "/settings/staff",
-    prepare: buildButtonSteps("night.desk"),
+    prepare: pressButtons(/night\.desk/),
   },
   {
     name: "revocation-sheet",
     user: createAdminWithStaff,
     path: "/settings/staff",
-    prepare: buildButtonSteps("night.desk", "Revoke invitation"),
+    prepare: pressButtons(/night\.desk/, "Revoke invitation"),
   },
   { name: "invite", user: "admin", path: "/settings/invite-staff", hasQuery: true },
   {

@@ -1,4 +1,4 @@
-import { formatDailyHours, formatWeekdays } from "./accessHours";
+import { formatAccessHours, formatDailyHours, formatWeekdays } from "./accessHours";
 
 it.each([
   [[1, 2, 3, 4, 5], "Mon – Fri"],
@@ -11,4 +11,10 @@ it.each([
 
 it("formats midnight to midnight as all day", () => {
   expect(formatDailyHours({ startTime: "00:00", endTime: "00:00" })).toBe("All day");
+});
+
+it("writes all day in lower case after the weekdays", () => {
+  const accessWindow = { days: [1, 3], startTime: "00:00", endTime: "00:00" };
+
+  expect(formatAccessHours(accessWindow)).toBe("Mon, Wed, all day");
 });

@@ -19,7 +19,7 @@ export function formatWallClockTime(time: string): string {
 
 /** 7:00 AM – 3:00 PM */
 export function formatDailyHours({ startTime, endTime }: DailyHours): string {
-  if (startTime === "00:00" && endTime === "00:00") return i18n.t("common.allDay");
+  if (isAllDay({ startTime, endTime })) return i18n.t("common.allDay");
   return `${formatWallClockTime(startTime)} – ${formatWallClockTime(endTime)}`;
 }
 
@@ -39,5 +39,10 @@ export function formatWeekdays(days: number[]): string {
 
 /** Mon – Fri, 7:00 AM – 3:00 PM */
 export function formatAccessHours(accessWindow: DailyHours & { days: number[] }): string {
-  return `${formatWeekdays(accessWindow.days)}, ${formatDailyHours(accessWindow)}`;
+  const hours = formatDailyHours(accessWindow);
+  return `${formatWeekdays(accessWindow.days)}, ${isAllDay(accessWindow) ? hours.toLowerCase() : hours}`;
+}
+
+export function isAllDay({ startTime, endTime }: DailyHours): boolean {
+  return startTime === "00:00" && endTime === "00:00";
 }
