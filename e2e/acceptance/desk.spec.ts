@@ -19,6 +19,20 @@ test("check 4: a scan outside every access window shows an alarm card at the des
   await expect(desk.getByRole("button", { name: "Grant" })).toHaveCount(0);
 });
 
+test("an alarm's buttons are above the tab bar on a small phone", async ({ openApp }) => {
+  const { employee, location, security } = await createTenant({ accessWindow: ENDED_WINDOW });
+  await employee.api.post("/visits/scan", { qrToken: location.qrToken });
+  const desk = await openApp(security, {
+    viewport: { width: 320, height: 568 },
+    reducedMotion: "reduce",
+  });
+
+  const buttonBox = await desk.getByRole("button", { name: "Deny" }).boundingBox();
+  const tabBox = await desk.getByRole("tab", { name: "Desk" }).boundingBox();
+
+  expect(buttonBox.y + buttonBox.height).toBeLessThan(tabBox.y);
+});
+
 test("a double tap on Grant admits only the first person", async ({ openApp }) => {
   const tenant = await createTenant();
   const secondEmployee = await createEmployee(tenant.vendor, "Tom Becker");

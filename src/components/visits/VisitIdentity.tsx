@@ -7,15 +7,17 @@ import { AppText } from "../AppText";
 import { Portrait } from "../Portrait";
 import { WrapRow } from "../WrapRow";
 
+const MAX_PORTRAIT_WIDTH = 132;
+
 interface VisitIdentityProps {
   visit: Visit;
   /** Shown below the names. */
   children: ReactNode;
 }
 
-/** The portrait beside the names, for a card without the height for a large portrait. */
+/** The portrait beside the names of the employee, the vendor and the location. */
 export function VisitIdentity({ visit, children }: VisitIdentityProps): ReactElement {
-  const portraitWidth = useWindowDimensions().width / 3;
+  const portraitWidth = Math.min(useWindowDimensions().width / 3, MAX_PORTRAIT_WIDTH);
 
   return (
     <View style={styles.identity}>

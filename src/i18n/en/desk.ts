@@ -68,7 +68,7 @@ export const desk = {
     hourCount_one: "{{count}} hour",
     hourCount_other: "{{count}} hours",
     reason: "Reason",
-    reasonPlaceholder: "Emergency elevator repair",
+    reasonPlaceholder: "For example, a burst pipe",
     hint: "This replaces only the access hours. Approvals and paperwork still apply.",
     submit: "Allow access",
     created: "{{name}} has access until {{time}}",

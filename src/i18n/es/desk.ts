@@ -75,7 +75,7 @@ export const desk: typeof english.desk = {
     hourCount_one: "{{count}} hora",
     hourCount_other: "{{count}} horas",
     reason: "Motivo",
-    reasonPlaceholder: "Reparación urgente del elevador",
+    reasonPlaceholder: "Por ejemplo, una fuga de agua",
     hint: "Solo reemplaza el horario de acceso. Las aprobaciones y los documentos siguen siendo necesarios.",
     submit: "Permitir acceso",
     created: "{{name}} tiene acceso hasta {{time}}",

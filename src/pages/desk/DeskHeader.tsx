@@ -1,15 +1,10 @@
-import CloudCross from "iconsax-react-nativejs/dist/esm/CloudCross";
-import Wifi from "iconsax-react-nativejs/dist/esm/Wifi";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isConnectionError } from "../../api/ApiError";
 import { useGetOverviewQuery } from "../../api/generated";
-import { Badge } from "../../components/Badge";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
+import { ConnectionBadge } from "../../components/visits/ConnectionBadge";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useMembership } from "../../hooks/useMembership";
-import { selectIsConnected, selectIsOnline } from "../../redux/connectionSlice";
-import { useAppSelector } from "../../redux/hooks";
 import { joinDetails } from "../../utils/text";
 import type { DeskQueue } from "./useDeskQueue";
 
@@ -32,22 +27,9 @@ export function DeskHeader({ queue }: { queue: DeskQueue }): ReactElement {
     <ScreenHeader
       title={t("desk.title")}
       subtitle={isWideLayout ? joinDetails(scopeName, onSiteText) : queueText}
-      actions={<ConnectionBadge queueError={list.error} />}
+      actions={
+        <ConnectionBadge connectedLabel={t("desk.connection.connected")} queryError={list.error} />
+      }
     />
-  );
-}
-
-function ConnectionBadge({ queueError }: { queueError: unknown }): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
-  const isConnected = useAppSelector(selectIsConnected);
-
-  if (!isOnline || isConnectionError(queueError)) {
-    return <Badge tone="danger" icon={CloudCross} label={t("desk.connection.offline")} />;
-  }
-  return isConnected && !queueError ? (
-    <Badge tone="success" icon={Wifi} label={t("desk.connection.connected")} />
-  ) : (
-    <Badge tone="warning" icon={Wifi} label={t("desk.connection.connecting")} />
   );
 }

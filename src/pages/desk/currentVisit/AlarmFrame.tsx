@@ -6,7 +6,7 @@ import type { Visit } from "../../../api/generated";
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { useTheme } from "../../../theme/theme";
-import { radius, spacing } from "../../../theme/tokens";
+import { radius } from "../../../theme/tokens";
 import { formatRecentTime } from "../../../utils/instants";
 
 interface AlarmFrameProps extends ViewProps {
@@ -27,7 +27,7 @@ export function AlarmFrame({ visit, style, children }: AlarmFrameProps): ReactEl
       ]}
     >
       <View role="alert" style={[styles.titleBar, { backgroundColor: colors.dangerFill }]}>
-        <AppIcon icon={Danger} color="onFill" size={22} isFilled />
+        <AppIcon icon={Danger} color="onFill" size={20} isFilled />
         <AppText variant="button" color="onFill" style={styles.title}>
           {t("desk.alarm.title")}
         </AppText>
@@ -45,9 +45,8 @@ const styles = StyleSheet.create({
   titleBar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.small,
-    paddingHorizontal: spacing.card,
-    paddingVertical: 14,
+    gap: 6,
+    padding: 14,
   },
   title: { flex: 1, fontSize: 16 },
   time: { maxWidth: "32%", textAlign: "right" },

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Visit } from "../../../api/generated";
 import { AppText } from "../../../components/AppText";
 import { AssignmentBadges } from "../../../components/assignments/AssignmentBadges";
@@ -14,19 +13,19 @@ import { radius, spacing } from "../../../theme/tokens";
 import { joinDetails } from "../../../utils/text";
 import { WaitingTime } from "../WaitingTime";
 import { OriginBadge } from "./OriginBadge";
+import { useVisibleHeight } from "./useVisibleHeight";
 import type { VisitCardProps } from "./VisitCardProps";
 import { describeLastVisit, describeMatchedHours } from "./visitText";
 
 const MIN_PORTRAIT_HEIGHT = 170;
 const MAX_PORTRAIT_HEIGHT = 292;
 
-/** The header, the rest of the card and the tab bar. Grant stays in view on a small phone. */
-const RESERVED_HEIGHT = 440;
+/** The rest of the card. The portrait shrinks so that Grant stays in view on a small phone. */
+const DETAILS_HEIGHT = 274;
 
 export function RequestCard({ visit, actions }: VisitCardProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const freeHeight = useVisibleHeight() - DETAILS_HEIGHT * useWindowDimensions().fontScale;
   const portraitHeight = Math.min(MAX_PORTRAIT_HEIGHT, freeHeight);
 
   return (

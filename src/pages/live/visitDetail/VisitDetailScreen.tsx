@@ -4,18 +4,20 @@ import { useTranslation } from "react-i18next";
 import { useGetVisitQuery, type Visit } from "../../../api/generated";
 import { getVisibleData } from "../../../api/QueryResult";
 import { AssignmentTiles } from "../../../components/assignments/AssignmentTiles";
+import { Card } from "../../../components/Card";
 import { RowGroup } from "../../../components/RowGroup";
 import { ScrollScreen } from "../../../components/screen/ScrollScreen";
 import { Section } from "../../../components/Section";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { AccessChecklist } from "../../../components/visits/AccessChecklist";
+import { VisitIdentity } from "../../../components/visits/VisitIdentity";
+import { VisitStateBadge } from "../../../components/visits/VisitStateBadge";
 import { useMembership } from "../../../hooks/useMembership";
 import { formatDate, getLocalDate } from "../../../utils/calendarDates";
 import { REFRESH_INTERVAL_MS } from "../useLiveBoard";
 import { hasVisitAction, VisitAction } from "./VisitAction";
 import { VisitFacts } from "./VisitFacts";
 import { VisitNotices } from "./VisitNotices";
-import { VisitorCard } from "./VisitorCard";
 import { VisitTimeline } from "./VisitTimeline";
 import { VisitTimes } from "./VisitTimes";
 
@@ -35,7 +37,7 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
       onRefresh={query.refetch}
       footer={isStaff && visit && hasVisitAction(visit) && <VisitAction visit={visit} />}
     >
-      <QueryContent query={query} skeleton={{ cardHeights: [136], rowCount: 5 }}>
+      <QueryContent query={query} skeleton={{ cardHeights: [176], rowCount: 5 }}>
         {(loadedVisit) => <VisitSections visit={loadedVisit} />}
       </QueryContent>
     </ScrollScreen>
@@ -49,7 +51,11 @@ function VisitSections({ visit }: { visit: Visit }): ReactElement {
 
   return (
     <>
-      <VisitorCard visit={visit} />
+      <Card>
+        <VisitIdentity visit={visit}>
+          <VisitStateBadge visit={visit} />
+        </VisitIdentity>
+      </Card>
       <VisitNotices visit={visit} />
       <VisitTimes visit={visit} />
       {assignments.length > 0 && (
