@@ -1,19 +1,12 @@
-import { readFile } from "node:fs/promises";
 import { parse } from "csv-parse/sync";
+import { readFile } from "node:fs/promises";
+import { admitEmployee } from "../support/admitEmployee";
+import { pressButton } from "../support/buttons";
 import { takeMail } from "../support/mailbox";
 import { approveEmployee, createEmployee, createTenant } from "../support/tenant";
 import { expect, test } from "../support/test";
 
 const HOURS_PATTERN = /^\d+\.\d\d$/;
-
-async function grantVisit({ security, employee, location }) {
-  const visit = await employee.api.post("/visits/scan", { qrToken: location.qrToken });
-  return security.api.post(`/visits/${visit.id}/decision`, { decision: "grant" });
-}
-
-function clickButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 function parseCsv(content) {
   return parse(content, { bom: true, columns: true });
@@ -21,7 +14,7 @@ function parseCsv(content) {
 
 async function downloadCsv(page) {
   const downloadEvent = page.waitForEvent("download");
-  await clickButton(page, "CSV");
+  await pressButton(page, "CSV");
   return parseCsv(await readFile(await (await downloadEvent).path()));
 }
 
@@ -29,13 +22,13 @@ test("check 9: a saved monthly report lists the month's visits with hours and ex
   openApp,
 }) => {
   const tenant = await createTenant();
-  const visit = await grantVisit(tenant);
+  const visit = await admitEmployee(tenant, tenant.employee);
   await tenant.employee.api.post(`/visits/${visit.id}/check-out`);
   const page = await openApp(tenant.admin, { path: "/reports" });
 
-  await clickButton(page, /^Monthly hours/);
+  await pressButton(page, /^Monthly hours/);
   await page.getByLabel("Send to").fill("billing@example.com");
-  await clickButton(page, "Save report");
+  await pressButton(page, "Save report");
 
   await expect(page.getByText("Marisol Vega").locator("..").getByText(HOURS_PATTERN)).toBeVisible();
   expect(await downloadCsv(page)).toEqual([
@@ -47,19 +40,19 @@ test("check 9: a saved monthly report lists the month's visits with hours and ex
       Vendor: "Brightline Cleaning",
     },
   ]);
-  await clickButton(page, "Back");
+  await pressButton(page, "Back");
   await expect(page.getByText(/^Next email \w+ 1, 6:00\sAM$/)).toBeVisible();
 });
 
 test("the builder keeps its values after running an unsaved report", async ({ openApp }) => {
   const tenant = await createTenant();
-  await grantVisit(tenant);
+  await admitEmployee(tenant, tenant.employee);
   const page = await openApp(tenant.admin, { path: "/reports/report-builder" });
   await page.getByLabel("Name").fill("Crew 50% & more");
 
-  await clickButton(page, "Run");
+  await pressButton(page, "Run");
   await expect(page.getByText("Marisol Vega")).toBeVisible();
-  await clickButton(page, "Back");
+  await pressButton(page, "Back");
 
   await expect(page.getByLabel("Name")).toHaveValue("Crew 50% & more");
 });
@@ -72,19 +65,19 @@ test("a live report shows a granted visit without a reload", async ({ openApp })
   });
   await expect(page.getByText("Nobody is on site")).toBeVisible();
 
-  await grantVisit(tenant);
+  await admitEmployee(tenant, tenant.employee);
 
   await expect(page.getByText("Marisol Vega")).toBeVisible();
 });
 
 test("the Live board is emailed with the people on site attached", async ({ openApp }) => {
   const tenant = await createTenant();
-  await grantVisit(tenant);
+  await admitEmployee(tenant, tenant.employee);
   const page = await openApp(tenant.admin);
 
-  await clickButton(page, "Print or email who is on site");
-  await clickButton(page, /^Email/);
-  await clickButton(page, "Send");
+  await pressButton(page, "Export");
+  await pressButton(page, /^Email/);
+  await pressButton(page, "Send");
 
   const { attachments } = await takeMail(tenant.admin.email, /^On site now/);
   expect(parseCsv(attachments[0].content)).toMatchObject([{ Employee: "Marisol Vega" }]);
@@ -94,11 +87,11 @@ test("the Live board prints a name that contains HTML as text", async ({ openApp
   const tenant = await createTenant();
   const employee = await createEmployee(tenant.vendor, '<b>Ana</b> "Díaz"');
   await approveEmployee(tenant, employee);
-  await grantVisit({ ...tenant, employee });
+  await admitEmployee(tenant, employee);
   const page = await openApp(tenant.admin);
 
-  await clickButton(page, "Print or email who is on site");
-  await clickButton(page.getByRole("dialog"), /^Print/);
+  await pressButton(page, "Export");
+  await pressButton(page.getByRole("dialog"), /^Print/);
 
   await expect(page.frameLocator("#print-frame").locator("td.employee")).toHaveText(
     employee.fullName,

@@ -1,11 +1,7 @@
 import { admitEmployee } from "../support/admitEmployee";
+import { pressButton } from "../support/buttons";
 import { approveEmployee, createEmployee, createTenant } from "../support/tenant";
 import { expect, test } from "../support/test";
-
-async function confirmAction(page, name) {
-  await page.getByRole("button", { name }).click();
-  await page.getByRole("dialog").getByRole("button", { name }).click();
-}
 
 test("three devices complete a roll call, one of them without signal", async ({ openApp }) => {
   const tenant = await createTenant();
@@ -19,7 +15,8 @@ test("three devices complete a roll call, one of them without signal", async ({ 
   const adminPage = await openApp(tenant.admin);
   const employeePage = await openApp(tenant.employee);
 
-  await confirmAction(securityPage, "Start roll call");
+  await pressButton(securityPage, "Roll call");
+  await pressButton(securityPage, "Start roll call");
   await adminPage.getByRole("button", { name: "Roll call in progress" }).click();
   await expect(adminPage.getByText("3 unaccounted for")).toBeVisible();
 
@@ -33,7 +30,8 @@ test("three devices complete a roll call, one of them without signal", async ({ 
   await securityPage.context().setOffline(false);
   await expect(adminPage.getByText("1 unaccounted for")).toBeVisible();
 
-  await confirmAction(adminPage, "End roll call");
+  await pressButton(adminPage, "End roll call");
+  await pressButton(adminPage.getByRole("dialog"), "End roll call");
   await expect(securityPage.getByRole("heading", { name: "Roll call record" })).toBeVisible();
   await expect(employeePage.getByText("You’re marked safe")).toHaveCount(0);
 

@@ -1,4 +1,5 @@
 import { admitEmployee } from "../support/admitEmployee";
+import { pressButtons } from "../support/buttons";
 import { defineScenes } from "../support/defineScenes";
 import { createTenant } from "../support/tenant";
 
@@ -22,7 +23,7 @@ defineScenes("audit", [
     name: "date-sheet",
     user: "admin",
     path,
-    prepare: (page) => page.getByRole("button", { name: "Choose dates" }).click(),
+    prepare: pressButtons("Choose dates"),
   },
   {
     name: "no-results",

@@ -1,9 +1,11 @@
+import { pressButton, pressButtons } from "../support/buttons";
 import { defineScenes } from "../support/defineScenes";
 import { API_URL } from "../support/environment";
+import { createNewAdmin } from "../support/newUsers";
 import { approveEmployee, createEmployee, createTenant } from "../support/tenant";
 
 const HOUR_MS = 60 * 60 * 1000;
-const AT_THE_BUILDING = { lat: 40, lng: -74 };
+const LOCATION_CENTER = { lat: 40, lng: -74 };
 
 /** `YYYY-MM-DDTHH:00` in facility time. */
 function getLocalHour(hourOffset: number) {
@@ -39,7 +41,7 @@ async function bookResource({ admin, employee, location }, resourceValues, hourO
 }
 
 function scanLocation(employee, { qrToken }) {
-  return employee.api.post("/visits/scan", { qrToken, position: AT_THE_BUILDING });
+  return employee.api.post("/visits/scan", { qrToken, position: LOCATION_CENTER });
 }
 
 /** Two requests at the loading dock, and an alarm in a lobby whose hours start later. */
@@ -57,7 +59,7 @@ async function createBusyDesk(logins) {
   await bookResource(tenant, { kind: "dock", label: "Bay 2" }, 1);
   await bookResource(tenant, { kind: "elevator", label: "Freight B" }, 2);
 
-  const lobby = await admin.api.post("/locations", { name: "Lobby", ...AT_THE_BUILDING });
+  const lobby = await admin.api.post("/locations", { name: "Lobby", ...LOCATION_CENTER });
   await admin.api.post("/access-windows", {
     locationId: lobby.id,
     vendorId: vendor.id,
@@ -91,10 +93,6 @@ function selectBusyDeskUser(role: string) {
   };
 }
 
-function clickButton(name: string | RegExp) {
-  return (page) => page.getByRole("button", { name }).click();
-}
-
 defineScenes("desk", [
   { name: "empty", user: "security", path: "/desk", isMain: true },
   {
@@ -125,24 +123,25 @@ defineScenes("desk", [
     name: "deny-sheet",
     user: selectBusyDeskUser("security"),
     path: "/desk",
-    prepare: clickButton("Deny"),
+    prepare: pressButtons("Deny"),
   },
   {
     name: "deny-sheet-invalid",
     user: selectBusyDeskUser("security"),
     path: "/desk",
     prepare: async (page) => {
-      await page.getByRole("button", { name: "Deny" }).click();
+      await pressButton(page, "Deny");
       await page.getByRole("radio", { name: "Another reason" }).click();
-      await page.getByRole("button", { name: "Deny entry" }).click();
+      await pressButton(page, "Deny entry");
     },
   },
   { name: "by-name", user: "security", path: "/desk/check-in-by-name", hasQuery: true },
+  { name: "by-name-empty", user: createNewAdmin, path: "/live/check-in-by-name" },
   {
     name: "by-name-sheet",
     user: "security",
     path: "/desk/check-in-by-name",
-    prepare: clickButton(/Aisha Bello/),
+    prepare: pressButtons(/Aisha Bello/),
   },
   {
     name: "override",
@@ -166,6 +165,6 @@ defineScenes("desk", [
     name: "override-revoke-sheet",
     user: selectBusyDeskUser("admin"),
     path: "/live/access-override-editor",
-    prepare: clickButton("Revoke access for Tom Becker"),
+    prepare: pressButtons("Revoke access for Tom Becker"),
   },
 ]);

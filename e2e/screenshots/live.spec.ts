@@ -1,16 +1,8 @@
 import { admitEmployee } from "../support/admitEmployee";
+import { pressButtons } from "../support/buttons";
+import { createAdminWithLocation } from "../support/createAdminWithLocation";
 import { defineScenes } from "../support/defineScenes";
-import { createFacility, createLocation, createTenant } from "../support/tenant";
-
-function clickButton(name) {
-  return (page) => page.getByRole("button", { name }).click();
-}
-
-async function createAdminWithLocation() {
-  const { admin } = await createFacility();
-  await createLocation(admin);
-  return admin;
-}
+import { createTenant } from "../support/tenant";
 
 function scanCode({ employee, location }) {
   return employee.api.post("/visits/scan", {
@@ -60,7 +52,18 @@ const buildOnSitePath = buildVisitPath(
 defineScenes("live", [
   { name: "admin", user: "admin", path: "/live", hasQuery: true, isMain: true },
   { name: "security", user: "security", path: "/live", isMain: true },
-  { name: "location-sheet", user: "admin", path: "/live", prepare: clickButton("All locations") },
+  { name: "location-sheet", user: "admin", path: "/live", prepare: pressButtons("All locations") },
+  { name: "export-sheet", user: "admin", path: "/live", prepare: pressButtons("Export") },
+  { name: "search", user: "security", path: "/live/on-site-search", hasQuery: true },
+  {
+    name: "search-no-results",
+    user: "security",
+    path: "/live/on-site-search",
+    prepare: async (page) => {
+      await page.getByRole("textbox", { name: "Search by name" }).fill("Zelda");
+      await page.getByText("No matches").waitFor();
+    },
+  },
   { name: "first-run", user: createAdminWithLocation, path: "/live", isMain: true },
   { name: "empty-with-queue", user: createAdminWithAlarms, path: "/live" },
   { name: "flagged", user: createAdminWithFlaggedVisit, path: "/live" },
@@ -71,7 +74,7 @@ defineScenes("live", [
     name: "visit-check-out-sheet",
     user: "admin",
     path: buildOnSitePath,
-    prepare: clickButton("Check out"),
+    prepare: pressButtons("Check out"),
   },
   { name: "visit-overdue", user: "security", path: buildVisitPath(({ isOverdue }) => isOverdue) },
   { name: "visit-ended", user: "admin", path: buildVisitPath(({ checkOutAt }) => checkOutAt) },

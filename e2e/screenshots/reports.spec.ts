@@ -1,5 +1,8 @@
+import { pressButton, pressButtons } from "../support/buttons";
 import { defineScenes } from "../support/defineScenes";
 import { API_URL } from "../support/environment";
+import { createNewAdmin } from "../support/newUsers";
+import { PAPER_CONTEXT, showPrintLayout } from "../support/showPrintLayout";
 import { createFacility } from "../support/tenant";
 
 const TALL_PHONE = { viewport: { width: 390, height: 1760 } };
@@ -13,10 +16,6 @@ function buildReportPath(screenPath, reportName) {
 
 function buildResultPath(reportName) {
   return buildReportPath("report-result", reportName);
-}
-
-function clickButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
 }
 
 async function createAdminWithReport(period) {
@@ -34,31 +33,20 @@ async function showDeliveryFailure(page) {
   await page.reload();
 }
 
-async function showPrintLayout(page) {
-  await clickButton(page, "Print");
-  const html = await page.locator("#print-frame").getAttribute("srcdoc");
-  await page.goto("about:blank");
-  await page.setContent(html);
-  await page.addStyleTag({ content: "body { margin: 14mm; }" });
-}
-
 defineScenes("reports", [
   { name: "list", user: "admin", path: "/reports", hasQuery: true, isMain: true },
-  { name: "list-empty", user: async () => (await createFacility()).admin, path: "/reports" },
+  { name: "list-empty", user: createNewAdmin, path: "/reports" },
   {
     name: "menu-sheet",
     user: "admin",
     path: "/reports",
-    prepare: (page) => clickButton(page, "Actions for Monthly hours"),
+    prepare: pressButtons("Actions for Monthly hours"),
   },
   {
     name: "delete-sheet",
     user: "admin",
     path: "/reports",
-    prepare: async (page) => {
-      await clickButton(page, "Actions for Monthly hours");
-      await clickButton(page, "Delete");
-    },
+    prepare: pressButtons("Actions for Monthly hours", "Delete"),
   },
   {
     name: "builder",
@@ -74,7 +62,7 @@ defineScenes("reports", [
     contextOptions: TALL_PHONE,
     prepare: async (page) => {
       await page.getByLabel("Send to").fill("billing@example");
-      await clickButton(page, "Save report");
+      await pressButton(page, "Save report");
     },
   },
   {
@@ -87,14 +75,14 @@ defineScenes("reports", [
     name: "vendor-filter-sheet",
     user: "admin",
     path: "/reports/report-builder",
-    prepare: (page) => clickButton(page, "Vendors"),
+    prepare: pressButtons("Vendors"),
   },
   {
     name: "preview",
     user: "admin",
     path: "/reports/report-builder",
     prepare: async (page) => {
-      await clickButton(page, "Run");
+      await pressButton(page, "Run");
       await page.getByRole("button", { name: "CSV" }).waitFor();
     },
   },
@@ -110,7 +98,7 @@ defineScenes("reports", [
     user: "admin",
     path: buildResultPath("Monthly hours"),
     contextOptions: TALL_PHONE,
-    prepare: (page) => clickButton(page, "Previous period"),
+    prepare: pressButtons("Previous period"),
   },
   {
     name: "result-by-vendor",
@@ -140,25 +128,19 @@ defineScenes("reports", [
     name: "vendor-totals-sheet",
     user: "admin",
     path: buildResultPath("At the dock now"),
-    prepare: (page) => clickButton(page, "See every vendor’s total"),
+    prepare: pressButtons("See every vendor’s total"),
   },
   {
     name: "email-sheet",
     user: "admin",
     path: buildResultPath("Weekly hours"),
-    prepare: (page) => clickButton(page, "Email"),
+    prepare: pressButtons("Email"),
   },
   {
     name: "print-layout",
     user: "admin",
     path: buildResultPath("Monthly hours"),
-    contextOptions: { viewport: { width: 816, height: 1056 }, isMobile: false },
+    contextOptions: PAPER_CONTEXT,
     prepare: showPrintLayout,
-  },
-  {
-    name: "live-board-sheet",
-    user: "admin",
-    path: "/live",
-    prepare: (page) => clickButton(page, "Print or email who is on site"),
   },
 ]);

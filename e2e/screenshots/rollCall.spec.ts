@@ -1,12 +1,11 @@
 import { admitEmployee } from "../support/admitEmployee";
+import { pressButton, pressButtons } from "../support/buttons";
 import { defineScenes } from "../support/defineScenes";
-import { createFacility, createTenant } from "../support/tenant";
+import { createNewAdmin } from "../support/newUsers";
+import { PAPER_CONTEXT, showPrintLayout } from "../support/showPrintLayout";
+import { createTenant } from "../support/tenant";
 
 const HISTORY_PATH = "/live/roll-call-history";
-
-function clickButton(name) {
-  return (page) => page.getByRole("button", { name }).first().click();
-}
 
 function buildRollCallPath({ id }) {
   return `/live/roll-call?rollCallId=${id}`;
@@ -14,10 +13,6 @@ function buildRollCallPath({ id }) {
 
 async function buildRecordPath({ api }) {
   return buildRollCallPath((await api.get("/roll-calls")).items.at(-1));
-}
-
-async function createAdmin() {
-  return (await createFacility()).admin;
 }
 
 /** Starts a roll call, or joins the running one, with every other person marked safe. */
@@ -41,17 +36,14 @@ async function createEvacuatedEmployee() {
 }
 
 defineScenes("rollCall", [
-  { name: "start-sheet", user: "security", path: "/live", prepare: clickButton("Start roll call") },
+  { name: "start-sheet", user: "security", path: "/live", prepare: pressButtons("Roll call") },
   { name: "record", user: "admin", path: buildRecordPath, isMain: true },
   {
     name: "printed-record",
     user: "admin",
     path: buildRecordPath,
-    prepare: async (page) => {
-      await clickButton(/^Print$/)(page);
-      await page.setContent(await page.locator("#print-frame").getAttribute("srcdoc"));
-    },
-    contextOptions: { viewport: { width: 700, height: 900 } },
+    prepare: showPrintLayout,
+    contextOptions: PAPER_CONTEXT,
   },
   { name: "active", user: "security", path: buildActivePath, hasQuery: true, isMain: true },
   {
@@ -60,21 +52,26 @@ defineScenes("rollCall", [
     path: buildActivePath,
     prepare: async (page) => {
       await page.context().setOffline(true);
-      await clickButton("Mark safe")(page);
+      await pressButton(page, "Mark safe · Kofi Mensah");
     },
   },
-  { name: "undo-sheet", user: "security", path: buildActivePath, prepare: clickButton(/^Safe/) },
+  {
+    name: "undo-sheet",
+    user: "security",
+    path: buildActivePath,
+    prepare: pressButtons("Safe · Jonas Weber"),
+  },
   {
     name: "end-sheet",
     user: "security",
     path: buildActivePath,
-    prepare: clickButton("End roll call"),
+    prepare: pressButtons("End roll call"),
   },
   {
     name: "banner",
     user: "admin",
     path: buildActivePath,
-    prepare: clickButton("Back"),
+    prepare: pressButtons("Back"),
     isMain: true,
   },
   {
@@ -87,8 +84,8 @@ defineScenes("rollCall", [
     },
     hasQuery: true,
   },
-  { name: "history-empty", user: createAdmin, path: HISTORY_PATH },
-  { name: "active-empty", user: createAdmin, path: buildActivePath },
+  { name: "history-empty", user: createNewAdmin, path: HISTORY_PATH },
+  { name: "active-empty", user: createNewAdmin, path: buildActivePath },
   { name: "employee", user: createEvacuatedEmployee, isMain: true },
-  { name: "employee-safe", user: createEvacuatedEmployee, prepare: clickButton("I’m safe") },
+  { name: "employee-safe", user: createEvacuatedEmployee, prepare: pressButtons("I’m safe") },
 ]);

@@ -1,11 +1,9 @@
+import { pressButton, pressButtons } from "../support/buttons";
+import { createAdminWithLocation } from "../support/createAdminWithLocation";
 import { defineScenes } from "../support/defineScenes";
-import { createFacility, createLocation, createTenant } from "../support/tenant";
+import { createTenant } from "../support/tenant";
 
 const TODAY = new Date().toLocaleDateString("en-CA", { timeZone: "America/New_York" });
-
-function clickButton(page, name) {
-  return page.getByRole("button", { name }).first().click();
-}
 
 function openBookings(page) {
   return page.getByRole("radio", { name: "Docks & elevators" }).click();
@@ -13,13 +11,7 @@ function openBookings(page) {
 
 async function openBooking(page) {
   await openBookings(page);
-  await clickButton(page, "Bay 2 · Brightline Cleaning");
-}
-
-async function createAdminWithLocation() {
-  const { admin } = await createFacility();
-  await createLocation(admin);
-  return admin;
+  await pressButton(page, /^Bay 2 · Brightline Cleaning/);
 }
 
 async function createAdminWithManyDocks() {
@@ -65,13 +57,13 @@ defineScenes("schedule", [
   {
     ...schedule,
     name: "hours-vendor-sheet",
-    prepare: (page) => clickButton(page, "Find a vendor"),
+    prepare: pressButtons("Find a vendor"),
   },
   {
     ...schedule,
     name: "hours-editor-invalid",
     path: "/schedule/access-window-editor",
-    prepare: (page) => clickButton(page, "Save"),
+    prepare: pressButtons("Save"),
   },
   {
     ...schedule,
@@ -84,9 +76,9 @@ defineScenes("schedule", [
     ...schedule,
     name: "hours-delete-sheet",
     path: buildOvernightEditorPath,
-    prepare: (page) => clickButton(page, "Delete"),
+    prepare: pressButtons("Delete"),
   },
-  { ...schedule, name: "timeline", prepare: openMorningBookings, isMain: true },
+  { ...schedule, name: "timeline", prepare: openMorningBookings, hasQuery: true, isMain: true },
   {
     ...schedule,
     name: "timeline-many",
@@ -103,7 +95,7 @@ defineScenes("schedule", [
     name: "timeline-free-day",
     prepare: async (page) => {
       await openBookings(page);
-      await clickButton(page, "Next week");
+      await pressButton(page, "Next week");
     },
   },
   {
@@ -111,7 +103,7 @@ defineScenes("schedule", [
     name: "timeline-location-sheet",
     prepare: async (page) => {
       await openBookings(page);
-      await clickButton(page, "Choose a location");
+      await pressButton(page, "Choose a location");
     },
   },
   {
@@ -123,11 +115,23 @@ defineScenes("schedule", [
   },
   {
     ...schedule,
+    name: "booking-resource-sheet",
+    path: buildBookingEditorPath,
+    prepare: pressButtons(/^Dock or elevator/),
+  },
+  {
+    ...schedule,
+    name: "booking-employee-sheet",
+    path: buildBookingEditorPath,
+    prepare: pressButtons(/^Employee/),
+  },
+  {
+    ...schedule,
     name: "booking-overlap",
     prepare: async (page) => {
       await openBooking(page);
       await page.getByLabel("End time").fill("14:00");
-      await clickButton(page, "Save");
+      await pressButton(page, "Save");
       await page.getByText("overlaps another booking").waitFor();
     },
   },
@@ -135,6 +139,6 @@ defineScenes("schedule", [
     ...schedule,
     name: "booking-delete-sheet",
     path: buildBookingEditorPath,
-    prepare: (page) => clickButton(page, "Delete"),
+    prepare: pressButtons("Delete"),
   },
 ]);

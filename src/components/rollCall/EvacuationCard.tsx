@@ -12,7 +12,7 @@ import { Button } from "../Button";
 import { Card } from "../Card";
 import { EmergencyHeading } from "./EmergencyHeading";
 
-const BORDER_WIDTH = 3;
+const BORDER_WIDTH = 2;
 
 interface EvacuationCardProps {
   entry: OwnRollCallEntry;
@@ -48,6 +48,12 @@ export function EvacuationCard({ entry, onConfirm }: EvacuationCardProps): React
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card },
-  content: { margin: BORDER_WIDTH, marginTop: 0, borderRadius: radius.card - BORDER_WIDTH },
+  content: {
+    margin: BORDER_WIDTH,
+    marginTop: 0,
+    borderRadius: radius.card - BORDER_WIDTH,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
   button: { minHeight: 76 },
 });

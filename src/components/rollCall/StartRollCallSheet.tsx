@@ -1,18 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { api, useStartRollCallMutation } from "../../api/generated";
 import { useAppDispatch } from "../../redux/hooks";
-import { ConfirmSheet } from "../sheets/ConfirmSheet";
-import type { SheetControl } from "../sheets/Sheet";
+import { Button } from "../Button";
+import { Sheet, type SheetControl } from "../sheets/Sheet";
 
-export function StartRollCallSheet({ control }: { control: SheetControl }): ReactElement {
+interface StartRollCallSheetProps {
+  control: SheetControl;
+  /** Shown below the buttons. */
+  children?: ReactNode;
+}
+
+export function StartRollCallSheet({ control, children }: StartRollCallSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [startRollCall] = useStartRollCallMutation();
 
-  async function handleConfirm(): Promise<void> {
+  async function handleStart(): Promise<void> {
     const rollCall = await startRollCall().unwrap();
     // With the response cached, marking can begin even if the signal is lost now.
     dispatch(
@@ -20,16 +26,19 @@ export function StartRollCallSheet({ control }: { control: SheetControl }): Reac
         { endpointName: "getRollCall", arg: { id: rollCall.id }, value: rollCall },
       ]),
     );
+    control.close();
     navigation.navigate("RollCall", { rollCallId: rollCall.id });
   }
 
   return (
-    <ConfirmSheet
+    <Sheet
       control={control}
       title={t("rollCall.start.title")}
-      message={t("rollCall.start.message")}
-      confirmLabel={t("rollCall.start.button")}
-      onConfirm={handleConfirm}
-    />
+      subtitle={t("rollCall.start.message")}
+    >
+      <Button label={t("rollCall.start.button")} variant="danger" onPress={handleStart} />
+      <Button label={t("common.cancel")} variant="secondary" onPress={control.close} />
+      {children}
+    </Sheet>
   );
 }

@@ -47,7 +47,8 @@ export const reports = {
   },
   delivery: {
     next: "Next email {{time}}",
-    last: "Sent {{time}}",
+    sentOn: "Sent {{date}}",
+    failedOn: "Failed {{date}}",
     notScheduled: "Not scheduled",
     failed: "Email failed {{time}}",
     failedMessage: "It hasn’t reached {{recipients}}. Gatewell keeps trying for about 3 days.",
@@ -55,7 +56,7 @@ export const reports = {
   builder: {
     subtitle: "Run it before you save",
     name: "Name",
-    namePlaceholder: "Cleaning crew hours",
+    namePlaceholder: "For example, Cleaning hours",
     type: "Type",
     live: "Live",
     dateRange: "Date range",
@@ -117,7 +118,6 @@ export const reports = {
     emptyLiveMessage: "People who match this report appear as soon as security lets them in.",
   },
   outputs: {
-    liveBoard: "Print or email who is on site",
     csv: "CSV",
     csvHint: "A file for a spreadsheet",
     pdf: "PDF",

@@ -51,7 +51,7 @@ export const rollCall = {
     lastMark: "Last mark",
   },
   history: {
-    button: "History",
+    button: "See past roll calls",
     title: "Roll calls",
     subtitle: "Evacuations and drills, newest first",
     emptyTitle: "No roll calls yet",

@@ -58,7 +58,8 @@ export const reports: typeof english.reports = {
   },
   delivery: {
     next: "Próximo envío: {{time}}",
-    last: "Enviado: {{time}}",
+    sentOn: "Enviado: {{date}}",
+    failedOn: "Falló: {{date}}",
     notScheduled: "Sin envío programado",
     failed: "Falló el envío: {{time}}",
     failedMessage: "No ha llegado a {{recipients}}. Gatewell lo reintenta durante unos 3 días.",
@@ -66,7 +67,7 @@ export const reports: typeof english.reports = {
   builder: {
     subtitle: "Pruébalo antes de guardar",
     name: "Nombre",
-    namePlaceholder: "Horas del equipo de limpieza",
+    namePlaceholder: "Por ejemplo, Horas de limpieza",
     type: "Tipo",
     live: "En vivo",
     dateRange: "Rango de fechas",
@@ -129,7 +130,6 @@ export const reports: typeof english.reports = {
       "Quienes coincidan con este informe aparecerán en cuanto seguridad los deje entrar.",
   },
   outputs: {
-    liveBoard: "Imprimir o enviar quién está en el sitio",
     csv: "CSV",
     csvHint: "Un archivo para hojas de cálculo",
     pdf: "PDF",

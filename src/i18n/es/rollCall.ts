@@ -55,9 +55,9 @@ export const rollCall: typeof english.rollCall = {
     lastMark: "Última marca",
   },
   history: {
-    button: "Historial",
+    button: "Ver pases de lista anteriores",
     title: "Pases de lista",
-    subtitle: "Evacuaciones y simulacros, del más reciente al más antiguo",
+    subtitle: "Evacuaciones y simulacros",
     emptyTitle: "Aún no hay pases de lista",
     emptyMessage: "Inicia uno en una evacuación o un simulacro. Su acta se guarda aquí.",
   },

@@ -7,7 +7,7 @@ import { EmptyState } from "../../components/states/EmptyState";
 import { useMembership } from "../../hooks/useMembership";
 
 /** `locationId` is the board's location filter. */
-export function EmptyBoard({ locationId }: { locationId: string | undefined }): ReactElement {
+export function EmptyBoard({ locationId }: { locationId?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMembership();

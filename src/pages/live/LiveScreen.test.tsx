@@ -29,7 +29,8 @@ describe("overview", () => {
     ["5 To approve", "ReviewQueue"],
     ["3 Expiring", "ExpiringDocuments"],
     ["1 Alarm today", "RecentAlarms"],
-    [/2 waiting/, "Desk"],
+    ["Desk · 2 waiting", "Desk"],
+    ["Search", "OnSiteSearch"],
     ["Alerts", "Alerts"],
   ])("opens %s as %s", async (buttonName, screenName) => {
     const { onNavigate } = await renderLive({
@@ -140,8 +141,7 @@ describe("roll call", () => {
     server.setResponse("startRollCall", buildRollCall({ id: "roll-call-7" }));
     const { onNavigate } = await renderLive({ role });
 
-    await pressButton("Start roll call");
-    await screen.findByText("Start an evacuation roll call?");
+    await pressButton("Roll call");
     await pressButton("Start roll call");
 
     await waitFor(() =>
@@ -149,19 +149,24 @@ describe("roll call", () => {
     );
   });
 
-  it("opens from the banner while it is running", async () => {
-    server.setResponse("listRollCalls", buildPage([buildRollCall({ id: "roll-call-7" })]));
-    const { onNavigate } = await renderLive();
+  it.each([/Roll call in progress/, "Roll call"])(
+    "opens from %s while it is running",
+    async (buttonName) => {
+      server.setResponse("listRollCalls", buildPage([buildRollCall({ id: "roll-call-7" })]));
+      const { onNavigate } = await renderLive();
+      await screen.findByText("Roll call in progress");
 
-    await pressButton(/Roll call in progress/);
+      await pressButton(buttonName);
 
-    expect(onNavigate).toHaveBeenCalledWith("RollCall", { rollCallId: "roll-call-7" });
-  });
+      expect(onNavigate).toHaveBeenCalledWith("RollCall", { rollCallId: "roll-call-7" });
+    },
+  );
 
   it("opens the past roll calls", async () => {
     const { onNavigate } = await renderLive();
 
-    await pressButton("History");
+    await pressButton("Roll call");
+    await pressButton("See past roll calls");
 
     expect(onNavigate).toHaveBeenCalledWith("RollCallHistory", undefined);
   });

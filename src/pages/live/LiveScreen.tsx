@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Logo } from "../../components/Logo";
-import { LiveBoardExportButton } from "../../components/reports/LiveBoardExportButton";
 import { RollCallBanner } from "../../components/rollCall/RollCallBanner";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
@@ -15,7 +14,7 @@ import { BoardHeading } from "./BoardHeading";
 import { EmptyBoard } from "./EmptyBoard";
 import { OnSiteCard } from "./OnSiteCard";
 import { OverviewSection } from "./overview/OverviewSection";
-import { RollCallButtons } from "./RollCallButtons";
+import { Toolbar } from "./toolbar/Toolbar";
 import { REFRESH_INTERVAL_MS, useLiveBoard } from "./useLiveBoard";
 
 export function LiveScreen(): ReactElement {
@@ -28,25 +27,21 @@ export function LiveScreen(): ReactElement {
   const isLogoInRail = useIsWideLayout();
   const isAdmin = role === "admin";
   const isSetUp = overview !== undefined && !overview.admin?.setup;
+  const waitingCount = overview?.waitingCount ?? 0;
 
   return (
     <ListScreen
       title={isAdmin ? organizationName : t("live.title")}
       subtitle={isAdmin ? dateText : joinDetails(organizationName, dateText)}
       leading={isAdmin && !isLogoInRail && <Logo size={sizes.touchTarget} />}
-      actions={
-        isAdmin && (
-          <>
-            {isSetUp && <LiveBoardExportButton locationId={locationId} />}
-            <AlertsButton />
-          </>
-        )
-      }
+      actions={isAdmin && <AlertsButton />}
       listHeader={
         <>
           <RollCallBanner />
-          {overview && <OverviewSection overview={overview} />}
-          {isSetUp && <RollCallButtons />}
+          {overview && <OverviewSection overview={overview} queryError={visitList.error} />}
+          {(isSetUp || waitingCount > 0) && (
+            <Toolbar locationId={locationId} waitingCount={waitingCount} />
+          )}
           {(isSetUp || locationId !== undefined) && (
             <BoardHeading locationId={locationId} onLocationChange={setLocationId} />
           )}

@@ -6,6 +6,7 @@ import type { SavedReport } from "../../api/generated";
 import { Badge } from "../../components/Badge";
 import { WrapRow } from "../../components/WrapRow";
 import { useFacilityTimezone } from "../../hooks/useMembership";
+import { formatDate, getLocalDate } from "../../utils/calendarDates";
 import { formatDateTime } from "../../utils/instants";
 
 /** The next scheduled email, and the result of the last one. */
@@ -14,21 +15,28 @@ export function DeliveryBadges({ report }: { report: SavedReport }): ReactElemen
   const timezone = useFacilityTimezone();
   const { nextRunAt, lastDeliveredAt, lastFailedAt } = report;
 
-  function buildLabel(key: "next" | "last" | "failed", instant: string): string {
-    return t(`reports.delivery.${key}`, { time: formatDateTime(instant, timezone) });
+  function describeLastEmail(key: "sentOn" | "failedOn", instant: string): string {
+    const date = formatDate(getLocalDate(instant, timezone), "monthDay");
+    return t(`reports.delivery.${key}`, { date });
   }
 
   return (
     <WrapRow>
       {nextRunAt ? (
-        <Badge tone="accent" icon={Clock} label={buildLabel("next", nextRunAt)} />
+        <Badge
+          tone="accent"
+          icon={Clock}
+          label={t("reports.delivery.next", { time: formatDateTime(nextRunAt, timezone) })}
+        />
       ) : (
         <Badge icon={Sms} label={t("reports.delivery.notScheduled")} />
       )}
       {lastFailedAt ? (
-        <Badge tone="danger" label={buildLabel("failed", lastFailedAt)} />
+        <Badge tone="danger" label={describeLastEmail("failedOn", lastFailedAt)} />
       ) : (
-        lastDeliveredAt && <Badge tone="success" label={buildLabel("last", lastDeliveredAt)} />
+        lastDeliveredAt && (
+          <Badge tone="success" label={describeLastEmail("sentOn", lastDeliveredAt)} />
+        )
       )}
     </WrapRow>
   );

@@ -5,13 +5,14 @@ import { joinDetails } from "../../utils/text";
 
 const MAX_LISTED_NAME_COUNT = 2;
 
-/** All vendors · Lobby · Let in */
+/** Names only the filters that are set, as in "Lobby · Let in". */
 export function describeFilters(summary: ReportFilterSummary): string {
-  return joinDetails(
+  const filterText = joinDetails(
     describeVendors(summary.vendorNames),
-    describeLocations(summary.locationNames),
+    summary.locationNames && describeLocations(summary.locationNames),
     summary.outcomes.map((outcome) => i18n.t(`reports.outcomes.${outcome}`)).join(", "),
   );
+  return filterText || joinDetails(i18n.t("reports.allVendors"), i18n.t("reports.allLocations"));
 }
 
 /** Jan 4 – Jan 10, 2027 */
@@ -30,14 +31,12 @@ export function formatHours(hours: number): string {
 }
 
 function describeVendors(names: string[]): string {
-  if (names.length === 0) return i18n.t("reports.allVendors");
   if (names.length <= MAX_LISTED_NAME_COUNT) return names.join(", ");
   return i18n.t("reports.vendorCount", { total: names.length });
 }
 
 /** `names` is empty when the location limit excludes every location of the filter. */
-function describeLocations(names: string[] | null): string {
-  if (names === null) return i18n.t("reports.allLocations");
+function describeLocations(names: string[]): string {
   if (names.length > 0 && names.length <= MAX_LISTED_NAME_COUNT) return names.join(", ");
   return i18n.t("reports.locationCount", { total: names.length });
 }

@@ -1,5 +1,5 @@
-import Export from "iconsax-react-nativejs/dist/esm/Export";
 import Printer from "iconsax-react-nativejs/dist/esm/Printer";
+import Send2 from "iconsax-react-nativejs/dist/esm/Send2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { RollCallEntry } from "../../api/generated";
@@ -69,7 +69,7 @@ export function RecordView({ rollCall, query }: RollCallViewProps): ReactElement
           <Button
             label={t("common.share")}
             variant="surface"
-            icon={Export}
+            icon={Send2}
             onPress={() => shareHtmlAsPdf(buildHtml(), fileName)}
           />
           <Button label={t("common.print")} icon={Printer} onPress={() => printHtml(buildHtml())} />

@@ -10,10 +10,10 @@ const STYLES = `
   @page { margin: 16mm; }
   body { margin: 0; font-family: system-ui, sans-serif; font-size: 11pt; color: ${lightPalette.text}; }
   header { font-weight: 700; letter-spacing: 0.08em; text-transform: uppercase; color: ${lightPalette.accentText}; }
-  h1 { margin: 1mm 0 4mm; font-size: 24pt; color: ${lightPalette.heading}; }
+  h1 { margin: 1mm 0 0; padding-bottom: 4mm; border-bottom: 2px solid ${lightPalette.accent}; font-size: 24pt; color: ${lightPalette.heading}; }
   h2 { margin: 7mm 0 2mm; font-size: 14pt; break-after: avoid; }
   p { margin: 1mm 0; }
-  table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 10pt; }
+  table { width: 100%; border-collapse: collapse; font-size: 10pt; }
   tr { break-inside: avoid; }
   th, td { padding: 2mm 2mm 2mm 0; border-bottom: 1px solid ${lightPalette.border}; text-align: left; overflow-wrap: anywhere; }
   th { color: ${lightPalette.textSecondary}; }

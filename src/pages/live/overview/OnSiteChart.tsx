@@ -27,7 +27,7 @@ export function OnSiteChart({ overview }: { overview: Overview }): ReactElement 
   const values = bars.map(({ label, count }) => `${label}: ${count}`).join(", ");
 
   return (
-    <View accessible role="img" aria-label={t("live.chartLabel", { values })}>
+    <View accessible role="img" aria-label={t("live.chartLabel", { values })} style={styles.chart}>
       <View style={styles.bars}>
         {bars.map((bar, index) => (
           <View
@@ -56,6 +56,7 @@ export function OnSiteChart({ overview }: { overview: Overview }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  chart: { marginTop: "auto" },
   bars: { height: CHART_HEIGHT, flexDirection: "row", alignItems: "flex-end", gap: spacing.tight },
   bar: { flex: 1, borderRadius: 5 },
   pastBar: { opacity: 0.3 },

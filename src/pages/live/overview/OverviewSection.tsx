@@ -1,20 +1,18 @@
 import type { ReactElement } from "react";
-import type { Overview } from "../../../api/generated";
-import { DeskRow } from "./DeskRow";
 import { FacilitySetup } from "./FacilitySetup";
-import { LiveCountCard } from "./LiveCountCard";
+import { LiveCountCard, type OverviewProps } from "./LiveCountCard";
 import { StatTiles } from "./StatTiles";
 
 /** The cards above the board. During first-run setup, a card appears once it has something to show. */
-export function OverviewSection({ overview }: { overview: Overview }): ReactElement {
-  const { admin, alarmCount, waitingCount } = overview;
-  if (!admin) return <LiveCountCard overview={overview} />;
+export function OverviewSection(props: OverviewProps): ReactElement {
+  const { admin, alarmCount } = props.overview;
+  if (!admin) return <LiveCountCard {...props} />;
 
   const { setup, pendingCount, expiringCount } = admin;
   const hasStats = pendingCount + expiringCount + alarmCount > 0;
   return (
     <>
-      {setup ? <FacilitySetup progress={setup} /> : <LiveCountCard overview={overview} />}
+      {setup ? <FacilitySetup progress={setup} /> : <LiveCountCard {...props} />}
       {(!setup || hasStats) && (
         <StatTiles
           pendingCount={pendingCount}
@@ -22,7 +20,6 @@ export function OverviewSection({ overview }: { overview: Overview }): ReactElem
           alarmCount={alarmCount}
         />
       )}
-      {(!setup || waitingCount > 0) && <DeskRow waitingCount={waitingCount} />}
     </>
   );
 }

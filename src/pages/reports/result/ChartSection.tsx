@@ -3,12 +3,10 @@ import { useTranslation } from "react-i18next";
 import type { ReportResult } from "../../../api/generated";
 import { Chip } from "../../../components/Chip";
 import { WrapRow } from "../../../components/WrapRow";
-import { formatDate } from "../../../utils/calendarDates";
-import { HoursChart } from "./HoursChart";
+import { DayChart } from "./DayChart";
 import { VendorChart } from "./VendorChart";
 
 const GROUPINGS = ["byDay", "byVendor"] as const;
-const DAY_CHART_HEIGHT = 170;
 
 /** Stays mounted while `result` loads, so the chosen chart outlasts a change of period. */
 export function ChartSection({ result }: { result?: ReportResult }): ReactElement | null {
@@ -34,23 +32,5 @@ export function ChartSection({ result }: { result?: ReportResult }): ReactElemen
       </WrapRow>
       {selectedGrouping === "byDay" ? <DayChart result={result} /> : vendorChart}
     </>
-  );
-}
-
-function DayChart({ result }: { result: ReportResult }): ReactElement {
-  const { t } = useTranslation();
-  const dateStyle = result.period === "weekly" ? "weekday" : "monthDay";
-
-  return (
-    <HoursChart
-      title={t("reports.result.hoursByDay")}
-      height={DAY_CHART_HEIGHT}
-      yTickCount={3}
-      bars={result.hoursByDay.map(({ date, hours }) => ({
-        key: date,
-        label: formatDate(date, dateStyle),
-        hours,
-      }))}
-    />
   );
 }

@@ -1,23 +1,21 @@
 import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { BarChart, type BarChartProps, type CartesianChartTheme } from "react-native-chart-kit/v2";
+import { BarChart, type CartesianChartTheme } from "react-native-chart-kit/v2";
+import type { ReportResult } from "../../../api/generated";
 import { useTheme } from "../../../theme/theme";
 import { fonts, spacing } from "../../../theme/tokens";
+import { formatDate } from "../../../utils/calendarDates";
 import { formatHours } from "../reportText";
 
-type Bar = { key: string; label: string; hours: number };
+const CHART_HEIGHT = 170;
 
-interface HoursChartProps extends Partial<BarChartProps<Bar>> {
-  /** Read by screen readers only, before the values. */
-  title: string;
-  bars: Bar[];
-  height: number;
-}
-
-/** A bar chart in the app's theme, as wide as its card. */
-export function HoursChart({ title, bars, height, ...chartProps }: HoursChartProps): ReactElement {
+export function DayChart({ result }: { result: ReportResult }): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  const dateStyle = result.period === "weekly" ? "weekday" : "monthDay";
+  const bars = result.hoursByDay.map((day) => ({ ...day, label: formatDate(day.date, dateStyle) }));
   const values = bars.map(({ label, hours }) => `${label}: ${formatHours(hours)}`).join(", ");
   const theme: CartesianChartTheme = {
     background: colors.surface,
@@ -31,21 +29,18 @@ export function HoursChart({ title, bars, height, ...chartProps }: HoursChartPro
   };
 
   return (
-    <View
-      style={[styles.frame, { height }]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <BarChart
         data={bars}
-        xKey="key"
+        xKey="date"
         yKey="hours"
         width={width}
-        height={height}
+        height={CHART_HEIGHT}
         theme={theme}
         barWidthRatio={0.88}
-        accessibilityLabel={`${title}. ${values}`}
+        yTickCount={3}
+        accessibilityLabel={`${t("reports.result.hoursByDay")}. ${values}`}
         formatXLabel={(_key, index) => bars[index]?.label ?? ""}
-        {...chartProps}
       />
     </View>
   );
@@ -53,5 +48,5 @@ export function HoursChart({ title, bars, height, ...chartProps }: HoursChartPro
 
 const styles = StyleSheet.create({
   // Offsets the padding that chart-kit puts around its plot.
-  frame: { margin: -spacing.gap, overflow: "hidden" },
+  frame: { height: CHART_HEIGHT, margin: -spacing.gap, overflow: "hidden" },
 });

@@ -1,13 +1,13 @@
-import { pressButton, waitForRequest } from "../../../dev/testing/interactions";
-import { renderScreen } from "../../../dev/testing/renderScreen";
-import { server } from "../../../dev/testing/server";
-import { LiveBoardExportButton } from "./LiveBoardExportButton";
+import { pressButton, waitForRequest } from "../../../../dev/testing/interactions";
+import { renderScreen } from "../../../../dev/testing/renderScreen";
+import { server } from "../../../../dev/testing/server";
+import { ExportButton } from "./ExportButton";
 
 jest.mock("expo-print");
 
 async function openMenu(locationId) {
-  await renderScreen(() => <LiveBoardExportButton locationId={locationId} />, { role: "admin" });
-  await pressButton("Print or email who is on site");
+  await renderScreen(() => <ExportButton locationId={locationId} />, { role: "admin" });
+  await pressButton("Export");
 }
 
 it("prints the people on site at the board's location", async () => {
