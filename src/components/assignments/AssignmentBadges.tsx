@@ -24,7 +24,7 @@ export function AssignmentBadges({ assignments, locationId }: AssignmentBadgesPr
   return (
     <>
       {[...kindsByLabel].map(([label, kind]) => (
-        <Badge key={label} label={label} icon={resourceIcons[kind]} />
+        <Badge key={label} label={label} icon={resourceIcons[kind]} isIconFilled={false} />
       ))}
     </>
   );

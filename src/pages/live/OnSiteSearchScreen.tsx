@@ -23,7 +23,12 @@ export function OnSiteSearchScreen(): ReactElement {
       title={t("live.onSiteNow")}
       subtitle={t("live.allLocations")}
       listHeader={
-        <SearchField label={t("live.search")} value={searchText} onChange={setSearchText} />
+        <SearchField
+          label={t("live.search")}
+          value={searchText}
+          onChange={setSearchText}
+          autoFocus
+        />
       }
       list={visitList}
       renderItem={(visit) => <OnSiteCard visit={visit} currentTime={currentTime} />}

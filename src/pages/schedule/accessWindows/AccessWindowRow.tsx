@@ -13,10 +13,10 @@ import { Row } from "../../../components/Row";
 import { WrapRow } from "../../../components/WrapRow";
 import { useFacilityTimezone } from "../../../hooks/useMembership";
 import { i18n } from "../../../i18n/i18n";
-import { formatDailyHours, formatWeekdays } from "../../../utils/accessHours";
+import { formatDailyHours, formatWeekdays, isAllDay } from "../../../utils/accessHours";
 import { formatDate, getToday } from "../../../utils/calendarDates";
 import { joinDetails } from "../../../utils/text";
-import { isAllDay, isOvernight } from "./dailyHours";
+import { isOvernight } from "./dailyHours";
 
 export function AccessWindowRow({ accessWindow }: { accessWindow: AccessWindow }): ReactElement {
   const navigation = useNavigation();

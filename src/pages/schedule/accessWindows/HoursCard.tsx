@@ -9,9 +9,9 @@ import { DateTimeField } from "../../../components/form/DateTimeField";
 import { SwitchRow } from "../../../components/form/SwitchRow";
 import type { Form } from "../../../hooks/useForm";
 import { spacing } from "../../../theme/tokens";
-import { formatWallClockTime, formatWeekday, WEEKDAYS } from "../../../utils/accessHours";
+import { formatWallClockTime, formatWeekday, isAllDay, WEEKDAYS } from "../../../utils/accessHours";
 import type { AccessWindowFormValues } from "./accessWindowForm";
-import { ALL_DAY_HOURS, DEFAULT_HOURS, isAllDay, isOvernight } from "./dailyHours";
+import { ALL_DAY_HOURS, DEFAULT_HOURS, isOvernight } from "./dailyHours";
 import { WeekdayField } from "./WeekdayField";
 
 export function HoursCard({ form }: { form: Form<AccessWindowFormValues> }): ReactElement {
