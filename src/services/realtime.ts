@@ -2,8 +2,9 @@ import { io } from "socket.io-client";
 import type { Credentials } from "../api/createApiClient";
 import type { EntityType } from "../api/listQueries";
 
-/** Events that arrive within this interval are delivered together, so a burst causes one refetch. */
+/** Events less than this interval apart are delivered together, so a burst causes one refetch. */
 const BATCH_INTERVAL_MS = 40;
+const MAX_BATCH_AGE_MS = 200;
 const RECONNECT_DELAY_MS = 2000;
 
 interface RealtimeListeners {
@@ -22,6 +23,7 @@ export function connectRealtime(
 ): () => void {
   const socket = io(apiUrl, { auth: credentials, transports: ["websocket"], forceNew: true });
   const changedTypes = new Set<EntityType>();
+  let batchStartTime = 0;
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -44,7 +46,10 @@ export function connectRealtime(
   socket.on("connect_error", handleDisconnect);
   socket.on("entity_changed", ({ entityType }: { entityType: EntityType }) => {
     changedTypes.add(entityType);
-    batchTimer ??= setTimeout(flushChanges, BATCH_INTERVAL_MS);
+    if (batchTimer === undefined) batchStartTime = Date.now();
+    if (Date.now() - batchStartTime >= MAX_BATCH_AGE_MS) return;
+    clearTimeout(batchTimer);
+    batchTimer = setTimeout(flushChanges, BATCH_INTERVAL_MS);
   });
 
   return () => {
