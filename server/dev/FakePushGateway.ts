@@ -1,6 +1,6 @@
 import type { DeviceToken, PushGateway } from "../src/gateways/push/PushGateway.js";
 
-export interface PushMessage {
+interface PushMessage {
   userId: string;
   title: string;
   body: string;

@@ -8,9 +8,10 @@ export function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
+/** Name search requires UTF8, which is not the default of a server installed without a locale. */
 export async function createDatabaseIfMissing(
   databaseName: string,
-  templateName = "template1",
+  templateName = "template0",
 ): Promise<void> {
   await withAdminClient(async (client) => {
     const { rowCount } = await client.query("select from pg_database where datname = $1", [
@@ -18,7 +19,7 @@ export async function createDatabaseIfMissing(
     ]);
     if (rowCount) return;
     await client.query(
-      `create database ${pg.escapeIdentifier(databaseName)} template ${pg.escapeIdentifier(templateName)}`,
+      `create database ${pg.escapeIdentifier(databaseName)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
     );
   });
 }

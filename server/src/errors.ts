@@ -1,5 +1,5 @@
 /** Values that the app inserts into its translation of an error code. */
-export type ErrorDetails = Record<string, string | number>;
+type ErrorDetails = Record<string, string | number>;
 
 /** An expected failure with a stable `code`. The HTTP layer maps each subclass to a status. */
 export abstract class ApplicationError extends Error {

@@ -11,7 +11,7 @@ export interface ServerOptions extends Omit<Dependencies, "realtimeGateway"> {
   allowedOrigins: (string | RegExp)[];
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   dependencies: Dependencies;
   /** Refuses new connections and resolves once the requests in progress are answered. */

@@ -28,9 +28,9 @@ export function getLocalDate(instant: Date, timezone: string): string {
   return toZonedDateTime(instant, timezone).toPlainDate().toString();
 }
 
-/** Calendar days from `fromDate` to `toDate`; negative when `toDate` is earlier. */
-export function countDaysBetween(fromDate: string, toDate: string): number {
-  return Temporal.PlainDate.from(fromDate).until(toDate).days;
+/** Calendar days from `startDate` to `endDate`; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return Temporal.PlainDate.from(startDate).until(endDate).days;
 }
 
 /** The wall-clock time, as `YYYY-MM-DDTHH:mm`, that `timezone` has at `instant`. */

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { createAuditEvents, fetchAuditEvents } from "../support/fixtures/audit.js";
 import { createStaffMember } from "../support/fixtures/facilities.js";
+import { createReport } from "../support/fixtures/reports.js";
 import { createTenant } from "../support/fixtures/tenant.js";
 import { createVisit, grantVisit, scanLocation } from "../support/fixtures/visits.js";
 
@@ -41,6 +42,15 @@ it("names a changed setting", async () => {
   expect(await fetchAuditEvents(admin)).toMatchObject([
     { actorName: "Dana Reyes", category: "settings", note: "Changed: time zone" },
   ]);
+});
+
+it("says that a report's recipients changed", async () => {
+  const { admin } = await createTenant();
+  const report = await createReport(admin);
+
+  await admin.api.patch(`/reports/${report.id}`).send({ recipients: ["billing@example.com"] });
+
+  expect((await fetchAuditEvents(admin))[0].note).toBe("Changed: recipients");
 });
 
 it("says who opened a personal document", async () => {

@@ -21,8 +21,8 @@ function submitEmployee({ vendorAdmin, facility }, employee) {
   return vendorAdmin.api.post(`/employees/${employee.id}/submit`).send({ facilityId: facility.id });
 }
 
-function submitCrew({ vendorAdmin, facility }, crew) {
-  const employeeIds = crew.map(({ id }) => id);
+function submitBatch({ vendorAdmin, facility }, employees) {
+  const employeeIds = employees.map(({ id }) => id);
   return vendorAdmin.api.post("/employees/submit").send({ facilityId: facility.id, employeeIds });
 }
 
@@ -111,10 +111,10 @@ describe("one employee", () => {
   });
 });
 
-describe("a crew", () => {
+describe("a batch", () => {
   it("causes one notification", async () => {
     const fixture = await createLinkedVendor();
-    await submitCrew(fixture, [
+    await submitBatch(fixture, [
       await createEmployee(fixture.vendor),
       await createEmployee(fixture.vendor),
     ]);
@@ -126,7 +126,7 @@ describe("a crew", () => {
 
   it("is not submitted at all when one member has no portrait", async () => {
     const fixture = await createLinkedVendor();
-    await submitCrew(fixture, [
+    await submitBatch(fixture, [
       await createEmployee(fixture.vendor),
       await enrollWithoutPortrait(fixture),
     ]);
@@ -138,9 +138,12 @@ describe("a crew", () => {
 
   it("is submitted once by concurrent requests", async () => {
     const fixture = await createLinkedVendor();
-    const crew = [await createEmployee(fixture.vendor), await createEmployee(fixture.vendor)];
+    const employees = [await createEmployee(fixture.vendor), await createEmployee(fixture.vendor)];
 
-    const responses = await Promise.all([submitCrew(fixture, crew), submitCrew(fixture, crew)]);
+    const responses = await Promise.all([
+      submitBatch(fixture, employees),
+      submitBatch(fixture, employees),
+    ]);
 
     expect(responses.map(({ body }) => body.submittedCount).sort()).toEqual([0, 2]);
   });

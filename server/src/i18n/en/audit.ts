@@ -1,8 +1,12 @@
 import { auditSentences } from "./auditSentences.js";
+import { denyReasons } from "./denyReasons.js";
+import { roles } from "./roles.js";
 
 export const audit = {
   sentences: auditSentences,
   systemName: "Gatewell",
+  /** Replaces the address of a deleted account in events and other history. */
+  deletedAccountName: "Deleted account",
   reasonLabel: "Reason",
   changesLabel: "Changed",
   csvFileName: "audit-trail.csv",
@@ -18,17 +22,8 @@ export const audit = {
     roll_calls: "Roll calls",
     reports: "Reports",
   },
-  roles: {
-    admin: "a facility admin",
-    security: "a security officer",
-    vendor_admin: "a company admin",
-    employee: "an employee",
-  },
-  denyReasons: {
-    photo_mismatch: "Photo doesn’t match",
-    not_at_desk: "Not at the desk",
-    not_expected: "Not expected today",
-  },
+  roles,
+  denyReasons,
   /** A changed field without a name here is left out of the note. */
   fields: {
     name: "name",
@@ -59,5 +54,9 @@ export const audit = {
     endLocal: "end time",
     fromDate: "first day",
     toDate: "last day",
+    period: "period",
+    filters: "filters",
+    columns: "columns",
+    recipients: "recipients",
   },
 };

@@ -10,6 +10,11 @@ interface CrewParams {
   vendorName: string;
 }
 
+export const employees = {
+  templateFileName: "employees.csv",
+  templateHeaders: ["Name", "Email", "Group"],
+};
+
 export const employeeNotifications = {
   employee_submitted: ({ employeeName, vendorName }: EmployeeParams): NotificationText => ({
     title: "Employee to review",

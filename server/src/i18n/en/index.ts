@@ -4,7 +4,7 @@ import { auth } from "./auth.js";
 import { autoCheckOutNotifications } from "./autoCheckOut.js";
 import { documentTypes } from "./documentTypes.js";
 import { documentNotifications } from "./documents.js";
-import { employeeNotifications } from "./employees.js";
+import { employeeNotifications, employees } from "./employees.js";
 import { expiry, expiryNotifications } from "./expiry.js";
 import { invitations } from "./invitations.js";
 import { reports } from "./reports.js";
@@ -16,6 +16,7 @@ export const englishCatalog = {
   audit,
   auth,
   documentTypes,
+  employees,
   expiry,
   invitations,
   reports,

@@ -1,3 +1,5 @@
+import { denyReasons } from "./denyReasons.js";
+
 export const reports = {
   defaultName: "Visit report",
   /** A PostgreSQL `to_char` pattern. */
@@ -32,11 +34,7 @@ export const reports = {
     alarm: "Raised an alarm",
     cancelled: "Cancelled",
   },
-  denyReasons: {
-    photo_mismatch: "Photo doesn’t match",
-    not_at_desk: "Not at the desk",
-    not_expected: "Not expected today",
-  },
+  denyReasons,
   cancelReasons: {
     employee: "Cancelled by the employee",
     timeout: "Not answered",

@@ -1,9 +1,12 @@
 import type * as english from "../en/audit.js";
 import { auditSentences } from "./auditSentences.js";
+import { denyReasons } from "./denyReasons.js";
+import { roles } from "./roles.js";
 
 export const audit: typeof english.audit = {
   sentences: auditSentences,
   systemName: "Gatewell",
+  deletedAccountName: "Cuenta eliminada",
   reasonLabel: "Motivo",
   changesLabel: "Cambios",
   csvFileName: "registro-de-auditoria.csv",
@@ -19,17 +22,8 @@ export const audit: typeof english.audit = {
     roll_calls: "Pases de lista",
     reports: "Informes",
   },
-  roles: {
-    admin: "administrador de la instalación",
-    security: "oficial de seguridad",
-    vendor_admin: "administrador de la empresa",
-    employee: "empleado",
-  },
-  denyReasons: {
-    photo_mismatch: "La foto no coincide",
-    not_at_desk: "No está en el puesto",
-    not_expected: "No se le espera hoy",
-  },
+  roles,
+  denyReasons,
   fields: {
     name: "nombre",
     fullName: "nombre",
@@ -59,5 +53,9 @@ export const audit: typeof english.audit = {
     endLocal: "hora de fin",
     fromDate: "primer día",
     toDate: "último día",
+    period: "periodo",
+    filters: "filtros",
+    columns: "columnas",
+    recipients: "destinatarios",
   },
 };

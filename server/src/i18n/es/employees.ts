@@ -1,5 +1,10 @@
 import type * as english from "../en/employees.js";
 
+export const employees: typeof english.employees = {
+  templateFileName: "empleados.csv",
+  templateHeaders: ["Nombre", "Correo", "Grupo"],
+};
+
 export const employeeNotifications: typeof english.employeeNotifications = {
   employee_submitted: ({ employeeName, vendorName }) => ({
     title: "Empleado por revisar",

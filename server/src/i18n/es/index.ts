@@ -5,7 +5,7 @@ import { auth } from "./auth.js";
 import { autoCheckOutNotifications } from "./autoCheckOut.js";
 import { documentTypes } from "./documentTypes.js";
 import { documentNotifications } from "./documents.js";
-import { employeeNotifications } from "./employees.js";
+import { employeeNotifications, employees } from "./employees.js";
 import { expiry, expiryNotifications } from "./expiry.js";
 import { invitations } from "./invitations.js";
 import { reports } from "./reports.js";
@@ -17,6 +17,7 @@ export const spanishCatalog: Catalog = {
   audit,
   auth,
   documentTypes,
+  employees,
   expiry,
   invitations,
   reports,

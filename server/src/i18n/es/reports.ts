@@ -1,4 +1,5 @@
 import type * as english from "../en/reports.js";
+import { denyReasons } from "./denyReasons.js";
 
 export const reports: typeof english.reports = {
   defaultName: "Informe de visitas",
@@ -33,11 +34,7 @@ export const reports: typeof english.reports = {
     alarm: "Generó una alarma",
     cancelled: "Cancelada",
   },
-  denyReasons: {
-    photo_mismatch: "La foto no coincide",
-    not_at_desk: "No está en el puesto",
-    not_expected: "No se le espera hoy",
-  },
+  denyReasons,
   cancelReasons: {
     employee: "Cancelada por el empleado",
     timeout: "Sin respuesta",

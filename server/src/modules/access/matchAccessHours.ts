@@ -26,7 +26,7 @@ export function isWindowStartDate(window: WindowFact, date: string): boolean {
   return isWindowInEffect(window, date) && window.days.includes(new Date(date).getUTCDay());
 }
 
-export function isOvernightWindow({ startTime, endTime }: WindowFact): boolean {
+function isOvernightWindow({ startTime, endTime }: WindowFact): boolean {
   return endTime <= startTime;
 }
 

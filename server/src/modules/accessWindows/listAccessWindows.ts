@@ -1,7 +1,7 @@
 import type { Page } from "../../db/pagination.js";
 import type { RequestContext } from "../../dependencies.js";
-import { assertVendorVisible } from "../groups/queries.js";
 import { assertLocationsVisible } from "../locations/assertLocationsVisible.js";
+import { assertVendorVisible } from "../vendors/vendorScope.js";
 import { selectAccessWindowPage } from "./queries.js";
 import type { AccessWindow, AccessWindowQuery } from "./schemas.js";
 

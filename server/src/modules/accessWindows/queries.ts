@@ -18,7 +18,7 @@ import { buildLocationLimit } from "../auth/locationLimit.js";
 import {
   buildEmployeeFacilityCondition,
   buildEmployeeGroupCondition,
-} from "./employeeConditions.js";
+} from "../employees/scheduleConditions.js";
 import type { AccessWindow, AccessWindowChanges, AccessWindowQuery } from "./schemas.js";
 
 const ACCESS_WINDOW_ORDER: PageOrder = {

@@ -1,8 +1,9 @@
 import type { QueryExecutor } from "../../db/client.js";
 import { InvalidFieldError } from "../../errors.js";
 import type { AdminActor } from "../auth/actor.js";
-import { assertVendorVisible, getGroupRow } from "../groups/queries.js";
+import { getGroupRow } from "../groups/queries.js";
 import { assertLocationsVisible } from "../locations/assertLocationsVisible.js";
+import { assertVendorVisible } from "../vendors/vendorScope.js";
 import type { AccessWindowBatch } from "./schemas.js";
 
 export async function validateAccessWindow(

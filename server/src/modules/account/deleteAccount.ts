@@ -67,7 +67,7 @@ async function closeEmployeeRecord(
 }
 
 async function eraseEmailAddress({ transaction }: UnitOfWork, actor: UserActor): Promise<void> {
-  const { deletedAccountName } = getCatalog(actor.locale).invitations;
+  const { deletedAccountName } = getCatalog(actor.locale).audit;
   await replaceDisplayNames(transaction, actor.email, deletedAccountName);
   await replaceVendorContacts(transaction, actor);
   await deleteSignInCodesByEmail(transaction, actor.email);

@@ -12,7 +12,7 @@ export const AUDIT_CATEGORIES = [
   "reports",
 ] as const;
 
-export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
+type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
 
 type ActionPrefix = AuditAction extends `${infer Prefix}.${string}` ? Prefix : never;
 

@@ -15,7 +15,7 @@ import type { UserActor } from "./actor.js";
 
 export type MembershipSummary = Omit<MembershipRow, "userId">;
 
-export interface ActiveSession extends UserActor {
+interface ActiveSession extends UserActor {
   expiresAt: Date;
   memberships: MembershipSummary[];
 }

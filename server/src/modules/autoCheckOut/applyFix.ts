@@ -8,7 +8,7 @@ export type Geofence = Pick<LocationRow, "lat" | "lng" | "radiusM">;
 type FixHistory = Pick<VisitRow, "decidedAt" | "lastFixAt" | "outsideFixCount">;
 
 /** All that is kept of a fix. */
-export interface FixProgress {
+interface FixProgress {
   lastFixAt: Date;
   outsideFixCount: number;
 }

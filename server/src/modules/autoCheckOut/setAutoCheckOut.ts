@@ -5,7 +5,7 @@ import { changeVisit } from "../visits/changeVisit.js";
 import { getVisit } from "../visits/getVisit.js";
 import { lockVisit } from "../visits/queries.js";
 import type { Visit } from "../visits/schemas.js";
-import { OPEN_STATES } from "../visits/visitStates.js";
+import { isOpen } from "../visits/visitStates.js";
 
 /** Records whether the employee's phone is tracking. A visit that is not open stays unchanged. */
 export async function setAutoCheckOut(
@@ -17,7 +17,7 @@ export async function setAutoCheckOut(
 
   await runInTransaction(context, async (unitOfWork) => {
     const visit = await lockVisit(unitOfWork.transaction, actor, visitId);
-    if (!OPEN_STATES.includes(visit.state) || visit.isAutoCheckOutEnabled === isEnabled) return;
+    if (!isOpen(visit) || visit.isAutoCheckOutEnabled === isEnabled) return;
 
     await changeVisit(unitOfWork, actor, visit, {
       action: isEnabled ? "visit.enable_auto_check_out" : "visit.disable_auto_check_out",

@@ -2,11 +2,11 @@ import { and, eq, or, type SQL, sql } from "drizzle-orm";
 import { employees, groups } from "../../db/schema/employees.js";
 import { locations } from "../../db/schema/locations.js";
 import { bookings } from "../../db/schema/schedule.js";
+import { type Actor, isFacilityActor } from "../auth/actor.js";
 import {
   buildEmployeeFacilityCondition,
   buildEmployeeGroupCondition,
-} from "../accessWindows/employeeConditions.js";
-import { type Actor, isFacilityActor } from "../auth/actor.js";
+} from "../employees/scheduleConditions.js";
 import { buildLocationScope } from "../locations/queries.js";
 
 /** The bookings that `actor` may see. The query must join `locations`. */

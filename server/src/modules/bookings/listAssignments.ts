@@ -12,7 +12,7 @@ const LOOKAHEAD_MS = 12 * HOUR_MS;
 /** The length of a calendar day that includes the largest daylight-saving change. */
 const MAX_DAY_LENGTH_MS = 26 * HOUR_MS;
 
-export interface AssignmentSubject {
+interface AssignmentSubject {
   employeeId: string;
   groupId: string | null;
   facilityId: string;

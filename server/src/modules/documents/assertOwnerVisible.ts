@@ -1,8 +1,8 @@
 import { and, eq } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { facilityEmployees, facilityVendors } from "../../db/schema/approvals.js";
-import { employees } from "../../db/schema/employees.js";
 import { NotFoundError } from "../../errors.js";
+import { hasEmployee } from "../employees/enrollmentQueries.js";
 import type { DocumentActor } from "./documentScope.js";
 
 /** Throws NotFoundError unless `ownerId` is a vendor or an employee that `actor` may see. */
@@ -25,8 +25,7 @@ async function isOwnerVisible(
   if (ownerId === actor.vendorId) return true;
   if (actor.role === "employee") return ownerId === actor.employeeId;
 
-  const condition = and(eq(employees.id, ownerId), eq(employees.vendorId, actor.vendorId));
-  return (await executor.$count(employees, condition)) > 0;
+  return hasEmployee(executor, actor.vendorId, ownerId);
 }
 
 async function isLinkedToFacility(

@@ -11,7 +11,7 @@ export const REQUIREMENT_STATUSES = [
 ] as const;
 
 export type RequirementStatus = (typeof REQUIREMENT_STATUSES)[number];
-export type DocumentValidity = Exclude<RequirementStatus, "missing">;
+type DocumentValidity = Exclude<RequirementStatus, "missing">;
 
 /** A document's dates together with one facility's review status. */
 export interface ReviewedDocument {

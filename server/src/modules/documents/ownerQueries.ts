@@ -36,10 +36,7 @@ export async function getDocumentOwner(
   };
 }
 
-export function selectJoinedFacilities(
-  executor: QueryExecutor,
-  vendorId: string,
-): Promise<FacilityRow[]> {
+function selectJoinedFacilities(executor: QueryExecutor, vendorId: string): Promise<FacilityRow[]> {
   return executor
     .select(getTableColumns(facilities))
     .from(facilityVendors)

@@ -14,13 +14,11 @@ import { REQUIREMENT_STATUSES } from "./evaluateRequirement.js";
 const MAX_AMOUNT = 1_000_000_000;
 const MAX_FACILITY_COUNT = 100;
 
-export const documentReviewStatusSchema = z
+const documentReviewStatusSchema = z
   .enum(documentReviewStatusEnum.enumValues)
   .meta({ id: "DocumentReviewStatus" });
 
-export const requirementStatusSchema = z
-  .enum(REQUIREMENT_STATUSES)
-  .meta({ id: "RequirementStatus" });
+const requirementStatusSchema = z.enum(REQUIREMENT_STATUSES).meta({ id: "RequirementStatus" });
 
 const documentReviewSchema = z
   .object({

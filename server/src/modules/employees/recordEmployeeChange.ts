@@ -7,7 +7,7 @@ import {
 } from "../../gateways/realtime/rooms.js";
 import { type AuditEventInput, recordAuditEvent } from "../audit/recordAuditEvent.js";
 import type { UserActor } from "../auth/actor.js";
-import { selectSubmissions } from "./submissionQueries.js";
+import { selectSubmittedFacilityIds } from "./submissionQueries.js";
 
 interface EmployeeChange extends Pick<AuditEventInput, "action" | "details"> {
   /** The facilities that may know of the change. Default: all that the employee is submitted to. */
@@ -21,7 +21,8 @@ export async function recordEmployeeChange(
   employee: EmployeeRow,
   change: EmployeeChange,
 ): Promise<void> {
-  const facilityIds = change.facilityIds ?? (await listFacilityIds(unitOfWork, employee.id));
+  const facilityIds =
+    change.facilityIds ?? (await selectSubmittedFacilityIds(unitOfWork.transaction, employee.id));
 
   const auditFacilityIds = facilityIds.length > 0 ? facilityIds : [null];
   for (const facilityId of auditFacilityIds) {
@@ -43,9 +44,4 @@ export async function recordEmployeeChange(
       ...facilityIds.map(getFacilityStaffRoom),
     ],
   });
-}
-
-async function listFacilityIds({ transaction }: UnitOfWork, employeeId: string): Promise<string[]> {
-  const submissions = await selectSubmissions(transaction, [employeeId]);
-  return submissions.map(({ facilityId }) => facilityId);
 }

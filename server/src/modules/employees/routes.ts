@@ -10,8 +10,8 @@ import { importEmployees } from "./import/importEmployees.js";
 import { importInputSchema, importResultSchema } from "./import/schemas.js";
 import { listEmployees, listUnsubmittedEmployees } from "./listEmployees.js";
 import {
-  crewSubmissionResultSchema,
-  crewSubmissionSchema,
+  batchSubmissionResultSchema,
+  batchSubmissionSchema,
   employeeChangesSchema,
   employeeQuerySchema,
   employeeSchema,
@@ -152,8 +152,8 @@ defineRoute(
     path: "/employees/submit",
     roles: ["vendor_admin"],
     entityTypes: ["employee", "document"],
-    body: crewSubmissionSchema,
-    response: crewSubmissionResultSchema,
+    body: batchSubmissionSchema,
+    response: batchSubmissionResultSchema,
   },
   ({ context, body }) => submitEmployees(context, body),
 );

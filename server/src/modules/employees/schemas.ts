@@ -9,7 +9,7 @@ import {
   searchSchema,
 } from "../../schemas.js";
 
-const MAX_CREW_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
 
 export const employeeStatusSchema = z
   .enum(["invited", ...facilityEmployeeStatusEnum.enumValues, "disabled"])
@@ -71,11 +71,11 @@ export const employeeChangesSchema = newEmployeeSchema.partial();
 
 export const submissionSchema = z.object({ facilityId: idSchema });
 
-export const crewSubmissionSchema = submissionSchema.extend({
-  employeeIds: z.array(idSchema).min(1).max(MAX_CREW_SIZE),
+export const batchSubmissionSchema = submissionSchema.extend({
+  employeeIds: z.array(idSchema).min(1).max(MAX_BATCH_SIZE),
 });
 
-export const crewSubmissionResultSchema = z.object({ submittedCount: z.int() });
+export const batchSubmissionResultSchema = z.object({ submittedCount: z.int() });
 
 export type EmployeeStatus = z.infer<typeof employeeStatusSchema>;
 export type Employee = z.infer<typeof employeeSchema>;
@@ -83,5 +83,5 @@ export type EmployeeQuery = z.infer<typeof employeeQuerySchema>;
 export type UnsubmittedQuery = z.infer<typeof unsubmittedQuerySchema>;
 export type NewEmployee = z.infer<typeof newEmployeeSchema>;
 export type EmployeeChanges = z.infer<typeof employeeChangesSchema>;
-export type CrewSubmission = z.infer<typeof crewSubmissionSchema>;
-export type CrewSubmissionResult = z.infer<typeof crewSubmissionResultSchema>;
+export type BatchSubmission = z.infer<typeof batchSubmissionSchema>;
+export type BatchSubmissionResult = z.infer<typeof batchSubmissionResultSchema>;

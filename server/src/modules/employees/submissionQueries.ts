@@ -28,6 +28,17 @@ export function selectSubmissions(
     .orderBy(facilities.name, facilities.id);
 }
 
+export async function selectSubmittedFacilityIds(
+  executor: QueryExecutor,
+  employeeId: string,
+): Promise<string[]> {
+  const rows = await executor
+    .select()
+    .from(facilityEmployees)
+    .where(eq(facilityEmployees.employeeId, employeeId));
+  return rows.map(({ facilityId }) => facilityId);
+}
+
 /** A facility that the vendor has not joined is reported as not found. */
 export async function getFacilityLink(
   executor: QueryExecutor,

@@ -8,14 +8,14 @@ import { notifyRecipients } from "../notifications/notifyRecipients.js";
 import { selectStaffRecipients } from "../notifications/recipients.js";
 import { getEmployeeRow, lockEmployees } from "./queries.js";
 import { recordEmployeeChange } from "./recordEmployeeChange.js";
-import type { CrewSubmission, CrewSubmissionResult } from "./schemas.js";
+import type { BatchSubmission, BatchSubmissionResult } from "./schemas.js";
 import { getFacilityLink, upsertSubmissions } from "./submissionQueries.js";
 
 /** Submits all of `employeeIds` or none. Those already pending or approved there are unchanged. */
 export function submitEmployees(
   context: RequestContext<VendorAdminActor>,
-  { facilityId, employeeIds }: CrewSubmission,
-): Promise<CrewSubmissionResult> {
+  { facilityId, employeeIds }: BatchSubmission,
+): Promise<BatchSubmissionResult> {
   const { actor } = context;
 
   return runInTransaction(context, async (unitOfWork) => {
@@ -55,11 +55,11 @@ function assertSubmittable({ id, fullName, portraitId, disabledAt }: EmployeeRow
   }
 }
 
-/** A crew causes one notification per admin, not one per employee. */
+/** A batch causes one notification per admin, not one per employee. */
 async function notifyFacilityAdmins(
   unitOfWork: UnitOfWork,
   actor: VendorAdminActor,
-  { facilityId, employeeIds }: CrewSubmission,
+  { facilityId, employeeIds }: BatchSubmission,
 ): Promise<void> {
   const { transaction } = unitOfWork;
   const [firstEmployeeId] = employeeIds;

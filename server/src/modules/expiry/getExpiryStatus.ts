@@ -1,9 +1,9 @@
 import type { QueryExecutor } from "../../db/client.js";
 import type { RequestContext } from "../../dependencies.js";
 import type { EmployeeActor, VendorActor } from "../auth/actor.js";
+import { selectSubmittedFacilityIds } from "../employees/submissionQueries.js";
 import { selectVendorLocks } from "../lockout/queries.js";
 import { listExpiryWarnings } from "./listExpiryWarnings.js";
-import { selectSubmittedFacilityIds } from "./queries.js";
 import type { ExpiryStatus, VendorLock } from "./schemas.js";
 
 const MAX_WARNING_COUNT = 100;

@@ -33,17 +33,6 @@ export function selectAllFacilities(executor: QueryExecutor): Promise<FacilityRo
   return executor.select().from(facilities);
 }
 
-export async function selectSubmittedFacilityIds(
-  executor: QueryExecutor,
-  employeeId: string,
-): Promise<string[]> {
-  const rows = await executor
-    .select()
-    .from(facilityEmployees)
-    .where(eq(facilityEmployees.employeeId, employeeId));
-  return rows.map(({ facilityId }) => facilityId);
-}
-
 /** The documents that expired before `today` and whose review at the facility does not say so yet. */
 export function selectOverdueDocuments(
   executor: QueryExecutor,

@@ -1,6 +1,6 @@
 import type { Locale } from "../../db/schema/users.js";
 
-export interface TimeZone {
+interface TimeZone {
   id: string;
   city: string;
   name: string;

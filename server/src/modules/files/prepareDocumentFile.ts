@@ -9,7 +9,7 @@ const MAX_IMAGE_SIDE_PX = 4000;
 const MAX_BASE_NAME_LENGTH = 100;
 const EXTENSIONS = { "image/jpeg": "jpg", "image/png": "png", "application/pdf": "pdf" };
 
-export interface DocumentFile {
+interface DocumentFile {
   content: Buffer;
   fileName: string;
   mimeType: string;

@@ -1,6 +1,7 @@
 import type { Page } from "../../db/pagination.js";
 import type { RequestContext } from "../../dependencies.js";
-import { assertVendorVisible, countGroupMembers, selectGroupPage } from "./queries.js";
+import { assertVendorVisible } from "../vendors/vendorScope.js";
+import { countGroupMembers, selectGroupPage } from "./queries.js";
 import type { Group, GroupQuery } from "./schemas.js";
 
 export async function listGroups(

@@ -1,5 +1,4 @@
-import { and, count, eq, inArray, isNull, type SQL, sql } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { and, count, eq, inArray, isNull } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import { isConstraintViolation } from "../../db/isConstraintViolation.js";
@@ -10,35 +9,14 @@ import {
   type Page,
   type PageOrder,
 } from "../../db/pagination.js";
-import { facilityVendors } from "../../db/schema/approvals.js";
 import { employees, type GroupRow, groups } from "../../db/schema/employees.js";
-import { vendors } from "../../db/schema/vendors.js";
 import { ConflictError, NotFoundError } from "../../errors.js";
-import { type Actor, isFacilityActor } from "../auth/actor.js";
+import type { Actor } from "../auth/actor.js";
 import { buildEmployeeScope } from "../employees/conditions.js";
+import { buildVendorScope } from "../vendors/vendorScope.js";
 import type { GroupQuery } from "./schemas.js";
 
 const GROUP_ORDER: PageOrder = { sortColumn: groups.name, idColumn: groups.id, direction: "asc" };
-
-/** Restricts `vendorIdColumn` to the actor's own vendor, or to those linked to its facility. */
-function buildVendorScope(actor: Actor, vendorIdColumn: PgColumn): SQL {
-  if (!isFacilityActor(actor)) return eq(vendorIdColumn, actor.vendorId);
-  const isLinked = and(
-    eq(facilityVendors.facilityId, actor.facilityId),
-    eq(facilityVendors.vendorId, vendorIdColumn),
-  );
-  return sql`exists (select from ${facilityVendors} where ${isLinked})`;
-}
-
-export async function assertVendorVisible(
-  executor: QueryExecutor,
-  actor: Actor,
-  vendorId: string,
-): Promise<void> {
-  const condition = and(eq(vendors.id, vendorId), buildVendorScope(actor, vendors.id));
-  const vendorCount = await executor.$count(vendors, condition);
-  if (vendorCount === 0) throw new NotFoundError("Vendor", vendorId);
-}
 
 export async function selectGroupPage(
   executor: QueryExecutor,

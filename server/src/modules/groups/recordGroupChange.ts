@@ -1,5 +1,3 @@
-import { eq } from "drizzle-orm";
-import { facilityVendors } from "../../db/schema/approvals.js";
 import type { GroupRow } from "../../db/schema/employees.js";
 import type { UnitOfWork } from "../../db/unitOfWork.js";
 import {
@@ -9,6 +7,7 @@ import {
 } from "../../gateways/realtime/rooms.js";
 import { type AuditEventInput, recordAuditEvent } from "../audit/recordAuditEvent.js";
 import type { VendorAdminActor } from "../auth/actor.js";
+import { selectLinkedFacilityIds } from "../vendors/profileQueries.js";
 
 /** Audits a change to a group, and emits it to the vendor and the facilities that it has joined. */
 export async function recordGroupChange(
@@ -24,17 +23,14 @@ export async function recordGroupChange(
     subjectName: group.name,
   });
 
-  const links = await unitOfWork.transaction
-    .select({ facilityId: facilityVendors.facilityId })
-    .from(facilityVendors)
-    .where(eq(facilityVendors.vendorId, group.vendorId));
+  const facilityIds = await selectLinkedFacilityIds(unitOfWork.transaction, group.vendorId);
   unitOfWork.emitAfterCommit({
     entityType: "group",
     entityId: group.id,
     rooms: [
       getVendorAdminRoom(group.vendorId),
       getVendorEmployeeRoom(group.vendorId),
-      ...links.map(({ facilityId }) => getFacilityStaffRoom(facilityId)),
+      ...facilityIds.map(getFacilityStaffRoom),
     ],
   });
 }

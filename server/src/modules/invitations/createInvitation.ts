@@ -4,6 +4,7 @@ import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import { ConflictError, ForbiddenError, InvalidFieldError } from "../../errors.js";
 import type { VendorAdminActor } from "../auth/actor.js";
+import { lockEmployeeByEmail } from "../employees/enrollmentQueries.js";
 import { assertNotStaffMember, assertOwnLocations } from "../staff/assertions.js";
 import {
   getManagedOrganization,
@@ -12,7 +13,6 @@ import {
   type Organization,
   type OrganizationAdmin,
 } from "../staff/organization.js";
-import { lockEmployeeByEmail } from "../vendors/enrollmentQueries.js";
 import { inviteEmployees } from "./employeeInvitations.js";
 import { deleteStaffInvitation } from "./queries.js";
 import { recordInvitationChange } from "./recordInvitationChange.js";

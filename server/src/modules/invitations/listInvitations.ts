@@ -1,8 +1,8 @@
 import type { Page } from "../../db/pagination.js";
 import type { RequestContext } from "../../dependencies.js";
 import { NotFoundError } from "../../errors.js";
+import { hasEmployee } from "../employees/enrollmentQueries.js";
 import { getManagedOrganization, type OrganizationAdmin } from "../staff/organization.js";
-import { hasEmployee } from "../vendors/enrollmentQueries.js";
 import { selectInvitationPage } from "./queries.js";
 import type { Invitation, InvitationQuery } from "./schemas.js";
 

@@ -12,7 +12,7 @@ import { insertInvitations } from "./queries.js";
 
 const INVITATION_LIFETIME_DAYS = 14;
 
-export interface Invitee {
+interface Invitee {
   email: string;
   role: Role;
   locationIds?: string[];

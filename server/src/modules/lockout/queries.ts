@@ -31,7 +31,7 @@ export interface LapsedDocument extends Pick<DocumentRow, "id" | "vendorId" | "o
   facilityId: string;
 }
 
-export interface VendorLockRow {
+interface VendorLockRow {
   facilityId: string;
   facilityName: string;
   document: DocumentSummary;

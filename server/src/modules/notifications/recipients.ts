@@ -10,7 +10,7 @@ export interface Recipient {
   membershipId: string;
 }
 
-export interface StaffRecipient extends Recipient {
+interface StaffRecipient extends Recipient {
   role: FacilityRole;
 }
 

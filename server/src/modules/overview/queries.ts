@@ -38,7 +38,7 @@ export async function sampleOnSiteCounts(
 ): Promise<Overview["onSiteByHour"]> {
   const earliestTime = new Date(Math.min(...times.map((time) => time.getTime())));
   const countExpressions = times.map((time) => {
-    const isOnSite = and(lte(visits.decidedAt, time), buildStayCondition(time));
+    const isOnSite = and(lte(visits.decidedAt, time), buildNotEndedCondition(time));
     return sql`count(*) filter (where ${isOnSite})`;
   });
 
@@ -46,7 +46,7 @@ export async function sampleOnSiteCounts(
     await executor
       .select({ counts: sql<number[]>`array[${sql.join(countExpressions, sql`, `)}]::integer[]` })
       .from(visits)
-      .where(and(buildVisitScope(actor), buildStayCondition(earliestTime))),
+      .where(and(buildVisitScope(actor), buildNotEndedCondition(earliestTime))),
   );
   return times.map((time, index) => ({ time, count: counts[index] ?? 0 }));
 }
@@ -72,7 +72,7 @@ export function countAlarms(
   );
 }
 
-/** Selects the granted visits whose stay had not ended at `time`. */
-function buildStayCondition(time: Date): SQL | undefined {
+/** Selects the granted visits that had not ended at `time`. */
+function buildNotEndedCondition(time: Date): SQL | undefined {
   return or(eq(visits.state, "granted"), gt(visits.checkOutAt, time));
 }

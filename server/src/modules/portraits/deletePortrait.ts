@@ -7,6 +7,7 @@ import { recordEmployeeChange } from "../employees/recordEmployeeChange.js";
 import { resetApprovals } from "../employees/resetApprovals.js";
 import type { Employee } from "../employees/schemas.js";
 import { enqueueFileDeletion } from "../files/enqueueFileDeletion.js";
+import { listPortraitPaths } from "./listPortraitPaths.js";
 import { deleteUnusedPortraits } from "./queries.js";
 
 /** Leaves the employee without a portrait. A visit keeps the one that was shown at the desk. */
@@ -26,7 +27,7 @@ export async function deletePortrait(
     await resetApprovals(unitOfWork, actor, employeeId);
 
     const portraits = await deleteUnusedPortraits(transaction, employeeId);
-    const filePaths = portraits.flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath]);
+    const filePaths = portraits.flatMap(listPortraitPaths);
     await enqueueFileDeletion(transaction, filePaths);
   });
   return getEmployee(context, employeeId);

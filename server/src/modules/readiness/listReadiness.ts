@@ -8,7 +8,7 @@ import { selectVendorFacilities } from "../vendors/queries.js";
 import type { VendorFacility } from "../vendors/schemas.js";
 import { canEnterNow, evaluateReadiness } from "./evaluateReadiness.js";
 import { loadDayFacts } from "./loadDayFacts.js";
-import { buildSubmittedCondition } from "./queries.js";
+import { buildReadinessScope } from "./queries.js";
 import type { Readiness, ReadinessQuery } from "./schemas.js";
 
 /** One item per employee and facility. `limit` counts employees, so a page never splits one. */
@@ -62,7 +62,7 @@ async function listEmployeeIds(
   // Throws NotFoundError for an employeeId that the actor may not see.
   if (query.employeeId) await getEmployeeRow(database, actor, query.employeeId);
 
-  const condition = buildSubmittedCondition(database, {
+  const condition = buildReadinessScope({
     vendorId: actor.vendorId,
     facilityId: query.facilityId,
     employeeId: actor.role === "employee" ? actor.employeeId : query.employeeId,

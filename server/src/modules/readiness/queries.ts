@@ -1,13 +1,14 @@
-import { and, eq, exists, inArray, isNull, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
-import { documentReviews, facilityEmployees } from "../../db/schema/approvals.js";
+import { documentReviews } from "../../db/schema/approvals.js";
 import { documents } from "../../db/schema/documents.js";
 import { employees } from "../../db/schema/employees.js";
 import { type LocationRow, locations } from "../../db/schema/locations.js";
 import { accessWindows } from "../../db/schema/schedule.js";
 import type { DocumentFact, WindowFact } from "../access/AccessFacts.js";
+import { buildSubmissionCondition } from "../employees/conditions.js";
 
-export interface EmployeeFilter {
+interface EmployeeFilter {
   vendorId: string;
   facilityId?: string;
   employeeId?: string;
@@ -22,23 +23,15 @@ export type ActiveLocation = Pick<LocationRow, "id" | "facilityId" | "name">;
 export type WindowExtent = Pick<WindowFact, "locationId" | "toDate">;
 
 /** The vendor's submitted employees. A disabled one matches only when `employeeId` names it. */
-export function buildSubmittedCondition(
-  executor: QueryExecutor,
-  { vendorId, facilityId, employeeId }: EmployeeFilter,
-): SQL | undefined {
-  const submissions = executor
-    .select()
-    .from(facilityEmployees)
-    .where(
-      and(
-        eq(facilityEmployees.employeeId, employees.id),
-        facilityId ? eq(facilityEmployees.facilityId, facilityId) : undefined,
-      ),
-    );
+export function buildReadinessScope({
+  vendorId,
+  facilityId,
+  employeeId,
+}: EmployeeFilter): SQL | undefined {
   return and(
     eq(employees.vendorId, vendorId),
     employeeId ? eq(employees.id, employeeId) : isNull(employees.disabledAt),
-    exists(submissions),
+    buildSubmissionCondition({ facilityId }),
   );
 }
 
@@ -49,7 +42,7 @@ export async function selectSubmittedEmployeeIds(
   const rows = await executor
     .select({ id: employees.id })
     .from(employees)
-    .where(buildSubmittedCondition(executor, filter));
+    .where(buildReadinessScope(filter));
   return rows.map(({ id }) => id);
 }
 

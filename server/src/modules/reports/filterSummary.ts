@@ -10,7 +10,7 @@ interface NamedRecord {
   name: string;
 }
 
-export interface FilterRecords {
+interface FilterRecords {
   vendors: NamedRecord[];
   locations: NamedRecord[];
 }

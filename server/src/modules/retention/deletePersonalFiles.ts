@@ -8,6 +8,7 @@ import {
 import type { UserActor } from "../auth/actor.js";
 import { recordEmployeeChange } from "../employees/recordEmployeeChange.js";
 import { enqueueFileDeletion } from "../files/enqueueFileDeletion.js";
+import { listPortraitPaths } from "../portraits/listPortraitPaths.js";
 import { deleteAllDocuments, deleteAllPortraits, deleteAllSubmissions } from "./queries.js";
 
 /** Deletes the portraits and documents, and the submissions too, which require a portrait. */
@@ -21,7 +22,7 @@ export async function deletePersonalFiles(
   const portraits = await deleteAllPortraits(transaction, employee.id);
   const documents = await deleteAllDocuments(transaction, employee.id);
   await enqueueFileDeletion(transaction, [
-    ...portraits.flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath]),
+    ...portraits.flatMap(listPortraitPaths),
     ...documents.map(({ filePath }) => filePath),
   ]);
 

@@ -5,8 +5,8 @@ import { emitAccountChange } from "../account/emitAccountChange.js";
 import type { UserActor } from "../auth/actor.js";
 import { insertVendorUser } from "../staff/queries.js";
 import { insertVendor } from "./profileQueries.js";
-import type { NewVendor, VendorProfile } from "./profileSchemas.js";
 import { recordProfileChange } from "./recordProfileChange.js";
+import type { NewVendor, VendorProfile } from "./schemas.js";
 
 export function createVendor(
   context: RequestContext<UserActor>,

@@ -3,12 +3,8 @@ import type { RequestContext } from "../../dependencies.js";
 import { NotFoundError } from "../../errors.js";
 import type { AdminActor, VendorAdminActor } from "../auth/actor.js";
 import { selectVendorLocks } from "../lockout/queries.js";
-import {
-  countEmployeesAndGroups,
-  getLinkedVendorRow,
-  getVendorRow,
-  selectVendorFacilities,
-} from "./queries.js";
+import { getVendorRow } from "./profileQueries.js";
+import { countEmployeesAndGroups, getLinkedVendorRow, selectVendorFacilities } from "./queries.js";
 import type { Vendor } from "./schemas.js";
 
 export async function getVendor(

@@ -1,15 +1,15 @@
 import { runInTransaction } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import type { EmployeeActor, UserActor } from "../auth/actor.js";
+import { findOrInsertEmployee } from "../employees/enrollmentQueries.js";
 import { getEmployee } from "../employees/getEmployee.js";
 import type { Employee } from "../employees/schemas.js";
 import { revokeEmployeeInvitations } from "../invitations/employeeInvitations.js";
 import { resolveInviteCode } from "../invitations/inviteCodes.js";
 import { lockOrganization } from "../staff/organization.js";
-import { findOrInsertEmployee } from "./enrollmentQueries.js";
 import { linkEmployeeAccount } from "./linkEmployeeAccount.js";
 import { findVendorByInviteCode } from "./profileQueries.js";
-import type { VendorJoin } from "./profileSchemas.js";
+import type { VendorJoin } from "./schemas.js";
 
 /** A claimed record keeps its enrolled name: changing it would reset the facilities' approvals. */
 export async function joinVendor(

@@ -5,7 +5,7 @@ import { emitAccountChange } from "../account/emitAccountChange.js";
 import { updateUserRow } from "../account/queries.js";
 import { recordAuditEvent } from "../audit/recordAuditEvent.js";
 import type { UserActor } from "../auth/actor.js";
-import { updateEmployeeUser } from "./enrollmentQueries.js";
+import { updateEmployeeRow } from "../employees/queries.js";
 
 /** Makes the employee record a membership of `actor`. A user without a name takes the record's. */
 export async function linkEmployeeAccount(
@@ -14,7 +14,7 @@ export async function linkEmployeeAccount(
   employee: EmployeeRow,
 ): Promise<void> {
   const { transaction } = unitOfWork;
-  await updateEmployeeUser(transaction, employee.id, actor.userId);
+  await updateEmployeeRow(transaction, employee.id, { userId: actor.userId });
   if (!actor.fullName)
     await updateUserRow(transaction, actor.userId, { fullName: employee.fullName });
 

@@ -6,13 +6,17 @@ import { type VendorRow, vendors } from "../../db/schema/vendors.js";
 import { NotFoundError } from "../../errors.js";
 import type { VendorAdminActor } from "../auth/actor.js";
 
+export async function getVendorRow(executor: QueryExecutor, vendorId: string): Promise<VendorRow> {
+  return getSingleRow(await executor.select().from(vendors).where(eq(vendors.id, vendorId)));
+}
+
 export async function getOwnVendorRow(
   executor: QueryExecutor,
   actor: VendorAdminActor,
   vendorId: string,
 ): Promise<VendorRow> {
   if (vendorId !== actor.vendorId) throw new NotFoundError("Vendor", vendorId);
-  return getSingleRow(await executor.select().from(vendors).where(eq(vendors.id, vendorId)));
+  return getVendorRow(executor, vendorId);
 }
 
 export async function findVendorByInviteCode(

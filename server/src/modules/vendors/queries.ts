@@ -1,4 +1,4 @@
-import { and, count, countDistinct, eq, exists, isNull, type SQL } from "drizzle-orm";
+import { and, count, countDistinct, eq, isNull } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import {
@@ -8,16 +8,13 @@ import {
   type Page,
   type PageOrder,
 } from "../../db/pagination.js";
-import {
-  facilityEmployees,
-  type FacilityVendorRow,
-  facilityVendors,
-} from "../../db/schema/approvals.js";
+import { type FacilityVendorRow, facilityVendors } from "../../db/schema/approvals.js";
 import { employees } from "../../db/schema/employees.js";
 import { facilities } from "../../db/schema/facilities.js";
 import { type VendorRow, vendors } from "../../db/schema/vendors.js";
 import { NotFoundError } from "../../errors.js";
 import type { PageQuery } from "../../schemas.js";
+import { buildSubmissionCondition } from "../employees/conditions.js";
 import type { Vendor, VendorFacility, VendorSummary } from "./schemas.js";
 
 const VENDOR_ORDER: PageOrder = {
@@ -28,10 +25,6 @@ const VENDOR_ORDER: PageOrder = {
 
 type LinkedVendorRow = Pick<VendorRow, "id" | "name" | "contactEmail"> &
   Pick<FacilityVendorRow, "status" | "reason">;
-
-export async function getVendorRow(executor: QueryExecutor, vendorId: string): Promise<VendorRow> {
-  return getSingleRow(await executor.select().from(vendors).where(eq(vendors.id, vendorId)));
-}
 
 /** Throws NotFoundError unless the vendor has joined the facility. */
 export async function getLinkedVendorRow(
@@ -69,7 +62,7 @@ export async function selectVendorPage(
         and(
           eq(employees.vendorId, vendors.id),
           isNull(employees.disabledAt),
-          buildSubmittedCondition(executor, facilityId),
+          buildSubmissionCondition({ facilityId }),
         ),
       ),
     })
@@ -117,21 +110,7 @@ export async function countEmployeesAndGroups(
         and(
           eq(employees.vendorId, vendorId),
           isNull(employees.disabledAt),
-          facilityId ? buildSubmittedCondition(executor, facilityId) : undefined,
-        ),
-      ),
-  );
-}
-
-function buildSubmittedCondition(executor: QueryExecutor, facilityId: string): SQL {
-  return exists(
-    executor
-      .select()
-      .from(facilityEmployees)
-      .where(
-        and(
-          eq(facilityEmployees.facilityId, facilityId),
-          eq(facilityEmployees.employeeId, employees.id),
+          facilityId ? buildSubmissionCondition({ facilityId }) : undefined,
         ),
       ),
   );

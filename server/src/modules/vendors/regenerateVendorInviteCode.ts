@@ -3,8 +3,8 @@ import type { RequestContext } from "../../dependencies.js";
 import { generateInviteCode } from "../../utils/secrets.js";
 import type { VendorAdminActor } from "../auth/actor.js";
 import { getOwnVendorRow, updateVendorRow } from "./profileQueries.js";
-import type { VendorProfile } from "./profileSchemas.js";
 import { recordProfileChange } from "./recordProfileChange.js";
+import type { VendorProfile } from "./schemas.js";
 
 export function regenerateVendorInviteCode(
   context: RequestContext<VendorAdminActor>,

@@ -6,14 +6,15 @@ import { createVendor } from "./createVendor.js";
 import { getVendor } from "./getVendor.js";
 import { joinVendor } from "./joinVendor.js";
 import { listVendors } from "./listVendors.js";
+import { regenerateVendorInviteCode } from "./regenerateVendorInviteCode.js";
 import {
   newVendorSchema,
   vendorChangesSchema,
   vendorJoinSchema,
   vendorProfileSchema,
-} from "./profileSchemas.js";
-import { regenerateVendorInviteCode } from "./regenerateVendorInviteCode.js";
-import { vendorSchema, vendorSummarySchema } from "./schemas.js";
+  vendorSchema,
+  vendorSummarySchema,
+} from "./schemas.js";
 import { updateVendor } from "./updateVendor.js";
 
 export const vendorRouter = Router();

@@ -1,11 +1,10 @@
 import { z } from "zod";
 import { facilityVendorStatusEnum } from "../../db/schema/approvals.js";
-import { idSchema } from "../../schemas.js";
+import { emailSchema, idSchema, nameSchema } from "../../schemas.js";
 import { vendorLockSchema } from "../expiry/schemas.js";
+import { inviteCodeSchema } from "../invitations/inviteCodes.js";
 
-export const vendorStatusSchema = z
-  .enum(facilityVendorStatusEnum.enumValues)
-  .meta({ id: "VendorStatus" });
+const vendorStatusSchema = z.enum(facilityVendorStatusEnum.enumValues).meta({ id: "VendorStatus" });
 
 const employeeCountSchema = z
   .int()
@@ -42,6 +41,20 @@ export const vendorSchema = z
   })
   .meta({ id: "Vendor" });
 
+export const vendorProfileSchema = z
+  .object({ id: idSchema, name: z.string(), contactEmail: z.string(), inviteCode: z.string() })
+  .meta({ id: "VendorProfile" });
+
+export const newVendorSchema = z.object({ name: nameSchema, contactEmail: emailSchema });
+
+export const vendorChangesSchema = newVendorSchema.partial();
+
+export const vendorJoinSchema = z.object({ inviteCode: inviteCodeSchema, fullName: nameSchema });
+
 export type VendorFacility = z.infer<typeof vendorFacilitySchema>;
 export type VendorSummary = z.infer<typeof vendorSummarySchema>;
 export type Vendor = z.infer<typeof vendorSchema>;
+export type VendorProfile = z.infer<typeof vendorProfileSchema>;
+export type NewVendor = z.infer<typeof newVendorSchema>;
+export type VendorChanges = z.infer<typeof vendorChangesSchema>;
+export type VendorJoin = z.infer<typeof vendorJoinSchema>;

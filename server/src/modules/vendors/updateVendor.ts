@@ -5,8 +5,8 @@ import { listChangedFields } from "../../utils/listChangedFields.js";
 import { emitMemberAccountChanges } from "../account/emitAccountChange.js";
 import type { VendorAdminActor } from "../auth/actor.js";
 import { getOwnVendorRow, selectLinkedFacilityIds, updateVendorRow } from "./profileQueries.js";
-import type { VendorChanges, VendorProfile } from "./profileSchemas.js";
 import { recordProfileChange } from "./recordProfileChange.js";
+import type { VendorChanges, VendorProfile } from "./schemas.js";
 
 export function updateVendor(
   context: RequestContext<VendorAdminActor>,

@@ -22,7 +22,7 @@ import { assignmentSchema } from "../bookings/schemas.js";
 /** The capacity of the largest QR code, so that any scanned code is valid input. */
 const MAX_QR_TEXT_LENGTH = 7089;
 
-export const visitStateSchema = z.enum(visitStateEnum.enumValues).meta({ id: "VisitState" });
+const visitStateSchema = z.enum(visitStateEnum.enumValues).meta({ id: "VisitState" });
 const denyReasonCodeSchema = z.enum(denyReasonCodeEnum.enumValues).meta({ id: "DenyReasonCode" });
 const cancelReasonSchema = z.enum(cancelReasonEnum.enumValues).meta({ id: "CancelReason" });
 const proximitySchema = z.enum(proximityEnum.enumValues).meta({ id: "Proximity" });

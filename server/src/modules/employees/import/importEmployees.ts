@@ -1,3 +1,4 @@
+import type { GroupRow } from "../../../db/schema/employees.js";
 import { runInTransaction, type UnitOfWork } from "../../../db/unitOfWork.js";
 import type { RequestContext } from "../../../dependencies.js";
 import { InvalidInputError } from "../../../errors.js";
@@ -6,9 +7,11 @@ import { recordAuditEvent } from "../../audit/recordAuditEvent.js";
 import type { VendorAdminActor } from "../../auth/actor.js";
 import { insertGroups } from "../../groups/queries.js";
 import { inviteEmployees } from "../../invitations/employeeInvitations.js";
+import { lockOrganization } from "../../staff/organization.js";
+import { getVendorRow } from "../../vendors/profileQueries.js";
 import { insertEmployees } from "../queries.js";
 import { buildNameKey, indexGroups, planImport } from "./planImport.js";
-import { lockRoster, type Roster } from "./queries.js";
+import { selectExistingRecords } from "./queries.js";
 import { readEmployeeFile } from "./readEmployeeFile.js";
 import type { ImportInput, ImportResult } from "./schemas.js";
 
@@ -21,12 +24,14 @@ export async function importEmployees(
   const records = await readEmployeeFile(file.content);
 
   return runInTransaction(context, async (unitOfWork) => {
-    const roster = await lockRoster(unitOfWork.transaction, actor.vendorId);
-    const plan = planImport(records, roster.employees, roster.groups);
+    // Without the lock, concurrent imports of one file would both find its rows new.
+    await lockOrganization(unitOfWork.transaction, { kind: "vendor", id: actor.vendorId });
+    const existingRecords = await selectExistingRecords(unitOfWork.transaction, actor.vendorId);
+    const plan = planImport(records, existingRecords.employees, existingRecords.groups);
     if (dryRun) return plan;
 
     assertValidRows(plan);
-    if (plan.newCount > 0) await saveNewRows(unitOfWork, actor, roster, plan);
+    if (plan.newCount > 0) await saveNewRows(unitOfWork, actor, existingRecords.groups, plan);
     return plan;
   });
 }
@@ -45,7 +50,7 @@ function assertValidRows({ rows, invalidCount }: ImportResult): void {
 async function saveNewRows(
   unitOfWork: UnitOfWork,
   actor: VendorAdminActor,
-  roster: Roster,
+  existingGroups: GroupRow[],
   { rows, newGroupNames }: ImportResult,
 ): Promise<void> {
   const { transaction, currentTime } = unitOfWork;
@@ -53,7 +58,7 @@ async function saveNewRows(
 
   const groupValues = newGroupNames.map((name) => ({ vendorId, name }));
   const newGroups = groupValues.length > 0 ? await insertGroups(transaction, groupValues) : [];
-  const groupsByKey = indexGroups([...roster.groups, ...newGroups]);
+  const groupsByKey = indexGroups([...existingGroups, ...newGroups]);
 
   const employeeValues = rows
     .filter(({ status }) => status === "new")
@@ -67,11 +72,12 @@ async function saveNewRows(
   const employees = await insertEmployees(transaction, employeeValues);
   await inviteEmployees(unitOfWork, actor, employees);
 
+  const vendor = await getVendorRow(transaction, vendorId);
   await recordAuditEvent(unitOfWork, actor, {
     action: "employee.import",
     facilityId: null,
     subjectId: vendorId,
-    subjectName: roster.vendorName,
+    subjectName: vendor.name,
     details: { recordCount: employees.length },
   });
   unitOfWork.emitAfterCommit({

@@ -91,14 +91,14 @@ function findEnrolledRecords(
     );
   }
 
-  function claimEmployee({ fullName, email }: EmployeeRecord): boolean {
+  function matchEmployee({ fullName, email }: EmployeeRecord): boolean {
     if (email && employeeEmails.has(email)) return true;
     const candidates = candidatesByName.get(buildNameKey(fullName)) ?? new Set();
     const match = [...candidates].find((candidate) => !email || !candidate.email);
     return match !== undefined && candidates.delete(match);
   }
 
-  return new Set(records.filter(claimEmployee));
+  return new Set(records.filter(matchEmployee));
 }
 
 /** Each new group once, in the spelling of its first row. */

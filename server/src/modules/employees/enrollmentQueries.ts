@@ -40,11 +40,3 @@ export async function findOrInsertEmployee(
     .returning();
   return getSingleRow(rows);
 }
-
-export async function updateEmployeeUser(
-  executor: QueryExecutor,
-  employeeId: string,
-  userId: string,
-): Promise<void> {
-  await executor.update(employees).set({ userId }).where(eq(employees.id, employeeId));
-}

@@ -1,0 +1,5 @@
+import type { PortraitRow } from "../../db/schema/employees.js";
+
+export function listPortraitPaths({ filePath, thumbnailPath }: PortraitRow): string[] {
+  return [filePath, thumbnailPath];
+}
