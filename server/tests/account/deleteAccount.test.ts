@@ -1,11 +1,12 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 import { facilityVendors } from "../../src/db/schema/approvals.js";
 import { documents } from "../../src/db/schema/documents.js";
 import { portraits } from "../../src/db/schema/employees.js";
 import { vendors } from "../../src/db/schema/vendors.js";
 import { visits } from "../../src/db/schema/visits.js";
 import { createTenantLockedByPhotoId } from "../support/fixtures/approvals.js";
-import { createEmployee } from "../support/fixtures/employees.js";
+import { uploadPhotoId } from "../support/fixtures/documents.js";
+import { createEmployee, uploadPortrait } from "../support/fixtures/employees.js";
 import { createFacility } from "../support/fixtures/facilities.js";
 import { endRollCall, markEntry, startRollCall } from "../support/fixtures/rollCalls.js";
 import { createTenant } from "../support/fixtures/tenant.js";
@@ -58,6 +59,20 @@ it("deletes the stored portrait and personal document", async () => {
 
   await expect(fileGateway.readFile(portrait.filePath)).rejects.toThrow();
   await expect(fileGateway.readFile(photoId.filePath)).rejects.toThrow();
+});
+
+it.each([
+  ["portrait", uploadPortrait],
+  ["document", uploadPhotoId],
+])("refuses a %s upload that was in progress during the deletion", async (_kind, uploadFile) => {
+  const { employee } = await createTenant();
+  vi.spyOn(fileGateway, "writeFile").mockImplementationOnce(async () => {
+    await employee.api.delete("/me").expect(204);
+  });
+
+  const response = await uploadFile(employee);
+
+  expect(response.status).toBe(404);
 });
 
 it("keeps the company's documents", async () => {

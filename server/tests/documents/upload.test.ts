@@ -3,7 +3,7 @@ import { expect, it, vi } from "vitest";
 import { documents } from "../../src/db/schema/documents.js";
 import { UnavailableError } from "../../src/errors.js";
 import { expectInvalidField } from "../support/expectInvalidField.js";
-import { uploadCertificate } from "../support/fixtures/documents.js";
+import { uploadCertificate, uploadPhotoId } from "../support/fixtures/documents.js";
 import { createEmployee } from "../support/fixtures/employees.js";
 import { SAMPLE_JPEG } from "../support/fixtures/images.js";
 import { fetchNotifications } from "../support/fixtures/notifications.js";
@@ -13,13 +13,6 @@ import { createVendor, joinSecondFacility } from "../support/fixtures/vendors.js
 import { listAuditEvents, listRows } from "../support/rows.js";
 import { connectSocket } from "../support/socketClient.js";
 import { fileGateway } from "../support/testServer.js";
-
-function uploadAsEmployee(employee, owner = { ownerType: "employee", ownerId: employee.id }) {
-  return employee.api
-    .post("/documents")
-    .field({ ...owner, type: "photo_id" })
-    .attach("file", SAMPLE_JPEG, "id.jpg");
-}
 
 it("submits an upload to the owner's only facility", async () => {
   const tenant = await createTenant();
@@ -67,7 +60,7 @@ it("accepts facilityIds as a repeated field", async () => {
 it("shares the upload of an unsubmitted employee with no facility", async () => {
   const { vendor } = await createTenant();
 
-  const response = await uploadAsEmployee(await createEmployee(vendor));
+  const response = await uploadPhotoId(await createEmployee(vendor));
 
   expect(response.body).toMatchObject({ status: null, reviews: [] });
 });
@@ -75,7 +68,7 @@ it("shares the upload of an unsubmitted employee with no facility", async () => 
 it("returns 404 when an employee uploads for the company", async () => {
   const { vendor, employee } = await createTenant();
 
-  const response = await uploadAsEmployee(employee, { ownerType: "vendor", ownerId: vendor.id });
+  const response = await uploadPhotoId(employee, { ownerType: "vendor", ownerId: vendor.id });
 
   expect(response.status).toBe(404);
 });

@@ -1,8 +1,7 @@
 import { expect, it } from "vitest";
 import { reviewEmployee } from "../support/fixtures/approvals.js";
-import { uploadCertificate } from "../support/fixtures/documents.js";
+import { uploadCertificate, uploadPhotoId } from "../support/fixtures/documents.js";
 import { uploadPortrait } from "../support/fixtures/employees.js";
-import { SAMPLE_JPEG } from "../support/fixtures/images.js";
 import { buildAccessWindowBody } from "../support/fixtures/schedule.js";
 import { createUser } from "../support/fixtures/users.js";
 import { grantVisit, scanLocation } from "../support/fixtures/visits.js";
@@ -46,11 +45,7 @@ async function registerEmployee({ inviteCode }) {
 async function submitCredentials(tenant) {
   const { facility, vendorAdmin, employee } = tenant;
   await uploadCertificate(tenant).expect(201);
-  await employee.api
-    .post("/documents")
-    .field({ ownerType: "employee", ownerId: employee.id, type: "photo_id" })
-    .attach("file", SAMPLE_JPEG, "id.jpg")
-    .expect(201);
+  await uploadPhotoId(employee).expect(201);
   await vendorAdmin.api
     .post(`/employees/${employee.id}/submit`)
     .send({ facilityId: facility.id })

@@ -4,6 +4,7 @@ import { runInTransaction, type UnitOfWork } from "../../db/unitOfWork.js";
 import type { RequestContext } from "../../dependencies.js";
 import { InvalidFieldError, NotFoundError } from "../../errors.js";
 import type { VendorActor } from "../auth/actor.js";
+import { lockEmployee } from "../employees/queries.js";
 import { commitPendingFile, writePendingFile } from "../files/pendingFiles.js";
 import { prepareDocumentFile } from "../files/prepareDocumentFile.js";
 import { getDocument } from "./getDocument.js";
@@ -37,6 +38,10 @@ export async function uploadDocument(
   await writePendingFile(context, filePath, content);
 
   await runInTransaction(context, async (unitOfWork) => {
+    // The lock keeps an upload in progress from outliving the deletion of its owner's account.
+    if (owner.ownerType === "employee") {
+      await lockEmployee(unitOfWork.transaction, actor, owner.ownerId);
+    }
     const document = await insertDocument(unitOfWork.transaction, {
       ...values,
       ...fileValues,

@@ -101,7 +101,10 @@ export async function lockEmployee(
   employeeId: string,
 ): Promise<EmployeeRow> {
   if (actor.role === "employee" && actor.employeeId === employeeId) {
-    return getSingleRow(await lockOwnEmployee(transaction, { employeeId }));
+    const employee = getSingleRow(await lockOwnEmployee(transaction, { employeeId }));
+    // The account may have been deleted or unlinked since the request was authenticated.
+    if (employee.userId !== actor.userId) throw new NotFoundError("Employee", employeeId);
+    return employee;
   }
   return getSingleRow(await lockEmployees(transaction, actor, [employeeId]));
 }
