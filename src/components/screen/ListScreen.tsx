@@ -8,6 +8,7 @@ import { spacing } from "../../theme/tokens";
 import { ErrorState } from "../states/ErrorState";
 import { OfflineBanner } from "../states/OfflineBanner";
 import { Skeleton, type SkeletonShape } from "../states/Skeleton";
+import { ListCell } from "./ListCell";
 import { useBottomPadding } from "./navigationInsets";
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
 import { useRefreshControl } from "./useRefreshControl";
@@ -51,6 +52,7 @@ export function ListScreen<Item extends { id: string }>({
         renderItem={({ item, index }) => (
           <View style={{ paddingBottom: rowGap }}>{renderItem(item, index)}</View>
         )}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineBanner query={list} />

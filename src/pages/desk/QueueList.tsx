@@ -3,6 +3,7 @@ import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Visit } from "../../api/generated";
+import { ListCell } from "../../components/screen/ListCell";
 import { useBottomPadding } from "../../components/screen/navigationInsets";
 import { useRefreshControl } from "../../components/screen/useRefreshControl";
 import { Section } from "../../components/Section";
@@ -58,6 +59,7 @@ export function QueueList({ queue, header }: QueueListProps): ReactElement {
       data={visits}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderRow(item, index)}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={[styles.item, styles.spaced]}>

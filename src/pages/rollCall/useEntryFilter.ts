@@ -1,5 +1,5 @@
 import Fuse from "fuse.js";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import type { MarkedEntry } from "../../components/rollCall/useMarkedEntries";
 
 const SEARCH_OPTIONS = {
@@ -25,7 +25,7 @@ export interface EntryFilter {
 export function useEntryFilter(entries: MarkedEntry[]): EntryFilter {
   const [searchText, setSearchText] = useState("");
   const [hiddenIds, setHiddenIds] = useState<Set<string>>();
-  const pattern = useDeferredValue(searchText.trim());
+  const pattern = searchText.trim();
   const matches = pattern
     ? new Fuse(entries, SEARCH_OPTIONS).search(pattern).map(({ item }) => item)
     : entries;

@@ -1,5 +1,5 @@
 import Fuse from "fuse.js";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import type { VendorSummary } from "../../api/generated";
 
 const SEARCH_OPTIONS = {
@@ -14,7 +14,8 @@ export function useVendorSearch(
   vendors: VendorSummary[] | undefined,
   searchText: string,
 ): VendorSummary[] | undefined {
-  const pattern = useDeferredValue(searchText.trim());
+  // Not deferred: FlashList changes its layouts while rendering, and throws if that is interrupted.
+  const pattern = searchText.trim();
   const searchIndex = useMemo(() => vendors && new Fuse(vendors, SEARCH_OPTIONS), [vendors]);
 
   return useMemo(
