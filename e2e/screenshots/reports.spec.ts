@@ -1,8 +1,8 @@
 import { pressButton, pressButtons } from "../support/buttons";
+import { capturePrintLayout } from "../support/capturePrintLayout";
 import { defineScenes } from "../support/defineScenes";
 import { API_URL } from "../support/environment";
 import { createNewAdmin } from "../support/newUsers";
-import { PAPER_CONTEXT, showPrintLayout } from "../support/showPrintLayout";
 import { createFacility } from "../support/tenant";
 
 const TALL_PHONE = { viewport: { width: 390, height: 1760 } };
@@ -137,10 +137,9 @@ defineScenes("reports", [
     prepare: pressButtons("Email"),
   },
   {
-    name: "print-layout",
+    name: "result-monthly",
     user: "admin",
     path: buildResultPath("Monthly hours"),
-    contextOptions: PAPER_CONTEXT,
-    prepare: showPrintLayout,
+    prepare: (page) => capturePrintLayout(page, "reports/result-monthly.printed"),
   },
 ]);

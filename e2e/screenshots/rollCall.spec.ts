@@ -1,8 +1,8 @@
 import { admitEmployee } from "../support/admitEmployee";
 import { pressButton, pressButtons } from "../support/buttons";
+import { capturePrintLayout } from "../support/capturePrintLayout";
 import { defineScenes } from "../support/defineScenes";
 import { createNewAdmin } from "../support/newUsers";
-import { PAPER_CONTEXT, showPrintLayout } from "../support/showPrintLayout";
 import { createTenant } from "../support/tenant";
 
 const HISTORY_PATH = "/live/roll-call-history";
@@ -37,13 +37,12 @@ async function createEvacuatedEmployee() {
 
 defineScenes("rollCall", [
   { name: "start-sheet", user: "security", path: "/live", prepare: pressButtons("Roll call") },
-  { name: "record", user: "admin", path: buildRecordPath, isMain: true },
   {
-    name: "printed-record",
+    name: "record",
     user: "admin",
     path: buildRecordPath,
-    prepare: showPrintLayout,
-    contextOptions: PAPER_CONTEXT,
+    prepare: (page) => capturePrintLayout(page, "rollCall/record.printed"),
+    isMain: true,
   },
   { name: "active", user: "security", path: buildActivePath, hasQuery: true, isMain: true },
   {

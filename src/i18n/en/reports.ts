@@ -22,6 +22,7 @@ export const reports = {
   allVendors: "All vendors",
   allLocations: "All locations",
   allOutcomes: "All outcomes",
+  outcomeFilter: "Outcome: {{outcomes}}",
   vendorCount: "{{total}} vendors",
   locationCount: "{{total}} locations",
   outcomes: {

@@ -33,6 +33,7 @@ export const reports: typeof english.reports = {
   allVendors: "Todos los proveedores",
   allLocations: "Todas las ubicaciones",
   allOutcomes: "Todos los resultados",
+  outcomeFilter: "Resultado: {{outcomes}}",
   vendorCount: "{{total}} proveedores",
   locationCount: "{{total}} ubicaciones",
   outcomes: {

@@ -16,7 +16,7 @@ it("shows a report's period and filters", async () => {
 
   await renderReports([buildSavedReport({ filterSummary })]);
 
-  expect(await screen.findByText("Weekly · Lobby · Denied")).toBeOnTheScreen();
+  expect(await screen.findByText("Weekly · Lobby · Outcome: Denied")).toBeOnTheScreen();
 });
 
 it.each([

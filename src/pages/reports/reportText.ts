@@ -5,12 +5,13 @@ import { joinDetails } from "../../utils/text";
 
 const MAX_LISTED_NAME_COUNT = 2;
 
-/** Names only the filters that are set, as in "Lobby · Let in". */
+/** Names only the filters that are set, as in "Lobby · Outcome: Let in". */
 export function describeFilters(summary: ReportFilterSummary): string {
+  const outcomes = summary.outcomes.map((key) => i18n.t(`reports.outcomes.${key}`)).join(", ");
   const filterText = joinDetails(
     describeVendors(summary.vendorNames),
     summary.locationNames && describeLocations(summary.locationNames),
-    summary.outcomes.map((outcome) => i18n.t(`reports.outcomes.${outcome}`)).join(", "),
+    outcomes && i18n.t("reports.outcomeFilter", { outcomes }),
   );
   return filterText || joinDetails(i18n.t("reports.allVendors"), i18n.t("reports.allLocations"));
 }

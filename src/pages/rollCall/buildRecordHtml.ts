@@ -13,9 +13,10 @@ const STYLES = `
   h1 { margin: 1mm 0 0; padding-bottom: 4mm; border-bottom: 2px solid ${lightPalette.accent}; font-size: 24pt; color: ${lightPalette.heading}; }
   h2 { margin: 7mm 0 2mm; font-size: 14pt; break-after: avoid; }
   p { margin: 1mm 0; }
-  table { width: 100%; border-collapse: collapse; font-size: 10pt; }
+  table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 10pt; }
   tr { break-inside: avoid; }
   th, td { padding: 2mm 2mm 2mm 0; border-bottom: 1px solid ${lightPalette.border}; text-align: left; overflow-wrap: anywhere; }
+  th:first-child, th:last-child { width: 28%; }
   th { color: ${lightPalette.textSecondary}; }
 `;
 

@@ -1,4 +1,4 @@
-import Logout from "iconsax-react-nativejs/dist/esm/Logout";
+import LogoutCurve from "iconsax-react-nativejs/dist/esm/LogoutCurve";
 import SecurityUser from "iconsax-react-nativejs/dist/esm/SecurityUser";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -41,7 +41,7 @@ function CheckOutButton({ visit }: { visit: Visit }): ReactElement {
 
   return (
     <>
-      <Button label={t("live.visit.checkOut")} trailingIcon={Logout} onPress={sheet.open} />
+      <Button label={t("live.visit.checkOut")} trailingIcon={LogoutCurve} onPress={sheet.open} />
       <ConfirmSheet
         control={sheet}
         title={t("live.visit.checkOutTitle", { name })}
