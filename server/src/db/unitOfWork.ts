@@ -3,6 +3,9 @@ import type { PoolClient } from "pg";
 import type { Dependencies } from "../dependencies.js";
 import type { EntityChange } from "../gateways/realtime/RealtimeGateway.js";
 import type { QueryExecutor } from "./client.js";
+import { isConcurrencyFailure } from "./isConcurrencyFailure.js";
+
+const MAX_ATTEMPT_COUNT = 3;
 
 export interface UnitOfWork {
   transaction: QueryExecutor;
@@ -13,8 +16,24 @@ export interface UnitOfWork {
 
 const executorsByClient = new WeakMap<PoolClient, QueryExecutor>();
 
-/** Commits a change together with its audit event, notifications and jobs, then emits its events. */
+/**
+ * Commits a change together with its audit event, notifications and jobs, then emits its events.
+ * After a concurrency failure `operation` runs again, so it must change nothing but the database.
+ */
 export async function runInTransaction<Result>(
+  dependencies: Dependencies,
+  operation: (unitOfWork: UnitOfWork) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptNumber = 1; ; attemptNumber += 1) {
+    try {
+      return await attemptTransaction(dependencies, operation);
+    } catch (error) {
+      if (attemptNumber === MAX_ATTEMPT_COUNT || !isConcurrencyFailure(error)) throw error;
+    }
+  }
+}
+
+async function attemptTransaction<Result>(
   { database, clock, realtimeGateway }: Dependencies,
   operation: (unitOfWork: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
