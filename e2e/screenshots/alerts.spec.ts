@@ -1,9 +1,15 @@
 import { defineScenes } from "../support/defineScenes";
-import { createVendor } from "../support/tenant";
+import { createNewVendorAdmin } from "../support/newUsers";
+import { createVendorWithTwoFacilities } from "../support/vendorWithTwoFacilities";
 
 defineScenes("alerts", [
   { name: "admin", user: "admin", path: "/live/alerts" },
-  { name: "vendor", user: "vendor", path: "/alerts", hasQuery: true, isMain: true },
-  { name: "employee", user: "employee", path: "/alerts" },
-  { name: "empty", user: async () => (await createVendor()).vendorAdmin, path: "/alerts" },
+  {
+    name: "vendor",
+    user: createVendorWithTwoFacilities,
+    path: "/alerts",
+    hasQuery: true,
+    isMain: true,
+  },
+  { name: "empty", user: createNewVendorAdmin, path: "/alerts" },
 ]);
