@@ -3,7 +3,7 @@ import type { QueryExecutor } from "../../../db/client.js";
 import { employees, type GroupRow, groups } from "../../../db/schema/employees.js";
 import type { EmployeeIdentity } from "./planImport.js";
 
-export interface ExistingRecords {
+interface ExistingRecords {
   employees: EmployeeIdentity[];
   groups: GroupRow[];
 }
