@@ -3,7 +3,7 @@ import CameraSlash from "iconsax-react-nativejs/dist/esm/CameraSlash";
 import ScanBarcode from "iconsax-react-nativejs/dist/esm/ScanBarcode";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import type { ScannerProps } from "../../services/ScannerProps";
 import { sizes, spacing } from "../../theme/tokens";
 import { Banner } from "../Banner";
@@ -39,37 +39,41 @@ export function CameraScanner({ isTorchOn, onScan }: ScannerProps): ReactElement
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.center}>
-        {isCameraActive && <Viewfinder />}
-        {(cameraAccess === "denied" || hasMountError) && (
+      {isCameraActive && (
+        <View style={styles.center}>
+          <Viewfinder />
+        </View>
+      )}
+      {(cameraAccess === "denied" || hasMountError) && (
+        <ScrollView contentContainerStyle={styles.center}>
           <View style={styles.illustration}>
             <IconTile icon={ScanBarcode} size={96} />
           </View>
-        )}
-        {cameraAccess === "denied" && (
-          <PermissionPrompt
-            icon={CameraSlash}
-            title={t("checkIn.scanner.permissionTitle")}
-            message={t("checkIn.scanner.permissionMessage")}
-          />
-        )}
-        {hasMountError && (
-          <Banner
-            tone="danger"
-            icon={CameraSlash}
-            title={t("checkIn.scanner.cameraErrorTitle")}
-            message={t("checkIn.scanner.cameraErrorMessage")}
-            action={{ label: t("common.tryAgain"), onPress: () => setHasMountError(false) }}
-          />
-        )}
-      </View>
+          {cameraAccess === "denied" && (
+            <PermissionPrompt
+              icon={CameraSlash}
+              title={t("checkIn.scanner.permissionTitle")}
+              message={t("checkIn.scanner.permissionMessage")}
+            />
+          )}
+          {hasMountError && (
+            <Banner
+              tone="danger"
+              icon={CameraSlash}
+              title={t("checkIn.scanner.cameraErrorTitle")}
+              message={t("checkIn.scanner.cameraErrorMessage")}
+              action={{ label: t("common.tryAgain"), onPress: () => setHasMountError(false) }}
+            />
+          )}
+        </ScrollView>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   center: {
-    flex: 1,
+    flexGrow: 1,
     alignSelf: "center",
     justifyContent: "center",
     width: "100%",

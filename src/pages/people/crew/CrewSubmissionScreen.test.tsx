@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { buildEmployee } from "../../../../dev/records/employees";
 import { buildPage } from "../../../../dev/records/page";
 import { buildOwnVendor, buildVendorFacility } from "../../../../dev/records/vendors";
