@@ -38,6 +38,15 @@ interface VendorLockRow {
   hasSubmittedRenewal: boolean;
 }
 
+export async function lockVendorLinks(transaction: QueryExecutor, scope: LockScope): Promise<void> {
+  await transaction
+    .select({ vendorId: facilityVendors.vendorId })
+    .from(facilityVendors)
+    .where(buildLinkScope(scope))
+    .orderBy(facilityVendors.facilityId, facilityVendors.vendorId)
+    .for("update");
+}
+
 /** The links in `scope` that are locked or can become locked. */
 export function selectLockableLinks(
   executor: QueryExecutor,
