@@ -250,7 +250,8 @@ CREATE TABLE "roll_calls" (
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"started_by_name" text NOT NULL,
 	"ended_at" timestamp (3) with time zone,
-	"ended_by_name" text
+	"ended_by_name" text,
+	"entry_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "access_windows" (
@@ -452,6 +453,7 @@ CREATE INDEX "saved_reports_facility_id_name_id_index" ON "saved_reports" USING 
 CREATE INDEX "saved_reports_owner_id_index" ON "saved_reports" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_call_entries_roll_call_id_employee_id_index" ON "roll_call_entries" USING btree ("roll_call_id","employee_id");--> statement-breakpoint
 CREATE INDEX "roll_call_entries_employee_id_index" ON "roll_call_entries" USING btree ("employee_id");--> statement-breakpoint
+CREATE INDEX "roll_call_entries_roll_call_id_index" ON "roll_call_entries" USING btree ("roll_call_id") WHERE not "roll_call_entries"."is_safe";--> statement-breakpoint
 CREATE INDEX "roll_call_entries_marked_by_name_index" ON "roll_call_entries" USING btree ("marked_by_name") WHERE "roll_call_entries"."marked_by_name" like '%@%';--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_calls_one_active_per_facility" ON "roll_calls" USING btree ("facility_id") WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "roll_calls_facility_id_started_at_id_index" ON "roll_calls" USING btree ("facility_id","started_at","id");--> statement-breakpoint

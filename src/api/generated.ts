@@ -2464,8 +2464,9 @@ export type ReviewCounts = {
   expiringCount: number;
 };
 export type QueuePosition = {
-  /** Starts at 1 */
+  /** Starts at 1; 100 means 100 or later */
   position: number;
+  /** 100 means 100 or more */
   itemCount: number;
   nextItem: {
     /** The document, vendor or employee ID, according to kind */

@@ -1,6 +1,6 @@
 import { auditEvents } from "../../src/db/schema/auditEvents.js";
 import { insertOnSiteEntries, updateEntryRow } from "../../src/modules/rollCalls/entryQueries.js";
-import { insertRollCall } from "../../src/modules/rollCalls/queries.js";
+import { insertRollCall, updateRollCallRow } from "../../src/modules/rollCalls/queries.js";
 import { addMilliseconds, MINUTE_MS } from "../../src/utils/durations.js";
 import { toDate } from "../../src/utils/zonedTime.js";
 import type { SeedContext } from "./SeedContext.js";
@@ -24,6 +24,7 @@ export async function seedRollCall(
   });
 
   const entries = await insertOnSiteEntries(transaction, rollCall);
+  await updateRollCallRow(transaction, rollCall.id, { entryCount: entries.length });
   for (const [index, { id }] of entries.slice(1).entries()) {
     await updateEntryRow(transaction, id, {
       isSafe: true,

@@ -13,6 +13,7 @@ import { joinDetails } from "../../utils/text";
 import { DocumentDecision } from "./DocumentDecision";
 import { DocumentFacts } from "./DocumentFacts";
 import { DocumentStatusBanner } from "./DocumentStatusBanner";
+import { formatQueuePosition } from "./formatQueuePosition";
 import type { ReviewParams } from "./useReviewNavigation";
 
 /** The share of the window's height that the viewer takes. */
@@ -42,7 +43,7 @@ export function DocumentReviewScreen({
       }
       subtitle={joinDetails(
         loadedDocument?.ownerName,
-        loadedContext?.queue && t("approvals.review.position", loadedContext.queue),
+        loadedContext?.queue && formatQueuePosition(t, loadedContext.queue),
       )}
       isFullWidth
       footer={!isWideLayout && decision}

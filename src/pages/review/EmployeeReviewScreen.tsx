@@ -13,6 +13,7 @@ import { SharedDocumentSection } from "../../components/vendors/SharedDocumentSe
 import { joinDetails } from "../../utils/text";
 import { EmployeeDecision } from "./EmployeeDecision";
 import { EmployeeStatusBanner } from "./EmployeeStatusBanner";
+import { formatQueuePosition } from "./formatQueuePosition";
 import { IdentityComparison } from "./IdentityComparison";
 import type { ReviewParams } from "./useReviewNavigation";
 
@@ -35,7 +36,7 @@ export function EmployeeReviewScreen({
       subtitle={joinDetails(
         loadedEmployee?.vendorName,
         loadedContext?.queue
-          ? t("approvals.review.position", loadedContext.queue)
+          ? formatQueuePosition(t, loadedContext.queue)
           : loadedEmployee?.groupName,
       )}
       footer={

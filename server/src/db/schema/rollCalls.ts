@@ -1,5 +1,14 @@
 import { sql } from "drizzle-orm";
-import { boolean, index, pgTable, text, timestamp, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { buildEmailNameIndex, INSTANT } from "./columns.js";
 import { employees } from "./employees.js";
 import { facilities } from "./facilities.js";
@@ -17,6 +26,8 @@ export const rollCalls = pgTable(
     startedByName: text().notNull(),
     endedAt: timestamp(INSTANT),
     endedByName: text(),
+    /** Stored, so that a list of roll calls need not count their entries. */
+    entryCount: integer().notNull().default(0),
   },
   (table) => [
     uniqueIndex("roll_calls_one_active_per_facility")
@@ -56,6 +67,9 @@ export const rollCallEntries = pgTable(
   (table) => [
     uniqueIndex().on(table.rollCallId, table.employeeId),
     index().on(table.employeeId),
+    index()
+      .on(table.rollCallId)
+      .where(sql`not ${table.isSafe}`),
     buildEmailNameIndex(table.markedByName),
   ],
 );

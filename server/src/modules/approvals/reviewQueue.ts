@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, ne, not, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { countUpToLimit } from "../../db/countUpToLimit.js";
 import {
@@ -14,6 +14,8 @@ import { vendors } from "../../db/schema/vendors.js";
 import type { PageQuery } from "../../schemas.js";
 import type { FacilityActor } from "../auth/actor.js";
 import type { QueuePosition, ReviewItem } from "./schemas.js";
+
+type QueueEntry = Pick<typeof reviewItems.$inferSelect, "id" | "kind" | "sortKey">;
 
 const QUEUE_ORDER: PageOrder = {
   sortColumn: reviewItems.sortKey,
@@ -47,10 +49,7 @@ export async function selectReviewItemPage(
 }
 
 export function countReviewItems(executor: QueryExecutor, actor: FacilityActor): Promise<number> {
-  return countUpToLimit(
-    executor,
-    executor.select({ id: reviewItems.id }).from(reviewItems).where(buildQueueScope(actor)),
-  );
+  return countItems(executor, buildQueueScope(actor));
 }
 
 /** The last item is followed by the first, so that a reviewer who starts midway reaches them all. */
@@ -59,16 +58,40 @@ export async function findQueuePosition(
   actor: FacilityActor,
   itemId: string,
 ): Promise<QueuePosition | null> {
-  const items = await executor
-    .select({ id: reviewItems.id, kind: reviewItems.kind })
-    .from(reviewItems)
-    .where(buildQueueScope(actor))
-    .orderBy(...buildOrderBy(QUEUE_ORDER));
+  const scope = buildQueueScope(actor);
+  const item = await findFirstItem(executor, and(scope, eq(reviewItems.id, itemId)));
+  if (!item) return null;
 
-  const index = items.findIndex(({ id }) => id === itemId);
-  if (index === -1) return null;
-  const nextItem = items[index + 1] ?? items.find(({ id }) => id !== itemId) ?? null;
-  return { position: index + 1, itemCount: items.length, nextItem };
+  const isLater = sql`((${reviewItems.sortKey}, ${reviewItems.id}) > (${item.sortKey}, ${item.id}))`;
+  const nextItem =
+    (await findFirstItem(executor, and(scope, isLater))) ??
+    (await findFirstItem(executor, and(scope, ne(reviewItems.id, itemId))));
+
+  return {
+    position: await countItems(executor, and(scope, not(isLater))),
+    itemCount: await countItems(executor, scope),
+    nextItem: nextItem ?? null,
+  };
+}
+
+async function findFirstItem(
+  executor: QueryExecutor,
+  condition: SQL | undefined,
+): Promise<QueueEntry | undefined> {
+  const [item] = await executor
+    .select({ id: reviewItems.id, kind: reviewItems.kind, sortKey: reviewItems.sortKey })
+    .from(reviewItems)
+    .where(condition)
+    .orderBy(...buildOrderBy(QUEUE_ORDER))
+    .limit(1);
+  return item;
+}
+
+function countItems(executor: QueryExecutor, condition: SQL | undefined): Promise<number> {
+  return countUpToLimit(
+    executor,
+    executor.select({ id: reviewItems.id }).from(reviewItems).where(condition),
+  );
 }
 
 /** Leaves out the actor's own employee record and personal documents. */

@@ -52,8 +52,8 @@ export const reviewCountsSchema = z
 
 const queuePositionSchema = z
   .object({
-    position: z.int().describe("Starts at 1"),
-    itemCount: z.int(),
+    position: z.int().describe(`Starts at 1; ${COUNT_LIMIT} means ${COUNT_LIMIT} or later`),
+    itemCount: limitedCountSchema,
     nextItem: reviewItemSchema.pick({ id: true, kind: true }).nullable(),
   })
   .meta({ id: "QueuePosition" });

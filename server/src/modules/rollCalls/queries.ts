@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNull, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, isNull, not, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { getSingleRow } from "../../db/getSingleRow.js";
 import {
@@ -77,16 +77,15 @@ function selectSummaries(
   limit: number,
 ): Promise<RollCallSummary[]> {
   const { startedAt, endedAt } = rollCalls;
-  const isOwnEntry = eq(rollCallEntries.rollCallId, rollCalls.id);
+  const unaccountedCount = executor.$count(
+    rollCallEntries,
+    and(eq(rollCallEntries.rollCallId, rollCalls.id), not(rollCallEntries.isSafe)),
+  );
   return executor
     .select({
       ...getTableColumns(rollCalls),
       durationSeconds: sql<number | null>`extract(epoch from ${endedAt} - ${startedAt})::integer`,
-      entryCount: executor.$count(rollCallEntries, isOwnEntry),
-      safeCount: executor.$count(
-        rollCallEntries,
-        and(isOwnEntry, eq(rollCallEntries.isSafe, true)),
-      ),
+      safeCount: sql<number>`(${rollCalls.entryCount} - ${unaccountedCount})::integer`,
     })
     .from(rollCalls)
     .where(and(eq(rollCalls.facilityId, facilityId), condition))

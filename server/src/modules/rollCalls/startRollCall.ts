@@ -9,7 +9,7 @@ import { selectEmployeeRecipients, selectStaffRecipients } from "../notification
 import { emitRollCallChange } from "./emitRollCallChange.js";
 import { insertOnSiteEntries } from "./entryQueries.js";
 import { getRollCall } from "./getRollCall.js";
-import { findActiveRollCall, insertRollCall, lockRollCalls } from "./queries.js";
+import { findActiveRollCall, insertRollCall, lockRollCalls, updateRollCallRow } from "./queries.js";
 import type { RollCall } from "./schemas.js";
 
 interface StartedRollCall {
@@ -38,6 +38,7 @@ export function startRollCall(context: RequestContext<FacilityActor>): Promise<R
       startedByName: getDisplayName(actor),
     });
     const entries = await insertOnSiteEntries(transaction, rollCall);
+    await updateRollCallRow(transaction, rollCall.id, { entryCount: entries.length });
     const employeeIds = entries.map(({ employeeId }) => employeeId);
     const { name: facilityName } = await getFacilityRow(transaction, facilityId);
 
