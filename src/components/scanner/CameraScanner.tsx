@@ -3,7 +3,7 @@ import CameraSlash from "iconsax-react-nativejs/dist/esm/CameraSlash";
 import ScanBarcode from "iconsax-react-nativejs/dist/esm/ScanBarcode";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ScannerProps } from "../../services/ScannerProps";
 import { sizes, spacing } from "../../theme/tokens";
 import { Banner } from "../Banner";
@@ -13,6 +13,8 @@ import { configureQrDecoder } from "./configureQrDecoder";
 import { useCameraAccess } from "./useCameraAccess";
 import { Viewfinder } from "./Viewfinder";
 
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
+
 configureQrDecoder();
 
 /** The camera's picture fills the parent; the viewfinder takes the parent's remaining height. */
@@ -20,6 +22,7 @@ export function CameraScanner({ isTorchOn, onScan }: ScannerProps): ReactElement
   const { t } = useTranslation();
   const cameraAccess = useCameraAccess();
   const [hasMountError, setHasMountError] = useState(false);
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const isCameraActive = cameraAccess === "granted" && !hasMountError;
 
   // In a browser, CameraView keeps calling the first `onBarcodeScanned` that it received.
@@ -46,9 +49,11 @@ export function CameraScanner({ isTorchOn, onScan }: ScannerProps): ReactElement
       )}
       {(cameraAccess === "denied" || hasMountError) && (
         <ScrollView contentContainerStyle={styles.center}>
-          <View style={styles.illustration}>
-            <IconTile icon={ScanBarcode} size={96} />
-          </View>
+          {hasIllustration && (
+            <View style={styles.illustration}>
+              <IconTile icon={ScanBarcode} size={96} />
+            </View>
+          )}
           {cameraAccess === "denied" && (
             <PermissionPrompt
               icon={CameraSlash}
