@@ -1,4 +1,4 @@
-import { buildUploadForm, createFacility, createTenant, createVendor } from "../support/tenant";
+import { buildPortraitForm, createFacility, createTenant, createVendor } from "../support/tenant";
 import { expect, test } from "../support/test";
 import { buildCsvFile, chooseFile } from "../support/uploads";
 
@@ -14,7 +14,7 @@ test("a vendor admin enrolls an employee and submits them to a facility", async 
   await expect(page.getByText("Add a portrait first")).toBeVisible();
 
   const { items } = await vendorAdmin.api.get("/employees");
-  await vendorAdmin.api.put(`/employees/${items[0].id}/portrait`, await buildUploadForm());
+  await vendorAdmin.api.put(`/employees/${items[0].id}/portrait`, await buildPortraitForm());
   await page.getByRole("button", { name: "Submit", exact: true }).click();
 
   await expect(page.getByRole("button", { name: /Harbor Tower.*Pending/ })).toBeVisible();
@@ -42,7 +42,7 @@ test("a vendor admin corrects a CSV file after its preview and imports it", asyn
 test("a vendor admin finds what keeps an employee out and opens its fix", async ({ openApp }) => {
   const { vendorAdmin, facility } = await createTenant();
   const { id } = await vendorAdmin.api.post("/employees", { fullName: "Noah Kim" });
-  await vendorAdmin.api.put(`/employees/${id}/portrait`, await buildUploadForm());
+  await vendorAdmin.api.put(`/employees/${id}/portrait`, await buildPortraitForm());
   await vendorAdmin.api.post(`/employees/${id}/submit`, { facilityId: facility.id });
   const page = await openApp(vendorAdmin);
 

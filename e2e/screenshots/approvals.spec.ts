@@ -2,7 +2,7 @@ import { pressButtons } from "../support/buttons";
 import { createPendingVendor, uploadCertificate } from "../support/certificates";
 import { defineScenes } from "../support/defineScenes";
 import { createNewAdmin } from "../support/newUsers";
-import { buildUploadForm, createTenant } from "../support/tenant";
+import { buildPortraitForm, createTenant } from "../support/tenant";
 
 function buildVendorPath(namePrefix, screenPath = "vendor-detail") {
   return async (admin) => {
@@ -155,7 +155,7 @@ defineScenes("approvals", [
         status: "rejected",
         reason: "Unclear portrait",
       });
-      await employee.api.put(`/employees/${employee.id}/portrait`, await buildUploadForm());
+      await employee.api.put(`/employees/${employee.id}/portrait`, await buildPortraitForm());
       return admin;
     },
     path: buildEmployeePath("Marisol Vega"),

@@ -1,6 +1,5 @@
 import { pressButton, pressButtons } from "../support/buttons";
 import { defineScenes } from "../support/defineScenes";
-import { API_URL } from "../support/environment";
 import { createNewAdmin } from "../support/newUsers";
 import { approveEmployee, createEmployee, createTenant } from "../support/tenant";
 
@@ -13,18 +12,6 @@ function getLocalHour(hourOffset: number) {
     timeZone: "America/New_York",
   });
   return `${text.slice(0, 10)}T${text.slice(11, 13)}:00`;
-}
-
-/** Gives `employee` the portrait of the seeded employee with the same name. */
-async function copySeededPortrait({ admin, vendorAdmin }, employee, seededAdmin) {
-  const { items } = await seededAdmin.api.get(`/employees?search=${employee.fullName}`);
-  const response = await fetch(`${API_URL}/portraits/${items[0].portraitId}?size=full`, {
-    headers: { Authorization: `Bearer ${seededAdmin.token}` },
-  });
-  const form = new FormData();
-  form.append("file", await response.blob(), "portrait.jpg");
-  const { portraitId } = await vendorAdmin.api.put(`/employees/${employee.id}/portrait`, form);
-  await admin.api.patch(`/employees/${employee.id}/review`, { status: "approved", portraitId });
 }
 
 async function bookResource({ admin, employee, location }, resourceValues, hourOffset) {
@@ -45,17 +32,14 @@ function scanLocation(employee, { qrToken }) {
 }
 
 /** Two requests at the loading dock, and an alarm in a lobby whose hours start later. */
-async function createBusyDesk(logins) {
+async function createBusyDesk() {
   const tenant = await createTenant({
     accessWindow: { startTime: getLocalHour(-2).slice(11), endTime: getLocalHour(6).slice(11) },
   });
   const { admin, security, vendor, location, employee: marisol } = tenant;
   const tom = await createEmployee(vendor, "Tom Becker");
   const andre = await createEmployee(vendor, "Andre Cole");
-  for (const employee of [tom, andre]) await approveEmployee(tenant, employee);
-  for (const employee of [marisol, tom, andre]) {
-    await copySeededPortrait(tenant, employee, logins.admin);
-  }
+  for (const employee of [tom, andre]) await approveEmployee(tenant, employee, employee.fullName);
   await bookResource(tenant, { kind: "dock", label: "Bay 2" }, 1);
   await bookResource(tenant, { kind: "elevator", label: "Freight B" }, 2);
 
@@ -87,8 +71,8 @@ async function createBusyDesk(logins) {
 let busyDesk;
 
 function selectBusyDeskUser(role: string) {
-  return async (logins) => {
-    busyDesk ??= await createBusyDesk(logins);
+  return async () => {
+    busyDesk ??= await createBusyDesk();
     return busyDesk[role];
   };
 }

@@ -1,5 +1,6 @@
 // Builds a test's starting state through the public API.
 import sharp from "sharp";
+import { drawPortrait } from "../../server/dev/seed/drawPortrait";
 import { generateEmail, signInUser } from "./apiUsers";
 
 export function createSampleJpeg() {
@@ -8,11 +9,16 @@ export function createSampleJpeg() {
     .toBuffer();
 }
 
-export async function buildUploadForm(fields = {}) {
+export async function buildUploadForm(fields, jpeg = createSampleJpeg()) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append("file", new Blob([await createSampleJpeg()], { type: "image/jpeg" }), "sample.jpg");
+  form.append("file", new Blob([await jpeg], { type: "image/jpeg" }), "sample.jpg");
   return form;
+}
+
+/** `sampleName` names the sample employee to draw. */
+export function buildPortraitForm(sampleName = "Marisol Vega") {
+  return buildUploadForm({}, drawPortrait(sampleName, 600));
 }
 
 /** A facility in New York that has only its admin. */
@@ -56,10 +62,14 @@ export async function createEmployee(vendor, fullName = "Marisol Vega") {
   return { ...user, id, fullName };
 }
 
-export async function approveEmployee({ admin, facility, vendorAdmin }, employee) {
+export async function approveEmployee(
+  { admin, facility, vendorAdmin },
+  employee,
+  sampleName?: string,
+) {
   const { portraitId } = await vendorAdmin.api.put(
     `/employees/${employee.id}/portrait`,
-    await buildUploadForm(),
+    await buildPortraitForm(sampleName),
   );
   await vendorAdmin.api.post(`/employees/${employee.id}/submit`, { facilityId: facility.id });
   await uploadApprovedDocument(

@@ -1,5 +1,5 @@
 import { generateEmail, signInUser } from "./apiUsers";
-import { buildUploadForm, createTenant } from "./tenant";
+import { buildPortraitForm, createTenant } from "./tenant";
 
 /**
  * Returns the admin of a vendor that is active at Harbor Tower and denied at Eastgate Medical, with
@@ -24,7 +24,7 @@ export async function createVendorWithTwoFacilities() {
   await api.post("/employees", { fullName: "Ben Carter", email: generateEmail("ben") });
   for (const fullName of ["Hana Sato", "Luis Romero"]) {
     const { id } = await api.post("/employees", { fullName, groupId });
-    await api.put(`/employees/${id}/portrait`, await buildUploadForm());
+    await api.put(`/employees/${id}/portrait`, await buildPortraitForm());
   }
   return vendorAdmin;
 }
