@@ -200,8 +200,8 @@ describe("ending", () => {
 
     await pressButton("Print");
 
-    expect(Print.printAsync).toHaveBeenCalledWith({
-      html: expect.stringContaining("<td>&#60;b&#62;Ana</td>"),
-    });
+    expect(Print.printAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ html: expect.stringContaining("<td>&#60;b&#62;Ana</td>") }),
+    );
   });
 });
