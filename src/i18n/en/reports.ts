@@ -112,6 +112,7 @@ export const reports = {
     byVendor: "By vendor",
     hoursByDay: "Hours by day",
     hoursByVendor: "Hours by vendor",
+    otherVendors: "Other vendors",
     allVendorTotals: "See every vendor’s total",
     emptyTitle: "No visits in this period",
     emptyMessage: "Try another period, or change the report’s filters.",

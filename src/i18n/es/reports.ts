@@ -123,6 +123,7 @@ export const reports: typeof english.reports = {
     byVendor: "Por proveedor",
     hoursByDay: "Horas por día",
     hoursByVendor: "Horas por proveedor",
+    otherVendors: "Otros proveedores",
     allVendorTotals: "Ver totales por proveedor",
     emptyTitle: "No hay visitas en este periodo",
     emptyMessage: "Prueba otro periodo o cambia los filtros del informe.",

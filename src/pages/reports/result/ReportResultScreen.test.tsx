@@ -46,8 +46,8 @@ it("charts the hours by day", async () => {
   expect(screen.getByLabelText("Hours by day. Mon: 7.95")).toBeOnTheScreen();
 });
 
-it("lists the total of a vendor that the chart has no room for", async () => {
-  const hoursByVendor = [7, 6, 5, 4, 3, 2, 1].map((hours) => ({
+async function renderSevenVendorChart() {
+  const hoursByVendor = [7, 6, 5, 4, 3.5, 2, 1].map((hours) => ({
     vendorId: `vendor-${hours}`,
     vendorName: `Vendor ${hours}`,
     hours,
@@ -55,6 +55,17 @@ it("lists the total of a vendor that the chart has no room for", async () => {
   }));
   await renderResult({ hoursByVendor });
   await pressControl("radio", "By vendor");
+}
+
+it("sums the vendors after the first four into one slice", async () => {
+  await renderSevenVendorChart();
+
+  expect(await screen.findByText("Other vendors")).toBeOnTheScreen();
+  expect(screen.getByText("6.50")).toBeOnTheScreen();
+});
+
+it("lists the total of a vendor that the chart has no room for", async () => {
+  await renderSevenVendorChart();
 
   await pressButton("See every vendor’s total");
 

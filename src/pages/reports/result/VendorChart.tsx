@@ -1,75 +1,75 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { DonutChart } from "react-native-chart-kit/v2";
 import type { VendorTotal } from "../../../api/generated";
 import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
-import { Row } from "../../../components/Row";
-import { RowGroup } from "../../../components/RowGroup";
-import { Sheet } from "../../../components/sheets/Sheet";
-import { useDisclosure } from "../../../hooks/useDisclosure";
 import { useTheme } from "../../../theme/theme";
 import { radius, spacing } from "../../../theme/tokens";
 import { formatHours } from "../reportText";
+import { VendorTotalsButton } from "./VendorTotalsButton";
 
-const MAX_BAR_COUNT = 5;
+const CHART_SIZE = 140;
 
-/** Charts the vendors with the most hours. A sheet lists the totals of all of them. */
+type Slice = { name: string; hours: number; color: string };
+
+/** One slice for each of the four vendors with the most hours, and one for all the others. */
 export function VendorChart({ vendorTotals }: { vendorTotals: VendorTotal[] }): ReactElement {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
-  const topTotals = vendorTotals.slice(0, MAX_BAR_COUNT);
-  const maxHours = Math.max(...topTotals.map(({ hours }) => hours));
+  const { colors } = useTheme();
+  const vendorColors = [colors.accent, colors.primary, colors.success, colors.accentText];
+
+  const slices = vendorColors.flatMap((color, index): Slice[] => {
+    const total = vendorTotals[index];
+    return total ? [{ name: total.vendorName, hours: total.hours, color }] : [];
+  });
+  const otherHours = vendorTotals.slice(slices.length).reduce((sum, { hours }) => sum + hours, 0);
+  if (otherHours > 0) {
+    slices.push({
+      name: t("reports.result.otherVendors"),
+      hours: otherHours,
+      color: colors.border,
+    });
+  }
 
   return (
     <>
-      {topTotals.map((total) => (
-        <VendorBar key={total.vendorId} total={total} maxHours={maxHours} />
+      <View style={styles.chart}>
+        <DonutChart
+          data={slices}
+          valueKey="hours"
+          width={CHART_SIZE}
+          height={CHART_SIZE}
+          theme={{ background: colors.surface }}
+          legend={false}
+          sliceSeparator
+          accessibilityLabel={t("reports.result.hoursByVendor")}
+        />
+      </View>
+      {slices.map((slice) => (
+        <LegendRow key={slice.color} {...slice} />
       ))}
-      <Button
-        label={t("reports.result.allVendorTotals")}
-        variant="secondary"
-        isCompact
-        onPress={sheet.open}
-      />
-      <Sheet control={sheet} title={t("reports.result.hoursByVendor")}>
-        <RowGroup isPlain>
-          {vendorTotals.map(({ vendorId, vendorName, visitCount, hours }) => (
-            <Row
-              key={vendorId}
-              title={vendorName}
-              subtitle={`${visitCount} ${t("reports.result.visits", { count: visitCount })}`}
-              trailing={<AppText variant="rowTitle">{formatHours(hours)}</AppText>}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <VendorTotalsButton vendorTotals={vendorTotals} />
     </>
   );
 }
 
-/** Built from views, because the SVG text of a chart label neither truncates nor scales. */
-function VendorBar({ total, maxHours }: { total: VendorTotal; maxHours: number }): ReactElement {
-  const { colors } = useTheme();
-  const percentage = (total.hours / maxHours) * 100;
-
+/** chart-kit's own legend shows percentages, and an invoice is checked against hours. */
+function LegendRow({ name, hours, color }: Slice): ReactElement {
   return (
-    <View accessible>
-      <View style={styles.labels}>
-        <AppText numberOfLines={1} style={styles.name}>
-          {total.vendorName}
-        </AppText>
-        <AppText variant="rowTitle">{formatHours(total.hours)}</AppText>
-      </View>
-      <View style={[styles.bar, { backgroundColor: colors.input }]}>
-        <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.accent }]} />
-      </View>
+    <View accessible style={styles.legendRow}>
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <AppText numberOfLines={1} style={styles.name}>
+        {name}
+      </AppText>
+      <AppText variant="rowTitle">{formatHours(hours)}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: { flexDirection: "row", gap: spacing.medium, marginBottom: spacing.tight },
+  chart: { alignItems: "center" },
+  legendRow: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  swatch: { width: 12, height: 12, borderRadius: radius.round },
   name: { flex: 1 },
-  bar: { height: 10, borderRadius: radius.round },
 });
