@@ -202,6 +202,8 @@ export const peopleErrors = {
   import_several_sheets:
     "Several sheets in this file list people. Keep one, or save each as its own file.",
   import_too_many_rows: "This file has more than 5,000 people. Split it into smaller files.",
+  import_too_many_cells:
+    "This file has over 500,000 cells. Delete the columns and empty rows you don’t need.",
   import_workbook_too_large:
     "This workbook has over 2 million cells or 30 MB of content. Save the sheet with your people as “CSV UTF-8”.",
   import_rows_invalid:

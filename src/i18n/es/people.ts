@@ -210,6 +210,8 @@ export const peopleErrors: typeof english.peopleErrors = {
     "Varias hojas de este archivo tienen personas. Deja una o guarda cada una en su propio archivo.",
   import_too_many_rows:
     "Este archivo tiene más de 5,000 personas. Divídelo en archivos más pequeños.",
+  import_too_many_cells:
+    "Este archivo tiene más de 500,000 celdas. Elimina las columnas y las filas vacías que no necesites.",
   import_workbook_too_large:
     "Este libro tiene más de 2 millones de celdas o 30 MB de contenido. Guarda la hoja de tu personal como “CSV UTF-8”.",
   import_rows_invalid:

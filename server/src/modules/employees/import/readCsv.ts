@@ -1,21 +1,36 @@
 import Papa from "papaparse";
-import { InvalidFieldError } from "../../../errors.js";
+import { InvalidFieldError, TooLargeError } from "../../../errors.js";
 import { countColumns, findHeader, HEADER_SEARCH_ROW_COUNT } from "./findHeader.js";
 import { buildTableRow, hasContent, type TableRow } from "./tableRows.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const DELIMITER_SAMPLE_LENGTH = 100_000;
+
+/** Bounds the time for which parsing blocks the event loop. */
+const MAX_CELL_COUNT = 500_000;
+/** A spreadsheet can save a million trailing rows of empty cells, which do not match this. */
+const CONTENT_PATTERN = /[^\s,;|"]/;
 
 interface ParsedCsv {
   rows: TableRow[];
   /** The first row with an unclosed or misplaced quote. */
   malformedRowNumber?: number;
+  /** There is content beyond MAX_CELL_COUNT. */
+  isTruncated?: boolean;
 }
 
 /** Returns the first `maxRowCount` non-empty rows. */
 export function readCsv(content: Buffer, maxRowCount: number): TableRow[] {
   // Papa Parse assumes one kind of line ending per file.
   const text = decodeText(content).replaceAll(/\r+\n?/g, "\n");
-  const { rows, malformedRowNumber } = parseCsv(text, chooseDelimiter(text), maxRowCount);
+  const delimiter = chooseDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH));
+  const { rows, malformedRowNumber, isTruncated } = parseCsv(text, delimiter, maxRowCount);
+  if (isTruncated) {
+    throw new TooLargeError(
+      "import_too_many_cells",
+      `file must have at most ${MAX_CELL_COUNT} cells`,
+    );
+  }
   if (malformedRowNumber !== undefined) {
     throw new InvalidFieldError(
       "file",
@@ -50,11 +65,22 @@ function chooseDelimiter(text: string): string | undefined {
 function parseCsv(text: string, delimiter: string | undefined, maxRowCount: number): ParsedCsv {
   const result: ParsedCsv = { rows: [] };
   let rowIndex = 0;
+  let rowOffset = 0;
+  let cellCount = 0;
 
   Papa.parse<string[]>(text, {
     delimiter,
     newline: "\n",
-    step: ({ data, errors }, parser) => {
+    // Fast mode splits the whole text into lines before the first `step` can abort.
+    fastMode: false,
+    step: ({ data, errors, meta }, parser) => {
+      cellCount += data.length;
+      if (cellCount > MAX_CELL_COUNT) {
+        result.isTruncated = CONTENT_PATTERN.test(text.slice(rowOffset));
+        return parser.abort();
+      }
+      rowOffset = meta.cursor;
+
       const row = buildTableRow(rowIndex++, data);
       if (errors.length > 0) result.malformedRowNumber ??= row.rowNumber;
       if (hasContent(row)) result.rows.push(row);
