@@ -21,7 +21,8 @@ export function buildActiveReviewCondition(): SQL | undefined {
   );
   return or(
     eq(documents.ownerType, "vendor"),
-    sql`exists (select from ${facilityEmployees} where ${isSubmission})`,
+    // Without `offset 0`, PostgreSQL may hash every submission instead of using the index.
+    sql`exists (select from ${facilityEmployees} where ${isSubmission} offset 0)`,
   );
 }
 
