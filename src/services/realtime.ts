@@ -3,8 +3,8 @@ import type { Credentials } from "../api/createApiClient";
 import type { EntityType } from "../api/listQueries";
 
 /** Events less than this interval apart are delivered together, so a burst causes one refetch. */
-const BATCH_INTERVAL_MS = 40;
-const MAX_BATCH_AGE_MS = 200;
+const BATCH_INTERVAL_MS = 90;
+const MAX_BATCH_AGE_MS = 250;
 const RECONNECT_DELAY_MS = 2000;
 
 interface RealtimeListeners {
