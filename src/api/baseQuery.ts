@@ -1,6 +1,5 @@
 import type { BaseQueryFn } from "@reduxjs/toolkit/query/react";
 import type { AxiosInstance } from "axios";
-import { type ApiError, createApiError } from "./ApiError";
 
 interface ApiRequest {
   url: string;
@@ -10,7 +9,7 @@ interface ApiRequest {
 }
 
 /** Sends RTK Query requests through the axios client in the store's thunk argument. */
-export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+export const baseQuery: BaseQueryFn<ApiRequest> = async (
   { url, method, params, body },
   { extra, signal },
 ) => {
@@ -19,6 +18,6 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     const response = await apiClient.request({ url, method, params, data: body, signal });
     return { data: response.data };
   } catch (error) {
-    return { error: createApiError(error) };
+    return { error };
   }
 };

@@ -1,4 +1,5 @@
 import { type AxiosInstance, create, getAdapter, isAxiosError } from "axios";
+import { createApiError } from "./ApiError";
 
 const SLOW_REQUEST_MS = 15_000;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -23,11 +24,12 @@ export function buildAuthHeaders({ token, membershipId }: Credentials): Record<s
   };
 }
 
+/** Its requests reject with an ApiError. */
 export function createApiClient(options: ApiClientOptions): AxiosInstance {
   const { baseUrl, getSession, onUnauthorized, onForbidden, onSlowRequest } = options;
   const sendRequest = getAdapter(["xhr", "http"]);
 
-  return create({
+  const apiClient = create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
@@ -56,4 +58,7 @@ export function createApiClient(options: ApiClientOptions): AxiosInstance {
       }
     },
   });
+
+  apiClient.interceptors.response.use(null, (error) => Promise.reject(createApiError(error)));
+  return apiClient;
 }

@@ -1,5 +1,4 @@
 import type { AxiosInstance, AxiosRequestConfig } from "axios";
-import { createApiError } from "./ApiError";
 
 /** Enough for 10 MB at 150 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 10 * 60 * 1000;
@@ -13,21 +12,17 @@ interface MultipartRequest extends Pick<
   onProgress?: (progress: number) => void;
 }
 
-/** The generated client cannot send multipart bodies. Rejects with an ApiError. */
+/** The generated client cannot send multipart bodies. */
 export async function sendMultipart<Result>(
   apiClient: AxiosInstance,
   { form, onProgress, ...config }: MultipartRequest,
 ): Promise<Result> {
-  try {
-    const response = await apiClient.request<Result>({
-      ...config,
-      data: form,
-      timeout: UPLOAD_TIMEOUT_MS,
-      // React Native can report more bytes sent than the total.
-      onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
-    });
-    return response.data;
-  } catch (error) {
-    throw createApiError(error);
-  }
+  const response = await apiClient.request<Result>({
+    ...config,
+    data: form,
+    timeout: UPLOAD_TIMEOUT_MS,
+    // React Native can report more bytes sent than the total.
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
+  });
+  return response.data;
 }

@@ -1,4 +1,3 @@
-import { createApiError } from "../api/ApiError";
 import { shareFile } from "../services/fileSharing";
 import { buildFileName } from "../utils/text";
 import { useServices } from "./useServices";
@@ -17,9 +16,11 @@ export function useCsvExport(): (request: CsvRequest) => Promise<void> {
   const { apiClient } = useServices();
 
   return async ({ path, params, title }) => {
-    const response = await apiClient
-      .get<ArrayBuffer>(path, { params, responseType: "arraybuffer", timeout: DOWNLOAD_TIMEOUT_MS })
-      .catch((error: unknown) => Promise.reject(createApiError(error)));
+    const response = await apiClient.get<ArrayBuffer>(path, {
+      params,
+      responseType: "arraybuffer",
+      timeout: DOWNLOAD_TIMEOUT_MS,
+    });
     await shareFile(buildFileName(title, "csv"), "text/csv", new Uint8Array(response.data));
   };
 }

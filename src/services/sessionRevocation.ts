@@ -1,4 +1,4 @@
-import { createApiError } from "../api/ApiError";
+import { isApiError } from "../api/ApiError";
 import { createApiClient } from "../api/createApiClient";
 import { deleteToken, readToken, writeToken } from "./tokenStorage";
 
@@ -21,7 +21,7 @@ export async function sendPendingRevocation(apiUrl: string): Promise<void> {
   try {
     await apiClient.post("/auth/sign-out");
   } catch (error) {
-    const isAlreadyRevoked = createApiError(error).status === 401;
+    const isAlreadyRevoked = isApiError(error) && error.status === 401;
     if (!isAlreadyRevoked) return;
   }
   await deleteToken(STORAGE_KEY);

@@ -59,7 +59,7 @@ export function AccountDeletionForm({ account, onCancel }: AccountDeletionFormPr
           />
         )}
       </RowGroup>
-      <FormError message={error && getErrorMessage(error)} />
+      <FormError message={error ? getErrorMessage(error) : undefined} />
       <Button label={t("account.deletion.confirm")} variant="danger" onPress={handleDelete} />
       <Button label={t("common.cancel")} variant="secondary" onPress={onCancel} />
     </>

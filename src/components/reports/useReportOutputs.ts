@@ -3,7 +3,6 @@ import Export from "iconsax-react-nativejs/dist/esm/Export";
 import Printer from "iconsax-react-nativejs/dist/esm/Printer";
 import SmsTracking from "iconsax-react-nativejs/dist/esm/SmsTracking";
 import { useTranslation } from "react-i18next";
-import { createApiError } from "../../api/ApiError";
 import { buildOutputRequest, type ReportSource } from "../../api/lists/reports";
 import { useCsvExport } from "../../hooks/useCsvExport";
 import { type Disclosure, useDisclosure } from "../../hooks/useDisclosure";
@@ -27,9 +26,7 @@ export function useReportOutputs(source: ReportSource, fileTitle: string): Repor
 
   async function fetchPrintHtml(): Promise<string> {
     const { path, params } = buildOutputRequest(source, "print");
-    const response = await apiClient
-      .get<string>(path, { params })
-      .catch((error: unknown) => Promise.reject(createApiError(error)));
+    const response = await apiClient.get<string>(path, { params });
     return response.data;
   }
 

@@ -1,7 +1,6 @@
 import Import from "iconsax-react-nativejs/dist/esm/Import";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { createApiError } from "../../api/ApiError";
 import type { Document } from "../../api/generated";
 import { IconButton } from "../../components/IconButton";
 import { useServices } from "../../hooks/useServices";
@@ -13,11 +12,9 @@ export function SaveCopyButton({ document }: { document: Document }): ReactEleme
   const { apiClient } = useServices();
 
   async function saveCopy(): Promise<void> {
-    const response = await apiClient
-      .get<ArrayBuffer>(`/documents/${document.id}/file`, { responseType: "arraybuffer" })
-      .catch((error: unknown) => {
-        throw createApiError(error);
-      });
+    const response = await apiClient.get<ArrayBuffer>(`/documents/${document.id}/file`, {
+      responseType: "arraybuffer",
+    });
     await shareFile(buildCopyName(document), document.mimeType, new Uint8Array(response.data));
   }
 

@@ -1,5 +1,4 @@
 import { waitFor } from "@testing-library/react-native";
-import { AxiosError } from "axios";
 import { File } from "expo-file-system";
 import { buildAccount, buildMembership } from "../../../dev/records/account";
 import { buildDocument } from "../../../dev/records/documents";
@@ -34,7 +33,9 @@ async function createOfflineStore() {
 /** Uses fake timers, and fails every request with a network error. */
 async function createFailingStore() {
   const { store, services } = await createTestStore({ account });
-  const sendRequest = jest.spyOn(services.apiClient, "request").mockRejectedValue(new AxiosError());
+  const sendRequest = jest
+    .spyOn(services.apiClient, "request")
+    .mockRejectedValue({ status: null, code: "network_error" });
   jest.useFakeTimers();
   return { store, sendRequest };
 }

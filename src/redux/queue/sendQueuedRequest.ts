@@ -1,4 +1,4 @@
-import { type ApiError, createApiError } from "../../api/ApiError";
+import type { ApiError } from "../../api/ApiError";
 import { buildAuthHeaders } from "../../api/createApiClient";
 import { sendMultipart } from "../../api/sendMultipart";
 import { findQueuedFileUri } from "../../services/queuedFiles";
@@ -27,9 +27,7 @@ export function sendQueuedRequest(
     if (request.kind !== "json") return dispatch(sendUpload(request, options));
 
     const { method, url, body } = request;
-    await apiClient.request({ ...options, method, url, data: body }).catch((error: unknown) => {
-      throw createApiError(error);
-    });
+    await apiClient.request({ ...options, method, url, data: body });
   };
 }
 

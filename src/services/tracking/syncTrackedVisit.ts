@@ -1,5 +1,5 @@
 import type { AxiosInstance } from "axios";
-import { createApiError } from "../../api/ApiError";
+import type { ApiError } from "../../api/ApiError";
 import { createApiClient } from "../../api/createApiClient";
 import type { Visit } from "../../api/generated";
 import type { AppServices } from "../AppServices";
@@ -33,7 +33,7 @@ export async function syncTrackedVisit({ apiUrl, locationTracker }: AppServices)
   });
   const isEnabled = await locationTracker.hasStartedUpdates();
   const isOpen = await reportTracking(apiClient, trackedVisit, isEnabled).catch(
-    (error: unknown) => !ACCESS_LOST_STATUSES.includes(createApiError(error).status),
+    (error: ApiError) => !ACCESS_LOST_STATUSES.includes(error.status),
   );
   if (!isOpen) await stopTrackingVisit(locationTracker, visitId);
 }
