@@ -19,11 +19,11 @@ function buildEmployeePath(search, screenPath = "employee-detail") {
 }
 
 function buildImportScene(name, content) {
-  async function prepare(page) {
+  async function chooseImportFile(page) {
     await chooseFile(page, "Choose a file", buildCsvFile(content));
     await page.getByRole("button", { name: "Choose another file" }).waitFor();
   }
-  return { name, user: "vendor", path: "/people/employee-import", prepare };
+  return { name, user: "vendor", path: "/people/employee-import", prepare: chooseImportFile };
 }
 
 defineScenes("people", [
