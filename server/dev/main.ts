@@ -1,8 +1,10 @@
 import { systemClock } from "../src/clock.js";
 import { DiskFileGateway } from "../src/gateways/files/DiskFileGateway.js";
 import { SmtpMailGateway } from "../src/gateways/mail/SmtpMailGateway.js";
+import { startWorker } from "../src/jobs/startWorker.js";
 import { createLogger } from "../src/logger.js";
 import { runProcess } from "../src/runProcess.js";
+import type { ServerOptions } from "../src/startServer.js";
 import { ConsoleMailGateway } from "./ConsoleMailGateway.js";
 import { devConfig } from "./devConfig.js";
 import { FakePushGateway } from "./FakePushGateway.js";
@@ -18,7 +20,7 @@ const { SMTP_URL, MAIL_FROM, STORAGE_DIRECTORY, PORT } = devConfig;
 console.log(`Gatewell API: http://localhost:${PORT}`);
 if (!SMTP_URL) console.log("Sign-in codes and other mail are printed here.");
 
-await runProcess({
+const options: ServerOptions = {
   config: devConfig,
   logger,
   database,
@@ -27,4 +29,6 @@ await runProcess({
   fileGateway: new DiskFileGateway(STORAGE_DIRECTORY),
   mailGateway: SMTP_URL ? new SmtpMailGateway(SMTP_URL, MAIL_FROM) : new ConsoleMailGateway(),
   pushGateway: new FakePushGateway(),
-});
+};
+// Jobs stay on the main thread, where they share the stand-ins with the requests.
+await runProcess(options, startWorker);

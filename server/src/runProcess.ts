@@ -1,5 +1,6 @@
 import { migrateDatabase } from "./db/migrateDatabase.js";
-import { startWorker } from "./jobs/startWorker.js";
+import type { Dependencies } from "./dependencies.js";
+import type { JobWorker } from "./jobs/startWorker.js";
 import { type ServerOptions, startServer } from "./startServer.js";
 import { SECOND_MS } from "./utils/durations.js";
 
@@ -7,12 +8,15 @@ import { SECOND_MS } from "./utils/durations.js";
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
 /** Migrates the database, then runs the server and the job worker until SIGINT or SIGTERM. */
-export async function runProcess(options: ServerOptions): Promise<void> {
+export async function runProcess(
+  options: ServerOptions,
+  startJobWorker: (dependencies: Dependencies) => JobWorker,
+): Promise<void> {
   const { database, logger } = options;
 
   await migrateDatabase(database);
   const server = await startServer(options);
-  const worker = startWorker(server.dependencies);
+  const worker = startJobWorker(server.dependencies);
   // The listeners stay registered, because under npm a terminal's SIGINT arrives twice.
   const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
   logger.info({ port: server.port }, "Server started");

@@ -8,8 +8,13 @@ import { startRunner } from "./startRunner.js";
 const RESTART_DELAY_MS = SECOND_MS;
 const UNLOCK_INTERVAL_MS = 5 * SECOND_MS;
 
+export interface JobWorker {
+  /** Resolves once the jobs in progress have finished. */
+  stop(): Promise<void>;
+}
+
 /** Runs jobs until `stop` is called, and resumes by itself after a database outage. */
-export function startWorker(dependencies: Dependencies): { stop(): Promise<void> } {
+export function startWorker(dependencies: Dependencies): JobWorker {
   const controller = new AbortController();
   const completion = superviseRunner(dependencies, controller.signal);
   return {
