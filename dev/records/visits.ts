@@ -1,4 +1,4 @@
-import type { Visit } from "../../src/api/generated";
+import type { OnSiteVisit, Visit } from "../../src/api/generated";
 
 /** A request that was made just now and passed every check. */
 export function buildVisit(values: Partial<Visit> = {}): Visit {
@@ -53,6 +53,10 @@ export function buildGrantedVisit(values: Partial<Visit> = {}): Visit {
     decidedByName: "Omar Haddad",
     ...values,
   });
+}
+
+export function buildOnSiteVisit(values: Partial<OnSiteVisit> = {}): OnSiteVisit {
+  return { ...buildVisit(), decidedAt: new Date().toISOString(), ...values };
 }
 
 export function buildAlarmVisit(values: Partial<Visit> = {}): Visit {

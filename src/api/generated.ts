@@ -749,6 +749,21 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["account"],
       }),
+      listOnSiteVisits: build.query<
+        ListOnSiteVisitsApiResponse,
+        ListOnSiteVisitsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/live-board`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            locationId: queryArg.locationId,
+          },
+        }),
+        providesTags: ["visit", "booking", "employee", "location"],
+      }),
       listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
         {
           query: (queryArg) => ({
@@ -1337,9 +1352,7 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
-            search: queryArg.search,
             state: queryArg.state,
-            locationId: queryArg.locationId,
             employeeId: queryArg.employeeId,
             hasFailures: queryArg.hasFailures,
           },
@@ -1920,6 +1933,17 @@ export type DeclineInvitationApiResponse = unknown;
 export type DeclineInvitationApiArg = {
   id: string;
 };
+export type ListOnSiteVisitsApiResponse = /** status 200 Success */ {
+  items: OnSiteVisit[];
+  nextCursor: string | null;
+};
+export type ListOnSiteVisitsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Words of the employee's name, in any order */
+  search?: string;
+  locationId?: string;
+};
 export type ListLocationsApiResponse = /** status 200 Success */ {
   items: Location[];
   nextCursor: string | null;
@@ -2273,10 +2297,7 @@ export type ListVisitsApiResponse = /** status 200 Success */ {
 export type ListVisitsApiArg = {
   cursor?: string;
   limit?: number;
-  /** Words of the employee's name, in any order */
-  search?: string;
   state?: VisitState | VisitState[];
-  locationId?: string;
   employeeId?: string;
   hasFailures?: boolean;
 };
@@ -2920,6 +2941,22 @@ export type Invitation = {
   createdAt: string;
   expiresAt: string;
 };
+export type OnSiteVisit = {
+  id: string;
+  locationId: string;
+  locationName: string;
+  vendorName: string;
+  employeeName: string;
+  portraitId: string | null;
+  /** Empty unless the visit is open */
+  assignments: Assignment[];
+  /** Why access was withdrawn after the grant */
+  flag: VisitFlag | null;
+  /** Still on site more than 14 hours after the grant */
+  isOverdue: boolean;
+  isAutoCheckOutEnabled: boolean;
+  decidedAt: string;
+};
 export type Resource = {
   id: string;
   locationId: string;
@@ -3347,6 +3384,8 @@ export const {
   useRevokeInvitationMutation,
   useAcceptInvitationMutation,
   useDeclineInvitationMutation,
+  useListOnSiteVisitsQuery,
+  useLazyListOnSiteVisitsQuery,
   useListLocationsQuery,
   useLazyListLocationsQuery,
   useCreateLocationMutation,

@@ -9,7 +9,7 @@ import { buildOverview } from "../../dev/records/overview";
 import { buildPage } from "../../dev/records/page";
 import { buildSavedReport } from "../../dev/records/reports";
 import { buildVendorSummary } from "../../dev/records/vendors";
-import { buildGrantedVisit } from "../../dev/records/visits";
+import { buildOnSiteVisit } from "../../dev/records/visits";
 import { pressControl } from "../../dev/testing/interactions";
 import { renderApp, restartInAirplaneMode } from "../../dev/testing/renderApp";
 import { server } from "../../dev/testing/server";
@@ -27,7 +27,10 @@ beforeEach(() => {
   server.setResponse("listNotifications", buildPage([buildNotification({ title: "ID approved" })]));
   server.setResponse("listReports", buildPage([buildSavedReport({ name: "Dock hours" })]));
   server.setResponse("listVendors", buildPage([buildVendorSummary({ name: "Apex Elevator" })]));
-  server.setResponse("listVisits", buildPage([buildGrantedVisit({ employeeName: "Tom Becker" })]));
+  server.setResponse(
+    "listOnSiteVisits",
+    buildPage([buildOnSiteVisit({ employeeName: "Tom Becker" })]),
+  );
 });
 
 it.each([

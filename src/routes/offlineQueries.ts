@@ -7,7 +7,7 @@ import { useLocationList } from "../api/lists/locations";
 import { useNotificationList } from "../api/lists/notifications";
 import { useReportList } from "../api/lists/reports";
 import { useVendorList } from "../api/lists/vendors";
-import { useVisitList } from "../api/lists/visits";
+import { useOnSiteVisitList } from "../api/lists/visits";
 import { useMembership } from "../hooks/useMembership";
 
 /**
@@ -33,7 +33,7 @@ function AdminQueries(): null {
 
 function SecurityQueries(): null {
   useGetOverviewQuery({});
-  useVisitList({ state: "granted" });
+  useOnSiteVisitList({});
   useNotificationList();
   return null;
 }

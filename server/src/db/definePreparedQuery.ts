@@ -6,7 +6,7 @@ interface PreparedQuery<Result> {
   execute(values: PlaceholderValues): Promise<Result>;
 }
 
-export interface PreparableQuery<Result> extends Promise<Result> {
+export interface PreparableQuery<Result> extends Promise<Result>, PreparedQuery<Result> {
   prepare(statementName: string): PreparedQuery<Result>;
 }
 

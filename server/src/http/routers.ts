@@ -14,6 +14,7 @@ import { facilityRouter } from "../modules/facilities/routes.js";
 import { groupRouter } from "../modules/groups/routes.js";
 import { healthRouter } from "../modules/health/routes.js";
 import { invitationRouter } from "../modules/invitations/routes.js";
+import { liveBoardRouter } from "../modules/liveBoard/routes.js";
 import { locationRouter } from "../modules/locations/routes.js";
 import { notificationRouter } from "../modules/notifications/routes.js";
 import { overviewRouter } from "../modules/overview/routes.js";
@@ -27,8 +28,9 @@ import { vendorRouter } from "../modules/vendors/routes.js";
 import { visitRouter } from "../modules/visits/routes.js";
 
 export const routers: Router[] = [
-  // Express tries routers in order, and scans are the most frequent request.
+  // Express tries routers in order, and the first two get the most requests.
   visitRouter,
+  liveBoardRouter,
   accessOverrideRouter,
   accessWindowRouter,
   accountRouter,

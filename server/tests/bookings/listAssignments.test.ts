@@ -12,7 +12,6 @@ function listEmployeeAssignments(facility, employees) {
     employeeId: id,
     groupId,
     facilityId: facility.id,
-    timezone: facility.timezone,
   }));
   return listAssignments(database, subjects, clock.getCurrentTime());
 }

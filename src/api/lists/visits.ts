@@ -1,4 +1,4 @@
-import type { ListVisitsApiArg, Visit } from "../generated";
+import type { ListOnSiteVisitsApiArg, ListVisitsApiArg, OnSiteVisit, Visit } from "../generated";
 import { type EntityType, type ListOptions, useCompleteList, usePagedList } from "../listQueries";
 import type { ListResult } from "../QueryResult";
 
@@ -17,4 +17,12 @@ export function useCompleteVisitList(
   options?: ListOptions,
 ): ListResult<Visit> {
   return useCompleteList({ url: "/visits", params: filter, entityTypes: ENTITY_TYPES }, options);
+}
+
+/** Latest check-in first. */
+export function useOnSiteVisitList(
+  filter: Omit<ListOnSiteVisitsApiArg, "cursor">,
+  options?: ListOptions,
+): ListResult<OnSiteVisit> {
+  return usePagedList({ url: "/live-board", params: filter, entityTypes: ENTITY_TYPES }, options);
 }

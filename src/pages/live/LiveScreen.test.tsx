@@ -4,7 +4,7 @@ import { buildLocation } from "../../../dev/records/locations";
 import { buildAdminOverview, buildOverview } from "../../../dev/records/overview";
 import { buildPage } from "../../../dev/records/page";
 import { buildRollCall } from "../../../dev/records/rollCalls";
-import { buildGrantedVisit } from "../../../dev/records/visits";
+import { buildOnSiteVisit } from "../../../dev/records/visits";
 import { pressButton, pressControl, setCurrentTime } from "../../../dev/testing/interactions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { server } from "../../../dev/testing/server";
@@ -13,7 +13,7 @@ import { LiveScreen } from "./LiveScreen";
 function renderLive({ role = "admin", overview = {}, admin = {}, visits = [] } = {}) {
   const adminOverview = role === "admin" ? buildAdminOverview(admin) : undefined;
   server.setResponse("getOverview", buildOverview({ ...overview, admin: adminOverview }));
-  server.setResponse("listVisits", buildPage(visits));
+  server.setResponse("listOnSiteVisits", buildPage(visits));
   return renderScreen(LiveScreen, { role });
 }
 
@@ -66,7 +66,7 @@ describe("overview", () => {
 
   it("offers Try again when only the overview fails", async () => {
     server.setError("getOverview", 500, { code: "internal_error" });
-    server.setResponse("listVisits", buildPage([]));
+    server.setResponse("listOnSiteVisits", buildPage([]));
 
     await renderScreen(LiveScreen, { role: "admin" });
 
@@ -85,13 +85,13 @@ describe("board", () => {
   ])("shows %s on a visit", async (expectedText, values) => {
     setCurrentTime("2027-01-11T15:00:00Z");
 
-    await renderLive({ role: "security", visits: [buildGrantedVisit(values)] });
+    await renderLive({ role: "security", visits: [buildOnSiteVisit(values)] });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it("opens a visit's detail", async () => {
-    const { onNavigate } = await renderLive({ visits: [buildGrantedVisit({ id: "visit-7" })] });
+    const { onNavigate } = await renderLive({ visits: [buildOnSiteVisit({ id: "visit-7" })] });
 
     await pressButton(/Marisol Vega/);
 
@@ -100,7 +100,7 @@ describe("board", () => {
 
   it("mounts only the visible rows of 1,000 visits", async () => {
     const visits = Array.from({ length: 1000 }, (_value, index) =>
-      buildGrantedVisit({ id: `visit-${index}` }),
+      buildOnSiteVisit({ id: `visit-${index}` }),
     );
 
     await renderLive({ visits });
@@ -108,7 +108,7 @@ describe("board", () => {
     expect((await screen.findAllByText("Marisol Vega")).length).toBeLessThan(50);
   });
 
-  it.each(["listVisits", "getOverview"])(
+  it.each(["listOnSiteVisits", "getOverview"])(
     "narrows %s to the chosen location",
     async (operationId) => {
       server.setResponse(

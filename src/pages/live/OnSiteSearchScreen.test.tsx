@@ -1,13 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildPage } from "../../../dev/records/page";
-import { buildGrantedVisit } from "../../../dev/records/visits";
+import { buildOnSiteVisit } from "../../../dev/records/visits";
 import { fillField, pressButton } from "../../../dev/testing/interactions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { server } from "../../../dev/testing/server";
 import { OnSiteSearchScreen } from "./OnSiteSearchScreen";
 
 function renderSearch(visits = []) {
-  server.setResponse("listVisits", buildPage(visits));
+  server.setResponse("listOnSiteVisits", buildPage(visits));
   return renderScreen(OnSiteSearchScreen, { role: "security" });
 }
 
@@ -17,10 +17,7 @@ it("searches the granted visits on the server", async () => {
   await fillField("Search by name", " vega ");
 
   await waitFor(() =>
-    expect(server.listRequests("listVisits").at(-1)?.query).toEqual({
-      state: "granted",
-      search: "vega",
-    }),
+    expect(server.listRequests("listOnSiteVisits").at(-1)?.query).toEqual({ search: "vega" }),
   );
 });
 
@@ -33,7 +30,7 @@ it("says that a search has no matches", async () => {
 });
 
 it("opens a visit's detail", async () => {
-  const { onNavigate } = await renderSearch([buildGrantedVisit({ id: "visit-7" })]);
+  const { onNavigate } = await renderSearch([buildOnSiteVisit({ id: "visit-7" })]);
 
   await pressButton(/Marisol Vega/);
 

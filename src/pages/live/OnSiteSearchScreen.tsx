@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useVisitList } from "../../api/lists/visits";
+import { useOnSiteVisitList } from "../../api/lists/visits";
 import { SearchField } from "../../components/form/SearchField";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { NoResultsState } from "../../components/states/NoResultsState";
@@ -16,7 +16,7 @@ export function OnSiteSearchScreen(): ReactElement {
   const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim()) || undefined;
-  const visitList = useVisitList({ state: "granted", search });
+  const visitList = useOnSiteVisitList({ search });
 
   return (
     <ListScreen

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Visit } from "../../api/generated";
+import type { OnSiteVisit, Visit } from "../../api/generated";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Portrait } from "../../components/Portrait";
 import { Touchable } from "../../components/Touchable";
 import { WrapRow } from "../../components/WrapRow";
+import { useFacilityTimezone } from "../../hooks/useMembership";
 import { radius, spacing } from "../../theme/tokens";
 import { formatRecentTime } from "../../utils/instants";
 import { joinDetails } from "../../utils/text";
@@ -14,7 +15,7 @@ import { joinDetails } from "../../utils/text";
 const PORTRAIT_SIZE = 52;
 
 interface VisitCardProps {
-  visit: Visit;
+  visit: Visit | OnSiteVisit;
   /** The instant shown beside the name. */
   time: string;
   badges?: ReactNode;
@@ -23,6 +24,7 @@ interface VisitCardProps {
 /** A visit in a list. It opens the visit's detail. */
 export function VisitCard({ visit, time, badges }: VisitCardProps): ReactElement {
   const navigation = useNavigation();
+  const timezone = useFacilityTimezone();
 
   return (
     <Touchable onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}>
@@ -34,7 +36,7 @@ export function VisitCard({ visit, time, badges }: VisitCardProps): ReactElement
               {visit.employeeName}
             </AppText>
             <AppText variant="secondary" color="textSecondary" style={styles.time}>
-              {formatRecentTime(time, visit.timezone)}
+              {formatRecentTime(time, timezone)}
             </AppText>
           </View>
           <AppText variant="secondary" color="textSecondary" numberOfLines={2}>

@@ -1,5 +1,5 @@
-import { type Overview, useGetOverviewQuery, type Visit } from "../../api/generated";
-import { useVisitList } from "../../api/lists/visits";
+import { type Overview, useGetOverviewQuery, type OnSiteVisit } from "../../api/generated";
+import { useOnSiteVisitList } from "../../api/lists/visits";
 import { combineQueries, getVisibleData, type ListResult } from "../../api/QueryResult";
 
 /** The 14-hour flag and the hourly figures change with time alone, which emits no event. */
@@ -8,13 +8,13 @@ export const REFRESH_INTERVAL_MS = 60_000;
 interface LiveBoard {
   overview: Overview | undefined;
   /** The people on site. Its loading and error states cover `overview` too. */
-  visitList: ListResult<Visit>;
+  visitList: ListResult<OnSiteVisit>;
 }
 
 export function useLiveBoard(locationId: string | undefined): LiveBoard {
   const options = { pollingInterval: REFRESH_INTERVAL_MS };
   const overviewQuery = useGetOverviewQuery({ locationId }, options);
-  const visitList = useVisitList({ state: "granted", locationId }, options);
+  const visitList = useOnSiteVisitList({ locationId }, options);
   const combinedQuery = combineQueries(visitList, overviewQuery);
 
   return {

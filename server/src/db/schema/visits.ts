@@ -158,6 +158,9 @@ export const visits = pgTable(
     index("visits_with_failures_index")
       .on(table.facilityId, table.requestedAt, table.id)
       .where(sql`${table.failures} <> '[]'`),
+    index("visits_on_site_index")
+      .on(table.facilityId, table.decidedAt, table.id)
+      .where(sql`${table.state} = 'granted'`),
     index("visits_requested_index")
       .on(table.requestedAt)
       .where(sql`${table.state} = 'requested'`),

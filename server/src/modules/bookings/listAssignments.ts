@@ -1,6 +1,7 @@
-import { and, eq, or, sql } from "drizzle-orm";
+import { and, eq, or, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { definePreparedQuery } from "../../db/definePreparedQuery.js";
+import { facilities } from "../../db/schema/facilities.js";
 import { locations, resources } from "../../db/schema/locations.js";
 import { bookings } from "../../db/schema/schedule.js";
 import { addMilliseconds, HOUR_MS } from "../../utils/durations.js";
@@ -16,10 +17,9 @@ interface AssignmentSubject {
   employeeId: string;
   groupId: string | null;
   facilityId: string;
-  timezone: string;
 }
 
-type Candidate = Assignment & Pick<Booking, "facilityId" | "employeeId" | "groupId">;
+type Candidate = Assignment & Pick<Booking, "facilityId" | "timezone" | "employeeId" | "groupId">;
 
 /**
  * For each of `subjects`, in order: the employee's and the group's bookings at the facility that
@@ -33,14 +33,13 @@ export async function listAssignments(
   if (subjects.length === 0) return [];
   const candidates = await selectCandidates(executor, subjects, currentTime);
 
-  const timezones = new Set(subjects.map(({ timezone }) => timezone));
-  const currentBookingsByTimezone = new Map(
-    [...timezones].map((timezone) => [timezone, filterCurrent(candidates, currentTime, timezone)]),
+  const timezones = new Set(candidates.map(({ timezone }) => timezone));
+  const currentBookings = [...timezones].flatMap((timezone) =>
+    filterCurrent(candidates, currentTime, timezone),
   );
-  return subjects.map((subject) => {
-    const currentBookings = currentBookingsByTimezone.get(subject.timezone) ?? [];
-    return currentBookings.filter((candidate) => isAssigned(candidate, subject));
-  });
+  return subjects.map((subject) =>
+    currentBookings.filter((booking) => isAssigned(booking, subject)),
+  );
 }
 
 const selectAssignedBookings = definePreparedQuery("select_assigned_bookings", (executor) =>
@@ -49,17 +48,27 @@ const selectAssignedBookings = definePreparedQuery("select_assigned_bookings", (
     .from(bookings)
     .innerJoin(resources, eq(resources.id, bookings.resourceId))
     .innerJoin(locations, eq(locations.id, resources.locationId))
+    .innerJoin(facilities, eq(facilities.id, locations.facilityId))
     .where(
       and(
         or(
-          sql`${bookings.employeeId} = any(${sql.placeholder("employeeIds")})`,
-          sql`${bookings.groupId} = any(${sql.placeholder("groupIds")})`,
+          sql`${bookings.employeeId} = any(${buildOpaqueParameter("employeeIds", "uuid[]")})`,
+          sql`${bookings.groupId} = any(${buildOpaqueParameter("groupIds", "uuid[]")})`,
         ),
-        buildOverlapCondition({ start: sql.placeholder("start"), end: sql.placeholder("end") }),
+        buildOverlapCondition({
+          start: buildOpaqueParameter("start", "timestamptz"),
+          end: buildOpaqueParameter("end", "timestamptz"),
+        }),
       ),
     )
     .orderBy(bookings.start, resources.kind, resources.label),
 );
+
+/** A subquery hides the value from the planner, which would otherwise plan each execution again. */
+function buildOpaqueParameter(placeholderName: string, typeName: string): SQL {
+  const type = sql.raw(typeName);
+  return sql`(select ${sql.placeholder(placeholderName)}::${type})::${type}`;
+}
 
 function selectCandidates(
   executor: QueryExecutor,
@@ -85,10 +94,9 @@ function isAssigned(candidate: Candidate, subject: AssignmentSubject): boolean {
 }
 
 function filterCurrent(candidates: Candidate[], currentTime: Date, timezone: string): Candidate[] {
-  if (candidates.length === 0) return [];
   const today = getDayRange(getLocalDate(currentTime, timezone), timezone);
   const lookaheadEnd = addMilliseconds(currentTime, LOOKAHEAD_MS);
-  return candidates.filter(
-    ({ start, end }) => end > today.start && (start < today.end || start < lookaheadEnd),
-  );
+  return candidates
+    .filter((candidate) => candidate.timezone === timezone)
+    .filter(({ start, end }) => end > today.start && (start < today.end || start < lookaheadEnd));
 }

@@ -43,6 +43,7 @@ export const ASSIGNMENT_COLUMNS = {
   locationId: locations.id,
   locationName: locations.name,
   facilityId: locations.facilityId,
+  timezone: facilities.timezone,
 };
 
 const BOOKING_ORDER: PageOrder = {
@@ -151,7 +152,6 @@ async function selectBookings(
       ...ASSIGNMENT_COLUMNS,
       resourceId: bookings.resourceId,
       facilityName: facilities.name,
-      timezone: facilities.timezone,
       employeeName: employees.fullName,
       portraitId: employees.portraitId,
       groupName: groups.name,

@@ -3,7 +3,7 @@ import { toDate, toZonedDateTime } from "../../utils/zonedTime.js";
 import { getReviewCounts } from "../approvals/getReviewCounts.js";
 import type { AdminActor, FacilityActor } from "../auth/actor.js";
 import { getFacilityRow } from "../facilities/queries.js";
-import { assertLocationsVisible } from "../locations/assertLocationsVisible.js";
+import { limitActorToLocation } from "../locations/limitActorToLocation.js";
 import { getSetupProgress } from "./getSetupProgress.js";
 import { countAlarms, countOnSite, countUndecidedVisits, sampleOnSiteCounts } from "./queries.js";
 import type { AdminOverview, Overview } from "./schemas.js";
@@ -15,8 +15,7 @@ export async function getOverview(
   locationId: string | undefined,
 ): Promise<Overview> {
   const { actor, clock, database } = context;
-  if (locationId) await assertLocationsVisible(database, actor, [locationId]);
-  const filteredActor = locationId ? { ...actor, locationIds: [locationId] } : actor;
+  const filteredActor = await limitActorToLocation(database, actor, locationId);
 
   const { timezone } = await getFacilityRow(database, actor.facilityId);
   const localTime = toZonedDateTime(clock.getCurrentTime(), timezone);

@@ -13,7 +13,6 @@ import {
   longitudeSchema,
   pageQuerySchema,
   reasonSchema,
-  searchSchema,
   textSchema,
 } from "../../schemas.js";
 import { accessFailureSchema, credentialSchema, matchedHoursSchema } from "../access/schemas.js";
@@ -72,9 +71,7 @@ export const visitSchema = z
   .meta({ id: "Visit" });
 
 export const visitQuerySchema = pageQuerySchema.extend({
-  search: searchSchema.optional().describe("Words of the employee's name, in any order"),
   state: z.union([visitStateSchema, z.array(visitStateSchema).max(20)]).optional(),
-  locationId: idSchema.optional(),
   employeeId: idSchema.optional(),
   hasFailures: z.stringbool().meta({ type: "boolean" }).optional(),
 });

@@ -5,7 +5,7 @@ import { isFacilityActor } from "../auth/actor.js";
 import { listAssignments } from "../bookings/listAssignments.js";
 import type { NamedVisitRow } from "./queries.js";
 import type { Visit } from "./schemas.js";
-import { isOpen, isOverdue } from "./visitStates.js";
+import { getLatestFlag, isOpen, isOverdue } from "./visitStates.js";
 
 /** The failures that follow from the facility's own decisions, and so disclose nothing to it. */
 export const APPROVAL_FAILURE_CODES: AccessFailure["code"][] = [
@@ -31,7 +31,7 @@ export async function serializeVisits(
   return rows.map((row) => {
     const visit: Visit = {
       assignments: assignments[openRows.indexOf(row)] ?? [],
-      flag: row.flags.at(-1) ?? null,
+      flag: getLatestFlag(row),
       isOverdue: isOverdue(row, currentTime),
       noPassReason: getStoredNoPassReason(row, currentTime),
       // V8 takes ten times as long when properties follow the spread of a row this wide.

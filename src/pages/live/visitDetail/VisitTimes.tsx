@@ -14,10 +14,11 @@ import { REFRESH_INTERVAL_MS } from "../useLiveBoard";
 /** The check-in time and the length of the stay. Nothing for a visit that was never granted. */
 export function VisitTimes({ visit }: { visit: Visit }): ReactElement | null {
   const { t } = useTranslation();
-  const timeOnSite = getTimeOnSite(visit, useCurrentTime(REFRESH_INTERVAL_MS));
+  const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
   const { state, decidedAt, checkOutAt, timezone } = visit;
   if (decidedAt === null || state === "denied") return null;
 
+  const timeOnSite = getTimeOnSite(decidedAt, checkOutAt ? Date.parse(checkOutAt) : currentTime);
   const checkInDate = getLocalDate(decidedAt, timezone);
 
   function describeEnd(): string {

@@ -1,0 +1,1 @@
+CREATE INDEX "visits_on_site_index" ON "visits" USING btree ("facility_id","decided_at","id") WHERE "visits"."state" = 'granted';
