@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { count, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../db/client.js";
 import { definePreparedQuery } from "../db/definePreparedQuery.js";
 
@@ -13,16 +13,11 @@ export interface JobType<Payload> {
 }
 
 const addJobs = definePreparedQuery("add_jobs", (executor) =>
-  executor
-    .select({
-      jobCount: sql`count(graphile_worker.add_job(
-        ${sql.placeholder("name")},
-        payload,
-        max_attempts => ${sql.placeholder("maxAttempts")},
-        priority => ${sql.placeholder("priority")}
-      ))`,
-    })
-    .from(sql`json_array_elements(${sql.placeholder("payloads")}::json) as payload`),
+  executor.select({ jobCount: count() }).from(
+    sql`graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${sql.placeholder("jobs")})
+    ))`,
+  ),
 );
 
 /** Adds one job per payload. With a transaction as `executor`, the jobs commit with it. */
@@ -31,5 +26,12 @@ export async function enqueueJobs<Payload>(
   { name, priority = 0, maxAttempts = 25 }: JobType<Payload>,
   payloads: NoInfer<Payload>[],
 ): Promise<void> {
-  await addJobs(executor, { name, priority, maxAttempts, payloads: JSON.stringify(payloads) });
+  if (payloads.length === 0) return;
+  const jobs = payloads.map((payload) => ({
+    identifier: name,
+    payload,
+    priority,
+    max_attempts: maxAttempts,
+  }));
+  await addJobs(executor, { jobs: JSON.stringify(jobs) });
 }
