@@ -8,8 +8,15 @@ const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 5_000;
 const KEEPALIVE_DELAY_MS = 10_000;
 
-/** PostgreSQL's defaults assume spinning disks and long analytical queries, and prefer table scans. */
-export const PLANNER_SETTINGS = "set random_page_cost = 1.1; set jit = off";
+/** PostgreSQL's defaults suit spinning disks and long analytical queries. */
+export const PLANNER_SETTINGS = [
+  // With the default costs, the planner reads a whole table to join a thousand of its rows.
+  "set random_page_cost = 1.1",
+  "set cpu_tuple_cost = 0.03",
+  "set jit = off",
+  // A parallel report would occupy every core and delay the scans.
+  "set max_parallel_workers_per_gather = 0",
+].join("; ");
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
