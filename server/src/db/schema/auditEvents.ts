@@ -107,6 +107,9 @@ export interface AuditDetails {
   changedFields?: string[];
 }
 
+/** Most events belong to visits. A query must use this condition to use the index without them. */
+export const IS_NOT_VISIT_EVENT = sql`action not like 'visit.%'`;
+
 export const auditEvents = pgTable(
   "audit_events",
   {
@@ -128,6 +131,9 @@ export const auditEvents = pgTable(
   (table) => [
     index().on(table.facilityId, table.createdAt, table.sequenceNumber),
     index().on(table.facilityId, table.action, table.createdAt),
+    index("audit_events_without_visits_index")
+      .on(table.facilityId, table.createdAt, table.sequenceNumber)
+      .where(IS_NOT_VISIT_EVENT),
     index().on(table.subjectId),
     buildEmailNameIndex(table.actorName),
     buildEmailNameIndex(table.subjectName),

@@ -1,6 +1,6 @@
 import { and, eq, gte, inArray, isNull, lt, notInArray, or, type SQL, sql } from "drizzle-orm";
 import { foldCaseAndAccents } from "../../db/foldCaseAndAccents.js";
-import { auditEvents, buildNameVector } from "../../db/schema/auditEvents.js";
+import { auditEvents, buildNameVector, IS_NOT_VISIT_EVENT } from "../../db/schema/auditEvents.js";
 import { InvalidFieldError } from "../../errors.js";
 import { getDayRange } from "../../utils/zonedTime.js";
 import type { AdminActor } from "../auth/actor.js";
@@ -21,6 +21,7 @@ export function buildAuditCondition(
     eq(auditEvents.facilityId, actor.facilityId),
     hasLocationLimit(actor) ? buildLimitedAdminScope(actor) : undefined,
     category ? inArray(auditEvents.action, listCategoryActions(category)) : undefined,
+    category && category !== "visits" ? IS_NOT_VISIT_EVENT : undefined,
     search ? buildNameCondition(search) : undefined,
     fromDate ? gte(auditEvents.createdAt, getDayRange(fromDate, timezone).start) : undefined,
     toDate ? lt(auditEvents.createdAt, getDayRange(toDate, timezone).end) : undefined,

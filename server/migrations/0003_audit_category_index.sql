@@ -1,0 +1,1 @@
+CREATE INDEX "audit_events_without_visits_index" ON "audit_events" USING btree ("facility_id","created_at","sequence_number") WHERE action not like 'visit.%';
