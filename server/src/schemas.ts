@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { COUNT_LIMIT } from "./db/countUpToLimit.js";
 import { documentTypeEnum } from "./db/schema/documentTypes.js";
 import { ownerTypeEnum } from "./db/schema/documents.js";
 import { ROLES } from "./db/schema/memberships.js";
@@ -36,6 +37,8 @@ export const instantInputSchema = z.iso
 
 /** An instant in a response: a `Date` serialized as ISO 8601 text. */
 export const instantSchema = z.date().meta({ format: "date-time" });
+
+export const limitedCountSchema = z.int().describe(`${COUNT_LIMIT} means ${COUNT_LIMIT} or more`);
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

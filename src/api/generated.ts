@@ -2010,6 +2010,7 @@ export type ListNotificationsApiArg = {
   limit?: number;
 };
 export type GetUnreadCountApiResponse = /** status 200 Success */ {
+  /** 100 means 100 or more */
   unreadCount: number;
 };
 export type GetUnreadCountApiArg = void;

@@ -39,6 +39,13 @@ it("renders a stored notification in the user's current locale", async () => {
   expect(await fetchNotifications(security)).toMatchObject([{ title: "Solicitud de entrada" }]);
 });
 
+it("stops the unread count at 100", async () => {
+  const { security } = await createFacility();
+  for (let index = 0; index < 101; index += 1) await createNotification(security);
+
+  expect(await getUnreadCount(security)).toBe(100);
+});
+
 it("lowers the unread count when one notification is read", async () => {
   const { security } = await createFacility();
   const notification = await createNotification(security);

@@ -1,7 +1,6 @@
 export const alerts = {
   title: "Alerts",
-  unreadCount_one: "{{count}} unread",
-  unreadCount_other: "{{count}} unread",
+  unreadCount: "{{countText}} unread",
   subtitle: "Newest first",
   unread: "Unread",
   markAllRead: "Mark all as read",

@@ -2,8 +2,7 @@ import type * as english from "../en/alerts";
 
 export const alerts: typeof english.alerts = {
   title: "Alertas",
-  unreadCount_one: "{{count}} sin leer",
-  unreadCount_other: "{{count}} sin leer",
+  unreadCount: "{{countText}} sin leer",
   subtitle: "Las más recientes primero",
   unread: "Sin leer",
   markAllRead: "Marcar todo como leído",

@@ -13,6 +13,7 @@ import { ListScreen } from "../../components/screen/ListScreen";
 import { EmptyState } from "../../components/states/EmptyState";
 import { useOpenSubject } from "../../hooks/useOpenSubject";
 import { useUnreadCount } from "../../hooks/useUnreadCount";
+import { formatCount } from "../../utils/formatCount";
 import { AlertRow } from "./AlertRow";
 
 export function AlertsScreen(): ReactElement {
@@ -32,7 +33,9 @@ export function AlertsScreen(): ReactElement {
     <ListScreen
       title={t("alerts.title")}
       subtitle={
-        unreadCount > 0 ? t("alerts.unreadCount", { count: unreadCount }) : t("alerts.subtitle")
+        unreadCount > 0
+          ? t("alerts.unreadCount", { countText: formatCount(unreadCount) })
+          : t("alerts.subtitle")
       }
       actions={
         unreadCount > 0 && (

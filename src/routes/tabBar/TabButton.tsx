@@ -6,6 +6,7 @@ import { AppText } from "../../components/AppText";
 import { CountBadge } from "../../components/CountBadge";
 import { Touchable } from "../../components/Touchable";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
+import { formatCount } from "../../utils/formatCount";
 import { type TabName, TABS } from "../roleTabs";
 
 export interface TabItem {
@@ -32,7 +33,9 @@ export function TabButton({ item, hasLabel = true, style }: TabButtonProps): Rea
     <Touchable
       role="tab"
       aria-label={
-        unreadCount > 0 ? `${label}, ${t("alerts.unreadCount", { count: unreadCount })}` : label
+        unreadCount > 0
+          ? `${label}, ${t("alerts.unreadCount", { countText: formatCount(unreadCount) })}`
+          : label
       }
       aria-selected={isSelected}
       onPress={onPress}

@@ -7,6 +7,7 @@ import {
   idSchema,
   instantSchema,
   reasonSchema,
+  limitedCountSchema,
 } from "../../schemas.js";
 import { accessFailureSchema } from "../access/schemas.js";
 
@@ -43,8 +44,6 @@ export const reviewItemSchema = z
     submittedAt: instantSchema,
   })
   .meta({ id: "ReviewItem" });
-
-const limitedCountSchema = z.int().describe(`${COUNT_LIMIT} means ${COUNT_LIMIT} or more`);
 
 export const reviewCountsSchema = z
   .object({ pendingCount: limitedCountSchema, expiringCount: limitedCountSchema })

@@ -1,5 +1,6 @@
 import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
+import { countUpToLimit } from "../../db/countUpToLimit.js";
 import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import {
   buildCursorCondition,
@@ -45,10 +46,8 @@ export function countUnreadNotifications(
   executor: QueryExecutor,
   recipient: Recipient,
 ): Promise<number> {
-  return executor.$count(
-    notifications,
-    and(buildNotificationScope(recipient), isNull(notifications.readAt)),
-  );
+  const isUnread = and(buildNotificationScope(recipient), isNull(notifications.readAt));
+  return countUpToLimit(executor, executor.select().from(notifications).where(isUnread));
 }
 
 // Array parameters keep the statement's text the same for any number of recipients.

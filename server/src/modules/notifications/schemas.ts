@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { SUBJECT_TYPES } from "../../db/schema/notifications.js";
 import { NOTIFICATION_KINDS } from "../../i18n/notifications.js";
-import { idSchema, instantSchema } from "../../schemas.js";
+import { idSchema, instantSchema, limitedCountSchema } from "../../schemas.js";
 
 export const notificationSchema = z
   .object({
@@ -17,6 +17,6 @@ export const notificationSchema = z
   })
   .meta({ id: "Notification" });
 
-export const unreadCountSchema = z.object({ unreadCount: z.int() });
+export const unreadCountSchema = z.object({ unreadCount: limitedCountSchema });
 
 export type Notification = z.infer<typeof notificationSchema>;
