@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, inArray, notExists, type SQL, sql } from "drizzle-orm";
+import { buildLookup } from "../../db/buildLookup.js";
 import type { QueryExecutor } from "../../db/client.js";
 import {
   buildCursorCondition,
@@ -99,15 +100,15 @@ function selectNamedDocuments(
   condition: SQL | undefined,
   limit: number,
 ): Promise<NamedDocumentRow[]> {
+  const vendorName = buildLookup(vendors.name, documents.vendorId);
+  const employeeName = buildLookup(employees.fullName, documents.ownerId);
   return executor
     .select({
       ...getTableColumns(documents),
-      vendorName: vendors.name,
-      ownerName: sql<string>`coalesce(${employees.fullName}, ${vendors.name})`,
+      vendorName,
+      ownerName: sql<string>`coalesce(${employeeName}, ${vendorName})`,
     })
     .from(documents)
-    .innerJoin(vendors, eq(vendors.id, documents.vendorId))
-    .leftJoin(employees, eq(employees.id, documents.ownerId))
     .where(condition)
     .orderBy(...buildOrderBy(DOCUMENT_ORDER))
     .limit(limit);

@@ -1,4 +1,4 @@
-import { and, eq, type Query, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, type Query, type SQL, sql } from "drizzle-orm";
 import type { PgSelect } from "drizzle-orm/pg-core";
 import type { QueryExecutor } from "../../../db/client.js";
 import {
@@ -35,6 +35,13 @@ export async function selectRowPage(
 ): Promise<Page<ReportRow>> {
   const cells = buildCells(run, getCatalog(run.locale).reports.timePattern);
   const selectedCells = run.columns.map((key) => cells[key]);
+  // Choosing the page first leaves only its rows to be joined.
+  const pageIds = executor
+    .select({ id: visits.id })
+    .from(visits)
+    .where(and(buildVisitCondition(run), buildCursorCondition(ROW_ORDER, query.cursor)))
+    .orderBy(...buildOrderBy(ROW_ORDER))
+    .limit(query.limit + 1);
   const select = executor
     .select({
       id: visits.id,
@@ -42,13 +49,9 @@ export async function selectRowPage(
       cells: sql<ReportRow["cells"]>`array[${sql.join(selectedCells, sql`, `)}]`,
     })
     .from(visits)
-    .limit(query.limit + 1)
     .$dynamic();
 
-  addRowClauses(
-    select,
-    and(buildVisitCondition(run), buildCursorCondition(ROW_ORDER, query.cursor)),
-  );
+  addRowClauses(select, inArray(visits.id, pageIds));
   return buildPage(await select, query, ({ occurredAt }) => occurredAt);
 }
 
