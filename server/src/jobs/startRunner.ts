@@ -5,18 +5,6 @@ import { createWorkerOptions } from "./createWorkerOptions.js";
 import { tasks } from "./tasks/index.js";
 
 const CONCURRENT_JOB_COUNT = 8;
-const BATCH_DELAY_MS = 50;
-
-/** Each scan adds a push job, so fetching and completing jobs singly would add 3 queries per scan. */
-const BATCH_OPTIONS: GraphileConfig.WorkerOptions = {
-  localQueue: {
-    size: CONCURRENT_JOB_COUNT + 1,
-    refetchDelay: { durationMs: BATCH_DELAY_MS, threshold: CONCURRENT_JOB_COUNT },
-  },
-  // Without batching, a failure to store a result is an unhandled rejection that ends the process.
-  completeJobBatchDelay: BATCH_DELAY_MS,
-  failJobBatchDelay: 0,
-};
 
 const cronItems = tasks.flatMap(({ name, schedule }): CronItem[] =>
   schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1, jobKey: name } }] : [],
@@ -45,7 +33,8 @@ export async function startRunner(dependencies: Dependencies): Promise<JobRunner
     events,
     concurrency: CONCURRENT_JOB_COUNT,
     parsedCronItems: parseCronItems(cronItems),
-    preset: { worker: BATCH_OPTIONS },
+    // Without batching, a failure to store a result is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 
   return {
