@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import type { RequestHandler } from "express";
-import type { Logger, SerializedRequest, SerializedResponse } from "pino";
+import type { Request, RequestHandler, Response } from "express";
+import type { Logger } from "pino";
 import { pinoHttp } from "pino-http";
 
 /** Logs the ID, method, path and status of each request; never headers, query or body. */
@@ -12,9 +12,10 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       response.setHeader("X-Request-Id", requestId);
       return requestId;
     },
+    wrapSerializers: false,
     serializers: {
-      req: ({ id, method, url }: SerializedRequest) => ({ id, method, path: url.split("?")[0] }),
-      res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
+      req: ({ id, method, url }: Request) => ({ id, method, path: url.split("?")[0] }),
+      res: ({ statusCode }: Response) => ({ statusCode }),
     },
   });
 }
