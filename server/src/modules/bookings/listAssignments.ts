@@ -1,17 +1,11 @@
-import { and, eq, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { QueryExecutor } from "../../db/client.js";
 import { definePreparedQuery } from "../../db/definePreparedQuery.js";
 import { facilities } from "../../db/schema/facilities.js";
 import { locations, resources } from "../../db/schema/locations.js";
 import { bookings } from "../../db/schema/schedule.js";
-import { addMilliseconds, HOUR_MS } from "../../utils/durations.js";
-import { getDayRange, getLocalDate } from "../../utils/zonedTime.js";
 import { ASSIGNMENT_COLUMNS, buildOverlapCondition } from "./queries.js";
 import type { Assignment, Booking } from "./schemas.js";
-
-const LOOKAHEAD_MS = 12 * HOUR_MS;
-/** The length of a calendar day that includes the largest daylight-saving change. */
-const MAX_DAY_LENGTH_MS = 26 * HOUR_MS;
 
 interface AssignmentSubject {
   employeeId: string;
@@ -19,31 +13,40 @@ interface AssignmentSubject {
   facilityId: string;
 }
 
-type Candidate = Assignment & Pick<Booking, "facilityId" | "timezone" | "employeeId" | "groupId">;
-
-/**
- * For each of `subjects`, in order: the employee's and the group's bookings at the facility that
- * overlap its current day or the next 12 hours.
- */
+/** For each of `subjects`, in order: the employee's and the group's current bookings at the facility. */
 export async function listAssignments(
   executor: QueryExecutor,
   subjects: AssignmentSubject[],
   currentTime: Date,
 ): Promise<Assignment[][]> {
   if (subjects.length === 0) return [];
-  const candidates = await selectCandidates(executor, subjects, currentTime);
 
-  const timezones = new Set(candidates.map(({ timezone }) => timezone));
-  const currentBookings = [...timezones].flatMap((timezone) =>
-    filterCurrent(candidates, currentTime, timezone),
-  );
+  const currentBookings = await selectCurrentBookings(executor, {
+    employeeIds: subjects.map(({ employeeId }) => employeeId),
+    groupIds: subjects.map(({ groupId }) => groupId),
+    currentTime,
+  });
   return subjects.map((subject) =>
     currentBookings.filter((booking) => isAssigned(booking, subject)),
   );
 }
 
-const selectAssignedBookings = definePreparedQuery("select_assigned_bookings", (executor) =>
-  executor
+/** True for a booking that overlaps the local day of `instant` or the 12 hours after `instant`. */
+export function buildCurrentBookingCondition(
+  instant: SQLWrapper,
+  timezone: SQLWrapper | string,
+): SQL | undefined {
+  const localMidnight = sql`date_trunc('day', ${instant} at time zone ${timezone})`;
+  const dayEnd = sql`(${localMidnight} + interval '1 day') at time zone ${timezone}`;
+  return buildOverlapCondition({
+    start: sql`${localMidnight} at time zone ${timezone}`,
+    end: sql`greatest(${dayEnd}, ${instant} + interval '12 hours')`,
+  });
+}
+
+const selectCurrentBookings = definePreparedQuery("select_current_bookings", (executor) => {
+  const currentTime = buildOpaqueParameter("currentTime", "timestamptz");
+  return executor
     .select(ASSIGNMENT_COLUMNS)
     .from(bookings)
     .innerJoin(resources, eq(resources.id, bookings.resourceId))
@@ -55,14 +58,13 @@ const selectAssignedBookings = definePreparedQuery("select_assigned_bookings", (
           sql`${bookings.employeeId} = any(${buildOpaqueParameter("employeeIds", "uuid[]")})`,
           sql`${bookings.groupId} = any(${buildOpaqueParameter("groupIds", "uuid[]")})`,
         ),
-        buildOverlapCondition({
-          start: buildOpaqueParameter("start", "timestamptz"),
-          end: buildOpaqueParameter("end", "timestamptz"),
-        }),
+        // The indexes need a bound that is independent of the time zone. No day is longer than this.
+        gt(bookings.end, sql`${currentTime} - interval '26 hours'`),
+        buildCurrentBookingCondition(currentTime, facilities.timezone),
       ),
     )
-    .orderBy(bookings.start, resources.kind, resources.label),
-);
+    .orderBy(bookings.start, resources.kind, resources.label);
+});
 
 /** A subquery hides the value from the planner, which would otherwise plan each execution again. */
 function buildOpaqueParameter(placeholderName: string, typeName: string): SQL {
@@ -70,33 +72,12 @@ function buildOpaqueParameter(placeholderName: string, typeName: string): SQL {
   return sql`(select ${sql.placeholder(placeholderName)}::${type})::${type}`;
 }
 
-function selectCandidates(
-  executor: QueryExecutor,
-  subjects: AssignmentSubject[],
-  currentTime: Date,
-): Promise<Candidate[]> {
-  const employeeIds = new Set(subjects.map(({ employeeId }) => employeeId));
-  const groupIds = new Set(subjects.flatMap(({ groupId }) => groupId ?? []));
-
-  return selectAssignedBookings(executor, {
-    employeeIds: [...employeeIds],
-    groupIds: [...groupIds],
-    start: addMilliseconds(currentTime, -MAX_DAY_LENGTH_MS),
-    end: addMilliseconds(currentTime, MAX_DAY_LENGTH_MS),
-  });
-}
-
-function isAssigned(candidate: Candidate, subject: AssignmentSubject): boolean {
-  if (candidate.facilityId !== subject.facilityId) return false;
-  return candidate.groupId === null
-    ? candidate.employeeId === subject.employeeId
-    : candidate.groupId === subject.groupId;
-}
-
-function filterCurrent(candidates: Candidate[], currentTime: Date, timezone: string): Candidate[] {
-  const today = getDayRange(getLocalDate(currentTime, timezone), timezone);
-  const lookaheadEnd = addMilliseconds(currentTime, LOOKAHEAD_MS);
-  return candidates
-    .filter((candidate) => candidate.timezone === timezone)
-    .filter(({ start, end }) => end > today.start && (start < today.end || start < lookaheadEnd));
+function isAssigned(
+  booking: Pick<Booking, "facilityId" | "employeeId" | "groupId">,
+  subject: AssignmentSubject,
+): boolean {
+  if (booking.facilityId !== subject.facilityId) return false;
+  return booking.groupId === null
+    ? booking.employeeId === subject.employeeId
+    : booking.groupId === subject.groupId;
 }

@@ -43,7 +43,6 @@ export const ASSIGNMENT_COLUMNS = {
   locationId: locations.id,
   locationName: locations.name,
   facilityId: locations.facilityId,
-  timezone: facilities.timezone,
 };
 
 const BOOKING_ORDER: PageOrder = {
@@ -152,6 +151,7 @@ async function selectBookings(
       ...ASSIGNMENT_COLUMNS,
       resourceId: bookings.resourceId,
       facilityName: facilities.name,
+      timezone: facilities.timezone,
       employeeName: employees.fullName,
       portraitId: employees.portraitId,
       groupName: groups.name,

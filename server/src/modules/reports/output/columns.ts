@@ -6,6 +6,7 @@ import { bookings } from "../../../db/schema/schedule.js";
 import { vendors } from "../../../db/schema/vendors.js";
 import { visits } from "../../../db/schema/visits.js";
 import { getCatalog } from "../../../i18n/getCatalog.js";
+import { buildCurrentBookingCondition } from "../../bookings/listAssignments.js";
 import { APPROVAL_FAILURE_CODES } from "../../visits/serializeVisits.js";
 import type { ReportResult } from "../schemas.js";
 import type { ReportRun } from "./ReportRun.js";
@@ -63,15 +64,12 @@ function buildReason({ locale }: ReportRun): SQL {
   ), '')`;
 }
 
-/** The rule of `listAssignments`, as of the grant, or as of now in a real-time report. */
+/** The assignments as of the grant, or as of now in a real-time report. */
 function buildAssignments(
   { period, currentTime, timezone, facilityId }: ReportRun,
   kind: ResourceKind,
 ): SQL {
   const instant = period === "realtime" ? sql`${currentTime}::timestamptz` : visits.occurredAt;
-  const localMidnight = sql`date_trunc('day', ${instant} at time zone ${timezone})`;
-  const dayStart = sql`${localMidnight} at time zone ${timezone}`;
-  const dayEnd = sql`(${localMidnight} + interval '1 day') at time zone ${timezone}`;
 
   return sql`case when ${WAS_GRANTED} then (
     select string_agg(distinct ${resources.label}, ', ')
@@ -79,8 +77,7 @@ function buildAssignments(
     join ${resources} on ${resources.id} = ${bookings.resourceId}
     join ${locations} on ${locations.id} = ${resources.locationId}
     where (${bookings.employeeId} = ${visits.employeeId} or ${bookings.groupId} = ${visits.groupId})
-      and ${bookings.end} > ${dayStart}
-      and ${bookings.start} < greatest(${dayEnd}, ${instant} + interval '12 hours')
+      and ${buildCurrentBookingCondition(instant, timezone)}
       and ${resources.kind} = ${kind}
       and ${locations.facilityId} = ${facilityId}
   ) end`;
