@@ -19,6 +19,8 @@ export async function startS3Server() {
     "--config=",
     "--addr=127.0.0.1:0",
     `--auth-key=${ACCESS_KEY_ID},${SECRET_ACCESS_KEY}`,
+    // After concurrent writes into a new directory, rclone can cache a file's size as 0.
+    "--dir-cache-time=10ms",
   ];
   const child = spawn("rclone", ["serve", "s3", rootDirectory, ...options]);
   onTestFinished(() => void child.kill());
