@@ -7,7 +7,7 @@ export default defineConfig({
     include: ["tests/integration/**/*.test.ts"],
     exclude: [],
     setupFiles: ["tests/support/setup.ts", "tests/integration/support/setup.ts"],
-    // Two server processes open up to 40 connections; PostgreSQL allows 100 by default.
+    // The server processes of one test open about 40 connections; PostgreSQL allows 100 by default.
     maxWorkers: 2,
     testTimeout: 120_000,
     expect: { poll: { timeout: 60_000, interval: 100 } },

@@ -1,11 +1,12 @@
 import { expect, it } from "vitest";
+import { enqueueJobs } from "../../src/jobs/enqueueJobs.js";
 import { addMilliseconds, DAY_MS } from "../../src/utils/durations.js";
 import { createFacility } from "../support/fixtures/facilities.js";
 import { inviteOfficer } from "../support/fixtures/invitations.js";
 import { createReport } from "../support/fixtures/reports.js";
 import { createTenant } from "../support/fixtures/tenant.js";
-import { scanLocation } from "../support/fixtures/visits.js";
-import { clock } from "../support/testServer.js";
+import { createVisit, scanLocation } from "../support/fixtures/visits.js";
+import { clock, database } from "../support/testServer.js";
 import { createConnectedTenant, listMessages, waitForEmptyJobQueue } from "./support/fixtures.js";
 import { registerDevice, startPushRelay } from "./support/pushRelay.js";
 import { connectMember, openSocket, startServerProcess } from "./support/serverProcess.js";
@@ -26,6 +27,20 @@ it("emits a scan on one process to a desk connected to the other", async () => {
   const { body: visit } = await scanLocation(employee, location);
 
   await expect.poll(() => received.entityIds).toContain(visit.id);
+});
+
+it("emits a job's change to the sockets of both processes", async () => {
+  const servers = await startTwoProcesses();
+  const { employee, location, security } = await createConnectedTenant(servers[0]);
+  const sockets = await Promise.all(servers.map((server) => openSocket(server, security)));
+  const requestedAt = addMilliseconds(clock.getCurrentTime(), -DAY_MS);
+  const staleRequest = await createVisit(employee, location, { requestedAt });
+
+  await enqueueJobs(database, { name: "sweep_unanswered_requests" }, [{}]);
+
+  for (const { received } of sockets) {
+    await expect.poll(() => received.entityIds).toContain(staleRequest.id);
+  }
 });
 
 it("closes a removed officer's socket on the other process", async () => {
