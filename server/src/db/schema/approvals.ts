@@ -82,6 +82,9 @@ export const facilityEmployees = pgTable(
   (table) => [
     primaryKey({ columns: [table.facilityId, table.employeeId] }),
     index().on(table.employeeId),
+    index("facility_employees_unapproved_index")
+      .on(table.employeeId, table.facilityId, table.status)
+      .where(sql`${table.status} <> 'approved'`),
     index().on(table.facilityId, table.status),
     index("facility_employees_queue_index")
       .on(table.facilityId, buildQueueKey("employee"), table.employeeId)

@@ -49,7 +49,7 @@ export const employees = pgTable(
   },
   (table) => [
     index().on(table.vendorId, table.fullName, table.id),
-    index().on(table.fullName, table.id, table.searchName),
+    index().on(table.fullName, table.id, table.searchName, table.disabledAt),
     index().on(table.groupId),
     index().on(table.email),
     index().on(table.portraitId),

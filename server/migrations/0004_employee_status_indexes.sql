@@ -1,0 +1,3 @@
+DROP INDEX "employees_full_name_id_search_name_index";--> statement-breakpoint
+CREATE INDEX "facility_employees_unapproved_index" ON "facility_employees" USING btree ("employee_id","facility_id","status") WHERE "facility_employees"."status" <> 'approved';--> statement-breakpoint
+CREATE INDEX "employees_full_name_id_search_name_disabled_at_index" ON "employees" USING btree ("full_name","id","search_name","disabled_at");
