@@ -13,7 +13,7 @@ import { ListScreen } from "../../components/screen/ListScreen";
 import { EmptyState } from "../../components/states/EmptyState";
 import { useOpenSubject } from "../../hooks/useOpenSubject";
 import { useUnreadCount } from "../../hooks/useUnreadCount";
-import { formatCount } from "../../utils/formatCount";
+import { formatUnreadCount } from "../../utils/formatUnreadCount";
 import { AlertRow } from "./AlertRow";
 
 export function AlertsScreen(): ReactElement {
@@ -32,11 +32,7 @@ export function AlertsScreen(): ReactElement {
   return (
     <ListScreen
       title={t("alerts.title")}
-      subtitle={
-        unreadCount > 0
-          ? t("alerts.unreadCount", { countText: formatCount(unreadCount) })
-          : t("alerts.subtitle")
-      }
+      subtitle={unreadCount > 0 ? formatUnreadCount(unreadCount) : t("alerts.subtitle")}
       actions={
         unreadCount > 0 && (
           <IconButton

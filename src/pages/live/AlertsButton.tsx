@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/IconButton";
 import { useUnreadCount } from "../../hooks/useUnreadCount";
-import { formatCount } from "../../utils/formatCount";
+import { formatUnreadCount } from "../../utils/formatUnreadCount";
 import { joinDetails } from "../../utils/text";
 
 export function AlertsButton(): ReactElement {
@@ -15,10 +15,7 @@ export function AlertsButton(): ReactElement {
   return (
     <IconButton
       icon={Notification}
-      label={joinDetails(
-        t("alerts.title"),
-        count > 0 && t("alerts.unreadCount", { countText: formatCount(count) }),
-      )}
+      label={joinDetails(t("alerts.title"), count > 0 && formatUnreadCount(count))}
       badgeCount={count}
       onPress={() => navigation.navigate("Alerts")}
     />

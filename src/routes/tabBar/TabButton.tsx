@@ -6,7 +6,7 @@ import { AppText } from "../../components/AppText";
 import { CountBadge } from "../../components/CountBadge";
 import { Touchable } from "../../components/Touchable";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
-import { formatCount } from "../../utils/formatCount";
+import { formatUnreadCount } from "../../utils/formatUnreadCount";
 import { type TabName, TABS } from "../roleTabs";
 
 export interface TabItem {
@@ -32,11 +32,7 @@ export function TabButton({ item, hasLabel = true, style }: TabButtonProps): Rea
   return (
     <Touchable
       role="tab"
-      aria-label={
-        unreadCount > 0
-          ? `${label}, ${t("alerts.unreadCount", { countText: formatCount(unreadCount) })}`
-          : label
-      }
+      aria-label={unreadCount > 0 ? `${label}, ${formatUnreadCount(unreadCount)}` : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.button, style]}

@@ -9,7 +9,8 @@ export async function listVisits(context: RequestContext, query: VisitQuery): Pr
   const { actor, database } = context;
   const { items, nextCursor } = await selectVisitPage(database, actor, query);
   // A matching visit already proves that the actor may know `employeeId`.
-  if (query.employeeId && items.length === 0)
+  if (query.employeeId && items.length === 0) {
     await getEmployeeRow(database, actor, query.employeeId);
+  }
   return { items: await serializeVisits(context, items), nextCursor };
 }
